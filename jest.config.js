@@ -1,0 +1,10 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/__tests__/**/*.test.js'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|standard-navigation|uuid)/)',
+  ],
+  // The first test of a file pays for transforming React Native.
+  testTimeout: 60000,
+};
