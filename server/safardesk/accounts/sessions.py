@@ -1,0 +1,67 @@
+"""Session tokens, and the decorator that guards a route with them."""
+
+from collections.abc import Callable
+from datetime import timedelta
+from functools import wraps
+from typing import Any, cast
+from uuid import UUID, uuid4
+
+from flask import g, request
+from flask_jwt_extended import create_access_token, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from sqlalchemy import select
+
+from safardesk.accounts.models import Role, User, UserSession
+from safardesk.core.api import View
+from safardesk.core.clock import get_now
+from safardesk.core.errors import ForbiddenError, UnauthorizedError
+from safardesk.extensions import db
+
+SESSION_DURATION = timedelta(days=30)
+
+
+def create_session_token(user: User) -> str:
+    session = UserSession(id=uuid4(), user_id=user.id, expires_at=get_now() + SESSION_DURATION)
+    db.session.add(session)
+    token: str = create_access_token(
+        user.auth_subject, expires_delta=SESSION_DURATION, additional_claims={"jti": str(session.id)}
+    )
+    return token
+
+
+def authenticate_token(token: str) -> tuple[User, UUID]:
+    """Return the token's user and session id, or raise a 401."""
+    try:
+        session_id = UUID(decode_token(token)["jti"])
+    except (PyJWTError, JWTExtendedException) as error:
+        raise UnauthorizedError("session token is missing, malformed or expired") from error
+    user = db.session.scalar(select(User).join(UserSession).where(UserSession.id == session_id))
+    if user is None:
+        raise UnauthorizedError("session was revoked")
+    return user, session_id
+
+
+def require_user(*roles: Role) -> Callable[[View], View]:
+    """Allow signed-in users with one of `roles`, or with any role if none is given."""
+
+    def decorate_view(view: View) -> View:
+        @wraps(view)
+        def run_guarded_view(**path_arguments: Any) -> Any:
+            token = request.headers.get("Authorization", "").removeprefix("Bearer ")
+            g.user, g.session_id = authenticate_token(token)
+            if roles and g.user.role not in roles:
+                raise ForbiddenError(f"user has role={g.user.role}, expected {' or '.join(roles)}")
+            return view(**path_arguments)
+
+        return run_guarded_view
+
+    return decorate_view
+
+
+def get_current_user() -> User:
+    return cast(User, g.user)
+
+
+def get_current_session_id() -> UUID:
+    return cast(UUID, g.session_id)

@@ -1,0 +1,74 @@
+"""The application factory, and the lists that register each feature."""
+
+from pathlib import Path
+
+from flask import Blueprint, Flask
+from flask_compress import Compress
+from flask_migrate import Migrate
+from redis import BlockingConnectionPool, Redis
+from sqlalchemy import make_url
+
+from safardesk.accounts import models as _accounts_models  # noqa: F401
+from safardesk.config import Settings
+from safardesk.core.celery_app import Schedules, create_celery
+from safardesk.core.error_handlers import register_error_handlers
+from safardesk.core.jobs import Job
+from safardesk.extensions import db, jwt, limiter, socketio
+from safardesk.integrations.supplier.client import HttpSupplier
+from safardesk.integrations.supplier.protocol import Supplier
+from safardesk.reconciliation import models as _reconciliation_models  # noqa: F401
+from safardesk.wallet import models as _wallet_models  # noqa: F401
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+MAX_BODY_BYTES = 1024 * 1024
+
+BLUEPRINTS: list[Blueprint] = []
+
+JOBS: list[Job] = []
+
+SCHEDULES: Schedules = {}
+
+
+def create_app(settings: Settings) -> Flask:
+    app = Flask("safardesk", static_folder=None)
+    # The default pool raises when it is full; this one waits.
+    redis_pool = BlockingConnectionPool.from_url(
+        settings.redis_url, socket_connect_timeout=1, socket_timeout=2
+    )
+    app.config.update(
+        SECRET_KEY=settings.secret_key.get_secret_value(),
+        MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
+        SQLALCHEMY_DATABASE_URI=make_url(settings.database_url).set(drivername="postgresql+psycopg"),
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_pre_ping": True,
+            "hide_parameters": True,
+            "connect_args": {"options": "-c timezone=UTC -c lock_timeout=10s"},
+        },
+        RATELIMIT_STORAGE_URI=settings.redis_url,
+        RATELIMIT_STORAGE_OPTIONS={"connection_pool": redis_pool},
+        RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
+        COMPRESS_ALGORITHM="gzip",
+        COMPRESS_LEVEL=1,
+    )
+    suppliers: list[Supplier] = [HttpSupplier(supplier) for supplier in settings.suppliers]
+    app.extensions.update(
+        settings=settings,
+        redis=Redis(connection_pool=redis_pool),
+        celery=create_celery(app, settings.redis_url, SCHEDULES),
+        jobs={job.model.__tablename__: job for job in JOBS},
+        suppliers={supplier.id: supplier for supplier in suppliers},
+    )
+
+    db.init_app(app)
+    jwt.init_app(app)
+    limiter.init_app(app)
+    # Redis channels ignore the database index, so the channel's name keeps deployments apart.
+    channel = f"socketio:{make_url(settings.database_url).database}"
+    socketio.init_app(app, message_queue=settings.redis_url, channel=channel, async_mode="threading")
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    Compress(app)
+
+    register_error_handlers(app)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app

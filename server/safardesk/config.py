@@ -1,0 +1,38 @@
+"""Settings, read from the environment. A field without a default is required at start-up."""
+
+from typing import cast
+
+from flask import current_app
+from pydantic import BaseModel, Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from safardesk.core.product import Product
+
+
+class SupplierSettings(BaseModel):
+    id: str = Field(pattern=r"^[a-z0-9_-]{1,40}$")
+    url: str
+    api_key: SecretStr
+    webhook_secret: SecretStr
+    products: list[Product]
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str
+    redis_url: str
+    secret_key: SecretStr = Field(min_length=32)
+    upload_url: str = Field(description="fsspec URL of the directory or bucket that stores uploads")
+    app_link_url: str = Field("safardesk://", description="Prefix of the links that open the app")
+
+    suppliers: list[SupplierSettings]
+    hold_seconds: int = Field(15 * 60, gt=0)
+
+    gateway_url: str
+    gateway_api_key: SecretStr
+    gateway_webhook_secret: SecretStr
+
+
+def get_settings() -> Settings:
+    return cast(Settings, current_app.extensions["settings"])

@@ -1,0 +1,68 @@
+"""Row lookup, row locks and callbacks that wait for the commit."""
+
+from collections.abc import Callable
+from typing import Any, TypeVar
+from uuid import UUID
+
+import structlog
+from sqlalchemy import Select, event, select
+from sqlalchemy.orm import Session
+
+from safardesk.core.errors import NotFoundError
+from safardesk.core.model import Entity
+from safardesk.extensions import db
+
+EntityT = TypeVar("EntityT", bound=Entity)
+SelectT = TypeVar("SelectT", bound=Select[Any])
+
+logger = structlog.get_logger()
+
+
+def get_row(model: type[EntityT], row_id: UUID, **filters: object) -> EntityT:
+    """Return the row that matches `row_id` and `filters`, usually `agency_id`, or raise a 404."""
+    row = db.session.scalar(select(model).filter_by(id=row_id, **filters))
+    if row is None:
+        raise NotFoundError(f"{model.__tablename__} has no row with id={row_id}")
+    return row
+
+
+def add_row_lock(statement: SelectT) -> SelectT:
+    """Make `statement` lock its rows until the transaction ends, and refresh loaded instances.
+
+    The mode is FOR NO KEY UPDATE, because FOR UPDATE deadlocks with foreign-key checks.
+    """
+    return statement.with_for_update(key_share=True).execution_options(populate_existing=True)
+
+
+def lock_row(model: type[EntityT], row_id: UUID) -> EntityT:
+    return db.session.scalars(add_row_lock(select(model).filter_by(id=row_id))).one()
+
+
+def require_no_transaction() -> None:
+    """Guard an outbound call, during which an open transaction would hold a pooled connection."""
+    if db.session().in_transaction():
+        raise RuntimeError("outbound call inside a database transaction; commit the session first")
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Call `callback` once the transaction commits. It must not use the database."""
+    db.session.connection()
+    db.session.info.setdefault("commit_callbacks", []).append(callback)
+
+
+@event.listens_for(Session, "after_commit")
+def _run_commit_callbacks(session: Session) -> None:
+    if session.in_nested_transaction():
+        return
+    for callback in session.info.pop("commit_callbacks", []):
+        try:
+            callback()
+        except Exception:
+            # The data is committed, so the request succeeded even if Redis is unreachable.
+            logger.exception("commit_callback_failed")
+
+
+@event.listens_for(Session, "after_rollback")
+def _discard_commit_callbacks(session: Session) -> None:
+    if not session.in_nested_transaction():
+        session.info.pop("commit_callbacks", None)

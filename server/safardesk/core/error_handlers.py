@@ -1,0 +1,43 @@
+"""Turns every exception into the API's one error body."""
+
+import structlog
+from flask import Flask, Response, jsonify
+from redis import RedisError
+from sqlalchemy.exc import DataError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from werkzeug.exceptions import HTTPException
+
+from safardesk.core.errors import ApiError
+
+logger = structlog.get_logger()
+
+
+def build_error_response(status: int, code: str, message: str, details: object = None) -> Response:
+    response = jsonify(code=code, message=message, details=details or {})
+    response.status_code = status
+    return response
+
+
+def register_error_handlers(app: Flask) -> None:
+    @app.errorhandler(ApiError)
+    def handle_api_error(error: ApiError) -> Response:
+        return build_error_response(error.status, error.code, error.message, error.details)
+
+    @app.errorhandler(HTTPException)
+    def handle_http_error(error: HTTPException) -> Response:
+        code = error.name.lower().replace(" ", "_")
+        response = build_error_response(error.code or 500, code, error.description or error.name)
+        response.headers.extend(item for item in error.get_headers() if item[0] != "Content-Type")
+        return response
+
+    @app.errorhandler(DataError)
+    def handle_unstorable_value(error: DataError) -> Response:
+        message = f"request has a value that cannot be stored ({type(error.orig).__name__})"
+        return build_error_response(422, "invalid_value", message)
+
+    @app.errorhandler(RedisError)
+    @app.errorhandler(OperationalError)
+    @app.errorhandler(PoolTimeoutError)
+    def handle_backend_failure(error: Exception) -> Response:
+        logger.error("backend_unavailable", exc_info=error)
+        return build_error_response(503, "service_unavailable", "a backend is unavailable; retry the request")

@@ -1,0 +1,14 @@
+"""Socket.IO events to an agency's connected apps."""
+
+from uuid import UUID
+
+from safardesk.core.database import run_after_commit
+from safardesk.extensions import socketio
+
+
+def get_agency_room(agency_id: UUID) -> str:
+    return f"agency:{agency_id}"
+
+
+def emit_after_commit(agency_id: UUID, event_name: str, payload: dict[str, str]) -> None:
+    run_after_commit(lambda: socketio.emit(event_name, payload, to=get_agency_room(agency_id)))

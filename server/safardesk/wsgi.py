@@ -1,0 +1,11 @@
+"""Production entry point of the API and the `flask` command."""
+
+import gc
+
+from safardesk.app import create_app
+from safardesk.config import Settings
+
+app = create_app(Settings())
+
+# Keeps start-up objects out of every later collection, which otherwise stalls large responses.
+gc.freeze()

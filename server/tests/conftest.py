@@ -1,0 +1,62 @@
+"""Fixtures: the real app on its own PostgreSQL database and Redis index."""
+
+from urllib.parse import urlsplit
+
+import pytest
+from flask_migrate import upgrade
+from sqlalchemy import text
+
+from dev.database import add_database_suffix, create_database
+from dev.settings import DATABASE_URL, REDIS_URL, create_settings
+from safardesk.app import create_app
+from safardesk.extensions import db, get_redis
+from tests.support.api import ApiClient
+from tests.support.factories import create_agency, create_user
+
+
+def get_test_redis_url():
+    url = urlsplit(REDIS_URL)
+    return url._replace(path=f"/{int(url.path.lstrip('/') or 0) + 1}").geturl()
+
+
+@pytest.fixture(scope="session")
+def app(tmp_path_factory):
+    database_url = add_database_suffix(DATABASE_URL, "test")
+    create_database(database_url, is_replaced=True)
+    settings = create_settings(
+        database_url=database_url,
+        redis_url=get_test_redis_url(),
+        data_directory=tmp_path_factory.mktemp("data"),
+    )
+    app = create_app(settings)
+    app.testing = True
+    with app.app_context():
+        upgrade()
+    return app
+
+
+@pytest.fixture(autouse=True)
+def app_context(app):
+    """Give each test an empty database and Redis, and a session of its own."""
+    with app.app_context():
+        tables = reversed(db.metadata.sorted_tables)
+        db.session.execute(text(";".join(f"DELETE FROM {table.name}" for table in tables)))
+        db.session.commit()
+        get_redis().flushdb()
+        yield
+
+
+@pytest.fixture
+def agency():
+    return create_agency()
+
+
+@pytest.fixture
+def owner(agency):
+    return create_user(agency)
+
+
+@pytest.fixture
+def client(owner):
+    """An API client that is signed in as the owner of an active agency with no balance."""
+    return ApiClient(owner)
