@@ -12,6 +12,7 @@ from safardesk.app import create_app
 from safardesk.extensions import db, get_redis
 from tests.support.api import ApiClient
 from tests.support.factories import create_agency, create_user
+from tests.support.sandbox import Sandbox
 
 
 def get_test_redis_url():
@@ -20,12 +21,20 @@ def get_test_redis_url():
 
 
 @pytest.fixture(scope="session")
-def app(tmp_path_factory):
+def sandbox(tmp_path_factory):
+    sandbox = Sandbox(tmp_path_factory.mktemp("sandbox"))
+    yield sandbox
+    sandbox.server.shutdown()
+
+
+@pytest.fixture(scope="session")
+def app(tmp_path_factory, sandbox):
     database_url = add_database_suffix(DATABASE_URL, "test")
     create_database(database_url, is_replaced=True)
     settings = create_settings(
         database_url=database_url,
         redis_url=get_test_redis_url(),
+        sandbox_url=sandbox.url,
         data_directory=tmp_path_factory.mktemp("data"),
     )
     app = create_app(settings)
@@ -36,8 +45,9 @@ def app(tmp_path_factory):
 
 
 @pytest.fixture(autouse=True)
-def app_context(app):
-    """Give each test an empty database and Redis, and a session of its own."""
+def app_context(app, sandbox):
+    """Give each test an empty database, Redis and sandbox, and a session of its own."""
+    sandbox.reset()
     with app.app_context():
         tables = reversed(db.metadata.sorted_tables)
         db.session.execute(text(";".join(f"DELETE FROM {table.name}" for table in tables)))

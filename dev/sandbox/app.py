@@ -1,0 +1,28 @@
+"""The sandbox: a fake of the suppliers, the payment gateway and the SMS sender."""
+
+from collections.abc import Callable
+from pathlib import Path
+
+from flask import Blueprint, Flask
+
+from dev.sandbox.errors import register_error_handlers
+from dev.sandbox.outbox import Outbox
+from dev.sandbox.state import SandboxState
+from dev.sandbox.store import Store
+
+BLUEPRINTS: list[Blueprint] = []
+
+# Called in an app context several times a second by `python -m dev.sandbox`, and never in pytest.
+PERIODIC_TASKS: list[Callable[[], None]] = []
+
+
+def create_sandbox(*, data_directory: Path, public_url: str, has_latency: bool = True) -> Flask:
+    data_directory.mkdir(parents=True, exist_ok=True)
+    store = Store(data_directory / "sandbox.sqlite3")
+    app = Flask(__name__, static_folder=None)
+    app.extensions["sandbox"] = SandboxState(store, Outbox(store), public_url, has_latency)
+    app.add_url_rule("/health", "get_health", lambda: {"status": "ok"})
+    register_error_handlers(app)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app
