@@ -2,7 +2,8 @@
 
 export const SCHEDULED_CODES = ['BKB', 'DXN', 'HSR', 'KTI', 'PXN', 'RQY', 'SLV', 'SSE', 'SXV'];
 
-export const CLOSED_CODES = ['RAJ', 'REP'];
+/** Closed airports, and city codes that the source lists as airports. */
+export const EXCLUDED_CODES = ['RAJ', 'REP', 'UKY'];
 
 export const NAMES = {
   DXN: 'Noida International Airport',
@@ -20,4 +21,5 @@ export const CITIES = {
   KUU: 'Kullu', LGK: 'Langkawi', LOP: 'Lombok', MRU: 'Mauritius', NMI: 'Navi Mumbai',
   PEN: 'Penang', PQC: 'Phu Quoc', PXN: 'Purnia', RQY: 'Shivamogga', SEZ: 'Mahe', SLV: 'Shimla',
   SSE: 'Solapur', SVQ: 'Seville', USM: 'Koh Samui', VIZ: 'Visakhapatnam',
+  EWR: 'New York', JFK: 'New York', LGA: 'New York',
 };

@@ -6,12 +6,20 @@ const MAX_RESULT_COUNT = 12;
 const MAX_QUERY_LENGTH = 80;
 const MIN_FULL_INDEX_QUERY_LENGTH = 3;
 const MIN_TYPO_TERM_LENGTH = 4;
+const MIN_TWO_TYPO_TERM_LENGTH = 8;
 /** Indian airports and common destinations have at least this prominence. */
 const MAJOR_PROMINENCE = 20;
 
 /** An airport's score is one of these plus its prominence, which is 0 to 50. */
-const MATCH_SCORES = { code: 105, place: 90, placePrefix: 70, country: 65, term: 45 };
-const TYPO_PENALTY = 24;
+const MATCH_SCORES = {
+  code: 105,
+  city: 90,
+  servedPlace: 75,
+  cityPrefix: 70,
+  country: 65,
+  term: 45,
+};
+const TYPO_PENALTY = 40;
 
 const STOP_WORDS = ['airport', 'international', 'intl'];
 const UNDECOMPOSED_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', ð: 'd' };
@@ -33,15 +41,24 @@ function parseQuery(query) {
   return endsInStopWord ? terms.slice(0, -1) : terms;
 }
 
-function createDocument({ airport, prominence, aliases }) {
-  const placeTerms = [airport.city, ...aliases].map(tokenize);
+function createDocument({ airport, prominence, aliases, servedPlaces }) {
+  const cityTerms = [airport.city, ...aliases].map(tokenize);
+  const placeTerms = servedPlaces.map(tokenize);
   const countryTerms = tokenize(airport.countryName);
   const code = airport.code.toLowerCase();
-  // Places are also indexed without spaces, so that "abudhabi" matches.
+  // Names are also indexed without spaces, so that "abudhabi" matches.
+  const cities = cityTerms.map(terms => terms.join(''));
   const places = placeTerms.map(terms => terms.join(''));
-  const country = countryTerms.join('');
-  const terms = [code, ...places, ...placeTerms.flat(), ...tokenize(airport.name), ...countryTerms];
-  return { airport, prominence, code, places, country, terms: [...new Set(terms)].join(' ') };
+  const terms = [code, cities, places, cityTerms, placeTerms, countryTerms, tokenize(airport.name)];
+  return {
+    airport,
+    prominence,
+    code,
+    cities,
+    places,
+    country: countryTerms.join(''),
+    terms: [...new Set(terms.flat(2))].join(' '),
+  };
 }
 
 function createIndex(records) {
@@ -75,11 +92,14 @@ function getMatchScore(document, phrase) {
   if (document.code === phrase) {
     return MATCH_SCORES.code;
   }
-  if (document.places.includes(phrase)) {
-    return MATCH_SCORES.place;
+  if (document.cities.includes(phrase)) {
+    return MATCH_SCORES.city;
   }
-  if (document.places.some(place => place.startsWith(phrase))) {
-    return MATCH_SCORES.placePrefix;
+  if (document.places.includes(phrase)) {
+    return MATCH_SCORES.servedPlace;
+  }
+  if (document.cities.some(city => city.startsWith(phrase))) {
+    return MATCH_SCORES.cityPrefix;
   }
   return document.country === phrase ? MATCH_SCORES.country : MATCH_SCORES.term;
 }
@@ -98,18 +118,26 @@ function listTranspositions(term) {
   );
 }
 
+function getMaxEditDistance(term) {
+  if (term.length >= MIN_TWO_TYPO_TERM_LENGTH) {
+    return 2;
+  }
+  return term.length >= MIN_TYPO_TERM_LENGTH ? 1 : 0;
+}
+
 /** MiniSearch counts a transposition as two edits, so each one is queried as its own term. */
 function createTypoQuery(term) {
-  const fuzzy = term.length >= MIN_TYPO_TERM_LENGTH ? 1 : false;
+  const fuzzy = getMaxEditDistance(term);
   const queries = [{ queries: [term], fuzzy, prefix: true }, ...listTranspositions(term)];
   return { combineWith: 'OR', queries };
 }
 
 function findTypoMatches({ miniSearch, documents }, terms) {
-  const termsQuery = { combineWith: 'AND', queries: terms.map(createTypoQuery) };
-  // The joined terms cover a misplaced space: "ahmed abad".
-  const query = { combineWith: 'OR', queries: [termsQuery, terms.join('')] };
-  return miniSearch.search(query).map(result => {
+  const queries = [createTypoQuery(terms.join(''))];
+  if (terms.length > 1) {
+    queries.push({ combineWith: 'AND', queries: terms.map(createTypoQuery) });
+  }
+  return miniSearch.search({ combineWith: 'OR', queries }).map(result => {
     const document = documents.get(result.id);
     const phrases = [...result.terms, result.terms.join('')].filter(term => term !== document.code);
     const scores = phrases.map(phrase => getMatchScore(document, phrase));
@@ -127,13 +155,14 @@ function findMatches(terms) {
   }
   // A typo of a major airport can be a correct prefix of an obscure one.
   const hasMajorMatch = matches.some(match => match.document.prominence >= MAJOR_PROMINENCE);
-  return hasMajorMatch || queryLength < MIN_TYPO_TERM_LENGTH
-    ? matches
-    : [...matches, ...findTypoMatches(getMajorIndex(), terms)];
+  if (hasMajorMatch || queryLength < MIN_TYPO_TERM_LENGTH) {
+    return matches;
+  }
+  return [...matches, ...findTypoMatches(getMajorIndex(), terms)];
 }
 
 /**
- * Finds airports by code, city, name, alias or country, tolerating one typo a word.
+ * Finds airports by code, city, name, alias or country, tolerating typos.
  * @returns {import('./airports').Airport[]} The best match first; popular airports if `query` is blank.
  */
 export function searchAirports(query = '') {

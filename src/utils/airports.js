@@ -7,18 +7,28 @@
  * @property {string} countryName
  */
 
-/** @typedef {{airport: Airport, prominence: number, aliases: string[]}} AirportRecord */
+/** @typedef {{airport: Airport, prominence: number, aliases: string[], servedPlaces: string[]}} AirportRecord */
 
 let recordsByCode;
+
+const splitList = text => (text === '' ? [] : text.split(','));
 
 function parseRecords() {
   const countries = require('../assets/countries.json');
   const countryNames = new Map(countries.map(country => [country.code, country.name]));
   return new Map(
     require('../assets/airports.json').map(row => {
-      const [code, name, city, countryCode, prominence, ...aliases] = row.split('|');
+      const [code, name, city, countryCode, prominence, aliases, servedPlaces] = row.split('|');
       const airport = { code, name, city, countryCode, countryName: countryNames.get(countryCode) };
-      return [code, { airport, prominence: Number(prominence), aliases }];
+      return [
+        code,
+        {
+          airport,
+          prominence: Number(prominence),
+          aliases: splitList(aliases),
+          servedPlaces: splitList(servedPlaces),
+        },
+      ];
     }),
   );
 }

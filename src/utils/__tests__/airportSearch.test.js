@@ -24,6 +24,14 @@ test('lists both airports of Goa before Genoa, whose code is GOA', () => {
   expect(searchCodes('goa').slice(0, 3)).toEqual(['GOI', 'GOX', 'GOA']);
 });
 
+test('finds a two-word city with a typo in a short word', () => {
+  expect(searchCodes('Prt Blair')[0]).toBe('IXZ');
+});
+
+test('ranks an exact city above a typo of a more prominent one', () => {
+  expect(searchCodes('Sochi')[0]).toBe('AER');
+});
+
 test('expands a metropolitan code', () => {
   expect(searchCodes('NYC').slice(0, 3)).toEqual(['JFK', 'EWR', 'LGA']);
 });
