@@ -1,0 +1,78 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
+
+// The SDK has no event for a rejected key or a failed tile request.
+const TILE_TIMEOUT_MILLISECONDS = 12_000;
+const PIN_RENDER_MILLISECONDS = 500;
+const PIN_ANCHOR = { x: 0.5, y: 0.5 };
+
+function Pin({ latitude, longitude, label, content, onPress, isSelected }) {
+  // A marker is a bitmap of its content, which tracksViewChanges redraws on every frame.
+  const appearance = `${label}:${isSelected}`;
+  const [renderedAppearance, setRenderedAppearance] = useState(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setRenderedAppearance(appearance), PIN_RENDER_MILLISECONDS);
+    return () => clearTimeout(timer);
+  }, [appearance]);
+
+  return (
+    <Marker
+      coordinate={{ latitude, longitude }}
+      anchor={PIN_ANCHOR}
+      zIndex={isSelected ? 1 : 0}
+      tracksViewChanges={renderedAppearance !== appearance}
+      accessibilityLabel={label}
+      onPress={() => onPress?.()}
+    >
+      {content}
+    </Marker>
+  );
+}
+
+/** @param {import('./index').MapProps} props */
+export default function GoogleMap({ region, pins, onRegionChange, onError, style }) {
+  const mapRef = useRef(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
+  const reportError = useEffectEvent(() => onError?.());
+
+  useEffect(() => {
+    if (isLoaded) {
+      return undefined;
+    }
+    const timer = setTimeout(() => reportError(), TILE_TIMEOUT_MILLISECONDS);
+    return () => clearTimeout(timer);
+  }, [isLoaded]);
+
+  useEffect(() => {
+    if (isLoaded) {
+      mapRef.current.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
+    }
+  }, [isLoaded, latitude, longitude, latitudeDelta, longitudeDelta]);
+
+  function handleRegionChange(nextRegion, { isGesture }) {
+    if (isGesture) {
+      onRegionChange?.(nextRegion);
+    }
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      provider={PROVIDER_GOOGLE}
+      style={style}
+      initialRegion={region}
+      moveOnMarkerPress={false}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      toolbarEnabled={false}
+      onMapLoaded={() => setIsLoaded(true)}
+      onRegionChangeComplete={handleRegionChange}
+    >
+      {pins.map(pin => (
+        <Pin key={pin.id} {...pin} />
+      ))}
+    </MapView>
+  );
+}

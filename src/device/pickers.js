@@ -1,0 +1,58 @@
+import { errorCodes, pick } from '@react-native-documents/picker';
+import { NativeModules, PermissionsAndroid, Platform } from 'react-native';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+
+import { DEFAULT_MIME_TYPE } from './filePaths';
+
+// Keeps a document legible while a 50 MP photo stays under the upload limit.
+const PHOTO_OPTIONS = { mediaType: 'photo', maxWidth: 2400, maxHeight: 2400, quality: 0.8 };
+
+/** react-native-image-picker does not request the camera permission on either platform. */
+async function requestCameraPermission() {
+  if (Platform.OS === 'ios') {
+    return NativeModules.CameraPermission.request();
+  }
+  const result = await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.CAMERA);
+  return result === PermissionsAndroid.RESULTS.GRANTED;
+}
+
+function convertPhotoResponse({ didCancel, errorCode, errorMessage, assets }) {
+  if (didCancel) {
+    return { status: 'cancelled' };
+  }
+  if (errorCode === 'permission') {
+    return { status: 'denied' };
+  }
+  if (errorCode) {
+    throw new Error(`Image picker failed with errorCode=${errorCode}: ${errorMessage}`);
+  }
+  const [{ uri, fileName, type, fileSize }] = assets;
+  return { status: 'picked', file: { uri, name: fileName, type, size: fileSize } };
+}
+
+export async function takePhoto() {
+  if (!(await requestCameraPermission())) {
+    return { status: 'denied' };
+  }
+  return convertPhotoResponse(await launchCamera(PHOTO_OPTIONS));
+}
+
+export async function pickPhoto() {
+  return convertPhotoResponse(await launchImageLibrary(PHOTO_OPTIONS));
+}
+
+export async function pickFile() {
+  try {
+    const [{ uri, name, type, size }] = await pick();
+    // Android's providers may omit both, and its multipart encoder requires them.
+    return {
+      status: 'picked',
+      file: { uri, name: name ?? 'Document', type: type ?? DEFAULT_MIME_TYPE, size },
+    };
+  } catch (error) {
+    if (error.code === errorCodes.OPERATION_CANCELED) {
+      return { status: 'cancelled' };
+    }
+    throw error;
+  }
+}
