@@ -1,11 +1,19 @@
+const path = require('node:path');
+
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const IGNORED_DIRECTORIES = ['.dev-data', 'build', 'screenshots', 'server', 'test-results'];
+
+function createDirectoryPattern(directory) {
+  const prefix = path.join(__dirname, directory, path.sep);
+  return new RegExp(`^${prefix.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
+}
+
+/** @type {import('@react-native/metro-config').MetroConfig} */
+const config = {
+  // Babel inlines API_URL, so a cached transform is valid for one value only.
+  cacheVersion: `API_URL=${process.env.API_URL}`,
+  resolver: { blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern) },
+};
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), config);
