@@ -3,7 +3,7 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/__tests__/**/*.test.js'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|standard-navigation|uuid)/)',
+    'node_modules/(?!(@?react-native[^/]*|@notifee|@react-navigation|standard-navigation|uuid)/)',
   ],
   // The first test of a file pays for transforming React Native.
   testTimeout: 60000,

@@ -24,13 +24,18 @@ beforeEach(() => {
 test('savePdf starts a conversion only after the previous PDF is stored', async () => {
   await Promise.all([savePdf({ path: 'a.pdf', html: 'A' }), savePdf({ path: 'b.pdf', html: 'B' })]);
 
-  expect(generatePDF.mock.invocationCallOrder[1]).toBeGreaterThan(RNFS.moveFile.mock.invocationCallOrder[0]);
+  expect(generatePDF.mock.invocationCallOrder[1]).toBeGreaterThan(
+    RNFS.moveFile.mock.invocationCallOrder[0],
+  );
 });
 
 test('savePdf continues after a failed conversion', async () => {
   generatePDF.mockRejectedValueOnce(new Error('Conversion failed'));
 
-  const results = await Promise.allSettled([savePdf({ path: 'a.pdf', html: 'A' }), savePdf({ path: 'b.pdf', html: 'B' })]);
+  const results = await Promise.allSettled([
+    savePdf({ path: 'a.pdf', html: 'A' }),
+    savePdf({ path: 'b.pdf', html: 'B' }),
+  ]);
 
   expect(results.map(result => result.status)).toEqual(['rejected', 'fulfilled']);
 });

@@ -12,7 +12,8 @@ function createReminder(id, hoursFromNow) {
   return { id, title: 'Check-in is open', body: 'Delhi to Mumbai', at, bookingId: 'booking-1' };
 }
 
-const getScheduledIds = () => notifee.createTriggerNotification.mock.calls.map(([notification]) => notification.id);
+const getScheduledIds = () =>
+  notifee.createTriggerNotification.mock.calls.map(([notification]) => notification.id);
 
 beforeEach(() => notifee.createTriggerNotification.mockClear());
 
@@ -23,7 +24,9 @@ test('replaceAll skips past reminders', async () => {
 });
 
 test('replaceAll schedules nothing without permission', async () => {
-  notifee.getNotificationSettings.mockResolvedValueOnce({ authorizationStatus: AuthorizationStatus.DENIED });
+  notifee.getNotificationSettings.mockResolvedValueOnce({
+    authorizationStatus: AuthorizationStatus.DENIED,
+  });
 
   await replaceAll([createReminder('upcoming', 1)]);
 
