@@ -9,8 +9,13 @@ from dev.sandbox.errors import register_error_handlers
 from dev.sandbox.outbox import Outbox
 from dev.sandbox.state import SandboxState
 from dev.sandbox.store import Store
+from dev.sandbox.supplier import control as supplier_control
+from dev.sandbox.supplier import routes as supplier_routes
 
-BLUEPRINTS: list[Blueprint] = []
+BLUEPRINTS: list[Blueprint] = [
+    supplier_routes.blueprint,
+    supplier_control.blueprint,
+]
 
 # Called in an app context several times a second by `python -m dev.sandbox`, and never in pytest.
 PERIODIC_TASKS: list[Callable[[], None]] = []

@@ -31,7 +31,9 @@ def get_order_quote(record: OrderRecord) -> SupplierQuote:
 
 def require_changeable(record: OrderRecord) -> None:
     order = record.order
-    if order.state is not OrderState.CONFIRMED or any(change.state == "requested" for change in order.changes):
+    if order.state is not OrderState.CONFIRMED or any(
+        change.state == "requested" for change in order.changes
+    ):
         raise RefusalError("invalid_state", f"order has state={order.state} or a change in progress")
 
 
@@ -41,7 +43,9 @@ def is_selected(request: SupplierChangeQuoteRequest, traveller_index: int | None
 
 
 def select_lines(record: OrderRecord, request: SupplierChangeQuoteRequest) -> list[PriceLine]:
-    return [line for line in record.price_lines if is_selected(request, line.traveller_index, line.part_index)]
+    return [
+        line for line in record.price_lines if is_selected(request, line.traveller_index, line.part_index)
+    ]
 
 
 def select_add_ons(record: OrderRecord, cancelled_lines: list[PriceLine]) -> list[OrderAddOn]:
@@ -79,7 +83,9 @@ def create_change_quote(record: OrderRecord, request: SupplierChangeQuoteRequest
         part_indexes = sorted({line.part_index for line in lines})
         new_terms_by_part = dict(zip(part_indexes, replacement.terms_by_part.values(), strict=True))
 
-    quote = SupplierChangeQuote(change_quote_id=uuid4().hex, expires_at=get_now() + CHANGE_QUOTE_LIFETIME, **fields)
+    quote = SupplierChangeQuote(
+        change_quote_id=uuid4().hex, expires_at=get_now() + CHANGE_QUOTE_LIFETIME, **fields
+    )
     ChangeQuoteRecord(
         supplier_id=record.supplier_id,
         id=quote.change_quote_id,
@@ -136,7 +142,9 @@ def _price_reissue(record: OrderRecord, lines: list[PriceLine], replacement: Sup
     for line in lines:
         fare = fares.get((record.request.travellers[line.traveller_index].type, line.part_index))
         if fare is None:
-            raise RefusalError("invalid_request", f"the offer has no fare for traveller {line.traveller_index}")
+            raise RefusalError(
+                "invalid_request", f"the offer has no fare for traveller {line.traveller_index}"
+            )
         new_lines.append(
             fare.model_copy(update={"traveller_index": line.traveller_index, "part_index": line.part_index})
         )

@@ -25,20 +25,30 @@ from safardesk.integrations.supplier.orders import (
 )
 
 
-def create_change(record: OrderRecord, change_reference: str, request: SupplierChangeRequest) -> SupplierChange:
+def create_change(
+    record: OrderRecord, change_reference: str, request: SupplierChangeRequest
+) -> SupplierChange:
     for change in record.order.changes:
         if change.change_reference == change_reference:
             return change
     require_changeable(record)
     change_quote = ChangeQuoteRecord.get(record.supplier_id, request.change_quote_id)
     quote = change_quote.quote
-    is_current = (change_quote.client_reference, change_quote.order_version) == (record.id, record.order.version)
+    is_current = (change_quote.client_reference, change_quote.order_version) == (
+        record.id,
+        record.order.version,
+    )
     if not is_current or quote.expires_at <= get_now():
         raise RefusalError("expired", f"changeQuoteId={quote.change_quote_id} has expired")
-    if quote.penalty_paise > request.max_penalty_paise or _get_charge_paise(change_quote) > request.max_charge_paise:
+    if (
+        quote.penalty_paise > request.max_penalty_paise
+        or _get_charge_paise(change_quote) > request.max_charge_paise
+    ):
         raise RefusalError("price_changed", "the change costs more than maxPenaltyPaise or maxChargePaise")
 
-    change = SupplierChange(change_reference=change_reference, state="requested", penalty_paise=quote.penalty_paise)
+    change = SupplierChange(
+        change_reference=change_reference, state="requested", penalty_paise=quote.penalty_paise
+    )
     record.order.changes.append(change)
     record.change_quote_ids[change_reference] = quote.change_quote_id
     if take_rule("rejected_change", record.context):
@@ -86,7 +96,9 @@ def _get_refund_status(record: OrderRecord) -> RefundStatus:
 
 def _remove_selection(record: OrderRecord, request: SupplierChangeQuoteRequest) -> None:
     """Remove the selected lines with their tickets and seats."""
-    units = [unit for unit in record.stock_units if is_selected(request, unit.traveller_index, unit.part_index)]
+    units = [
+        unit for unit in record.stock_units if is_selected(request, unit.traveller_index, unit.part_index)
+    ]
     release_units(units, record.id)
     lines = select_lines(record, request)
     record.stock_units = [unit for unit in record.stock_units if unit not in units]
@@ -120,7 +132,9 @@ def _reissue_lines(record: OrderRecord, change_quote: ChangeQuoteRecord) -> None
 def _modify_order(record: OrderRecord, request: SupplierChangeQuoteRequest) -> None:
     quote = get_order_quote(record).model_copy(update={"details": record.order.details})
     units = [
-        unit for unit in get_product(record).list_stock_units(quote, request.add_ons) if unit not in record.stock_units
+        unit
+        for unit in get_product(record).list_stock_units(quote, request.add_ons)
+        if unit not in record.stock_units
     ]
     claim_units(units, record.id, expires_at=None)
     record.stock_units += units

@@ -36,7 +36,14 @@ def find_orders(scope: Document) -> list[OrderRecord]:
 
 
 def serialize_order(record: OrderRecord) -> Document:
-    totals = {"supplier_id", "request", "confirm_call_count", "issue_count", "charged_paise", "refunded_paise"}
+    totals = {
+        "supplier_id",
+        "request",
+        "confirm_call_count",
+        "issue_count",
+        "charged_paise",
+        "refunded_paise",
+    }
     return record.order.to_json_object() | record.model_dump(mode="json", include=totals)
 
 

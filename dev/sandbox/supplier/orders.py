@@ -38,7 +38,9 @@ def apply_timers(record: OrderRecord) -> OrderRecord:
     order, now = record.order, get_now()
     if order.state is OrderState.HELD and order.expires_at <= now:
         close_order(record, OrderState.EXPIRED)
-    elif order.state is OrderState.CONFIRMING and record.ticketing_ends_at and record.ticketing_ends_at <= now:
+    elif (
+        order.state is OrderState.CONFIRMING and record.ticketing_ends_at and record.ticketing_ends_at <= now
+    ):
         issue_tickets(record)
     return record
 
@@ -135,7 +137,8 @@ def issue_tickets(record: OrderRecord) -> None:
         failed_items = [item for item in record.add_ons if rule.add_on_kind in (None, item.add_on.kind)]
         record.add_ons = [item for item in record.add_ons if item not in failed_items]
         order.failed_add_ons = [
-            AddOnSelection(traveller_index=item.traveller_index, code=item.add_on.code) for item in failed_items
+            AddOnSelection(traveller_index=item.traveller_index, code=item.add_on.code)
+            for item in failed_items
         ]
     record.issue_count += 1
     record.charged_paise += sum_net_paise(record.price_lines)
@@ -173,7 +176,9 @@ def create_tickets(record: OrderRecord, part_indexes: list[int]) -> list[Ticket]
 
 def release_order(supplier_id: str, client_reference: str) -> OrderRecord:
     record = OrderRecord.find(supplier_id, client_reference)
-    record = apply_timers(record) if record else _create_record(supplier_id, client_reference, OrderState.RELEASED)
+    record = (
+        apply_timers(record) if record else _create_record(supplier_id, client_reference, OrderState.RELEASED)
+    )
     state = record.order.state
     if state in (OrderState.CONFIRMING, OrderState.CONFIRMED, OrderState.CANCELLED):
         raise RefusalError("invalid_state", f"order has state={state} and cannot be released")

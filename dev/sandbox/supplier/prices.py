@@ -56,7 +56,9 @@ def reprice_policy(
         PenaltyTier(
             starts_at=tier.starts_at,
             penalty_paise=(
-                new_net_paise if tier.penalty_paise >= old_net_paise else min(tier.penalty_paise, new_net_paise)
+                new_net_paise
+                if tier.penalty_paise >= old_net_paise
+                else min(tier.penalty_paise, new_net_paise)
             ),
         )
         for tier in policy

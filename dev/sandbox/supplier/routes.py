@@ -85,13 +85,17 @@ def run_order_operation(
 @blueprint.post("/searches")
 def create_search(supplier_id: str) -> Response:
     search = searches.create_search(supplier_id, SupplierSearchRequest.model_validate_json(request.data))
-    return run_operation("search_offers", search.context, lambda: searches.get_search_result(search, is_first_call=True))
+    return run_operation(
+        "search_offers", search.context, lambda: searches.get_search_result(search, is_first_call=True)
+    )
 
 
 @blueprint.get("/searches/<search_id>")
 def get_search(supplier_id: str, search_id: str) -> Response:
     search = SearchRecord.get(supplier_id, search_id)
-    return run_operation("search_offers", search.context, lambda: searches.get_search_result(search, is_first_call=False))
+    return run_operation(
+        "search_offers", search.context, lambda: searches.get_search_result(search, is_first_call=False)
+    )
 
 
 @blueprint.post("/quotes")
@@ -110,7 +114,9 @@ def create_order(supplier_id: str, reference: str) -> Response:
     body = OrderRequest.model_validate_json(request.data)
     quote_context = QuoteRecord.get(supplier_id, body.quote_id).context
     context = quote_context | {"email": body.contact.email, "clientReference": reference}
-    return run_operation("create_order", context, lambda: orders.create_order(supplier_id, reference, body).order)
+    return run_operation(
+        "create_order", context, lambda: orders.create_order(supplier_id, reference, body).order
+    )
 
 
 @blueprint.post("/orders/<reference>/confirm")
@@ -136,7 +142,10 @@ def release_order(supplier_id: str, reference: str) -> Response:
 def create_change_quote(supplier_id: str, reference: str) -> Response:
     body = SupplierChangeQuoteRequest.model_validate_json(request.data)
     return run_order_operation(
-        "create_change_quote", supplier_id, reference, lambda record: change_quotes.create_change_quote(record, body)
+        "create_change_quote",
+        supplier_id,
+        reference,
+        lambda record: change_quotes.create_change_quote(record, body),
     )
 
 
@@ -144,7 +153,10 @@ def create_change_quote(supplier_id: str, reference: str) -> Response:
 def create_change(supplier_id: str, reference: str, change_reference: str) -> Response:
     body = SupplierChangeRequest.model_validate_json(request.data)
     return run_order_operation(
-        "create_change", supplier_id, reference, lambda record: changes.create_change(record, change_reference, body)
+        "create_change",
+        supplier_id,
+        reference,
+        lambda record: changes.create_change(record, change_reference, body),
     )
 
 

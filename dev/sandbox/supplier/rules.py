@@ -71,9 +71,13 @@ class Rule(Schema):
 def is_subset(expected: object, actual: object) -> bool:
     """An object matches on the expected keys only; a list matches if it contains each expected item."""
     if isinstance(expected, dict):
-        return isinstance(actual, dict) and all(is_subset(value, actual.get(key)) for key, value in expected.items())
+        return isinstance(actual, dict) and all(
+            is_subset(value, actual.get(key)) for key, value in expected.items()
+        )
     if isinstance(expected, list):
-        return isinstance(actual, list) and all(any(is_subset(item, other) for other in actual) for item in expected)
+        return isinstance(actual, list) and all(
+            any(is_subset(item, other) for other in actual) for item in expected
+        )
     return expected == actual
 
 
@@ -95,7 +99,9 @@ def take_rule(effect: Effect, context: Document, operation: Operation | None = N
     """Return the newest rule that applies now, and count this application against it."""
     with get_store().lock():
         for rule in list_rules(effect):
-            if rule.operation not in (None, operation or rule.operation) or not is_subset(rule.scope, context):
+            if rule.operation not in (None, operation or rule.operation) or not is_subset(
+                rule.scope, context
+            ):
                 continue
             if random.random() >= rule.rate:
                 continue

@@ -34,9 +34,13 @@ EPOCH = datetime(2020, 1, 1, tzinfo=UTC)
 
 def create_search(supplier_id: str, request: SupplierSearchRequest) -> SearchRecord:
     if request.product not in SUPPLIER_PRODUCTS[supplier_id] or request.product not in PRODUCTS_BY_NAME:
-        raise RefusalError("invalid_request", f"supplier {supplier_id} does not sell product={request.product}")
+        raise RefusalError(
+            "invalid_request", f"supplier {supplier_id} does not sell product={request.product}"
+        )
     search_id = hashlib.sha256(json.dumps(request.to_json_object(), sort_keys=True).encode()).hexdigest()[:24]
-    search = SearchRecord(supplier_id=supplier_id, id=search_id, product=request.product, criteria=request.criteria)
+    search = SearchRecord(
+        supplier_id=supplier_id, id=search_id, product=request.product, criteria=request.criteria
+    )
     search.save()
     return search
 

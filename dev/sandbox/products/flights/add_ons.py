@@ -24,12 +24,16 @@ OCCUPIED_SEAT_RATE = 0.3
 
 def get_stock_group(segment: JourneySegment) -> str:
     departure = segment.departure
-    return f"flight:{segment.airline_code}{segment.flight_no}:{departure.airport_code}:{departure.time.date()}"
+    return (
+        f"flight:{segment.airline_code}{segment.flight_no}:{departure.airport_code}:{departure.time.date()}"
+    )
 
 
 def create_insurance_add_on(is_international: bool) -> AddOn:
     price_paise = 64_900 if is_international else 19_900
-    return AddOn(code="insurance", kind=AddOnKind.INSURANCE, label="Travel insurance", price_paise=price_paise)
+    return AddOn(
+        code="insurance", kind=AddOnKind.INSURANCE, label="Travel insurance", price_paise=price_paise
+    )
 
 
 def list_seat_maps(part_index: int, journey: Journey) -> list[SeatMap]:
@@ -51,7 +55,9 @@ def list_journey_add_ons(part_index: int, journey: Journey) -> list[AddOn]:
         )
 
     add_ons = [
-        create_add_on(AddOnKind.BAGGAGE, f"Extra {weight_kg} kg", weight_kg * EXTRA_BAGGAGE_PAISE_PER_KG, None)
+        create_add_on(
+            AddOnKind.BAGGAGE, f"Extra {weight_kg} kg", weight_kg * EXTRA_BAGGAGE_PAISE_PER_KG, None
+        )
         for weight_kg in EXTRA_BAGGAGE_WEIGHTS_KG
     ]
     for seat_map in list_seat_maps(part_index, journey):
@@ -71,7 +77,9 @@ def _get_free_seat_prices(journey: Journey, seat_map: SeatMap) -> dict[str, int]
         for column in "".join(seat_map.column_groups):
             label = f"{row}{column}"
             if random.random() >= OCCUPIED_SEAT_RATE and label not in claims:
-                prices[label] = _get_seat_paise(seat_map, row, column) if journey.cabin_class is CabinClass.ECONOMY else 0
+                prices[label] = (
+                    _get_seat_paise(seat_map, row, column) if journey.cabin_class is CabinClass.ECONOMY else 0
+                )
     return prices
 
 

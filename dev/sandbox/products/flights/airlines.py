@@ -56,18 +56,25 @@ def list_airline_items() -> list[Document]:
     airlines = {
         row["iata"]: (row["name"].strip(), row["country"])
         for row in json.loads(AIRLINE_CODES_PATH.read_text(encoding="utf-8"))
-        if row["active"] == "Y" and re.fullmatch(r"[A-Z0-9]{2}", row["iata"]) and row["iata"] not in DEFUNCT_CODES
+        if row["active"] == "Y"
+        and re.fullmatch(r"[A-Z0-9]{2}", row["iata"])
+        and row["iata"] not in DEFUNCT_CODES
     }
     airlines |= {code: (name, "India") for code, name in INDIAN_REGIONAL_NAMES.items()}
     for carrier in CARRIERS:
-        airlines[carrier.code] = (carrier.name, "India" if carrier.trunk_frequency else airlines[carrier.code][1])
+        airlines[carrier.code] = (
+            carrier.name,
+            "India" if carrier.trunk_frequency else airlines[carrier.code][1],
+        )
     return [
         AirlineCatalogItem(
             code=code,
             name=name,
             country_name=country_name if country_name[:1].isalpha() else None,
             phone=f"+91 00000 {index:05d}",
-            check_in_url=None if code in CODES_WITHOUT_WEB_CHECK_IN else f"https://example.com/check-in/{code}",
+            check_in_url=None
+            if code in CODES_WITHOUT_WEB_CHECK_IN
+            else f"https://example.com/check-in/{code}",
         ).to_json_object()
         for index, (code, (name, country_name)) in enumerate(sorted(airlines.items()))
     ]

@@ -75,12 +75,18 @@ def list_fare_types(supplier_id: str, criteria: FlightCriteria, flight_index: in
     return [default_type, *(other_types[(2 * flight_index + offset) % len(other_types)] for offset in (0, 1))]
 
 
-def create_offer(criteria: FlightCriteria, flights_by_leg: dict[int, Flight], fare_type: FareType) -> ProductOffer:
+def create_offer(
+    criteria: FlightCriteria, flights_by_leg: dict[int, Flight], fare_type: FareType
+) -> ProductOffer:
     rules = FARE_RULES[fare_type]
     flights = list(flights_by_leg.values())
     adult_rupees = sum(_calculate_adult_rupees(criteria, flight, rules) for flight in flights)
-    net_paise = sum(adult_rupees * TRAVELLER_PRICE_PERCENT[type_] // 100 * 100 for type_ in criteria.traveller_types)
-    journeys = [_create_journey(criteria, index, flight, fare_type) for index, flight in flights_by_leg.items()]
+    net_paise = sum(
+        adult_rupees * TRAVELLER_PRICE_PERCENT[type_] // 100 * 100 for type_ in criteria.traveller_types
+    )
+    journeys = [
+        _create_journey(criteria, index, flight, fare_type) for index, flight in flights_by_leg.items()
+    ]
     departs_at = journeys[0].departure.time
     fee_count = criteria.seat_count * len(journeys)
     is_paired = fare_type is FareType.SPECIAL and criteria.is_return and len(journeys) == 1
@@ -101,7 +107,9 @@ def create_offer(criteria: FlightCriteria, flights_by_leg: dict[int, Flight], fa
 
 
 def _calculate_flight_distance_km(flight: Flight) -> float:
-    return calculate_distance_km(flight.segments[0].departure.airport_code, flight.segments[-1].arrival.airport_code)
+    return calculate_distance_km(
+        flight.segments[0].departure.airport_code, flight.segments[-1].arrival.airport_code
+    )
 
 
 def _calculate_adult_rupees(criteria: FlightCriteria, flight: Flight, rules: FareRules) -> int:
@@ -113,8 +121,10 @@ def _calculate_adult_rupees(criteria: FlightCriteria, flight: Flight, rules: Far
         * create_random(departure.airport_code, departure.time.date()).uniform(0.93, 1.12)
         * create_random(flight.key, departure.time).uniform(0.92, 1.25)
         * (1.1 if flight.carrier.is_full_service else 1)
-        * CABIN_PRICE_PERCENT[criteria.cabin_class] / 100
-        * rules.price_percent / 100
+        * CABIN_PRICE_PERCENT[criteria.cabin_class]
+        / 100
+        * rules.price_percent
+        / 100
     )
     return round((fixed_rupees + rupees_per_km * _calculate_flight_distance_km(flight)) * factor)
 
@@ -135,7 +145,8 @@ def _create_journey(criteria: FlightCriteria, leg_index: int, flight: Flight, fa
     rules = FARE_RULES[fare_type]
     departs_at, arrives_at = flight.segments[0].departure.time, flight.segments[-1].arrival.time
     extra_baggage = ExtraBaggage(
-        weight_kg=SMALLEST_EXTRA_BAGGAGE_KG, price_paise=SMALLEST_EXTRA_BAGGAGE_KG * EXTRA_BAGGAGE_PAISE_PER_KG
+        weight_kg=SMALLEST_EXTRA_BAGGAGE_KG,
+        price_paise=SMALLEST_EXTRA_BAGGAGE_KG * EXTRA_BAGGAGE_PAISE_PER_KG,
     )
     return Journey(
         leg_index=leg_index,
@@ -153,7 +164,9 @@ def _create_journey(criteria: FlightCriteria, leg_index: int, flight: Flight, fa
     )
 
 
-def _create_policy(departs_at: datetime, fee_rupees: int | None, fee_count: int, net_paise: int) -> list[PenaltyTier]:
+def _create_policy(
+    departs_at: datetime, fee_rupees: int | None, fee_count: int, net_paise: int
+) -> list[PenaltyTier]:
     sale_start = timedelta(days=400)
     if fee_rupees is None:
         penalties = {sale_start: net_paise}

@@ -5,7 +5,12 @@ from dev.sandbox.errors import RefusalError
 from dev.sandbox.products.base import ProductOffer, SandboxProduct, StockUnit
 from dev.sandbox.products.flights import add_ons as flight_add_ons
 from dev.sandbox.products.flights.airlines import list_airline_items
-from dev.sandbox.products.flights.fares import FARE_RULES, TRAVELLER_PRICE_PERCENT, create_offer, list_fare_types
+from dev.sandbox.products.flights.fares import (
+    FARE_RULES,
+    TRAVELLER_PRICE_PERCENT,
+    create_offer,
+    list_fare_types,
+)
 from dev.sandbox.products.flights.schedule import Flight, list_flights
 from dev.sandbox.store import Document
 from dev.sandbox.supplier.prices import create_price_lines
@@ -35,10 +40,14 @@ class SandboxFlights(SandboxProduct):
             for fare_type in list_fare_types(supplier_id, search, index)
         ]
 
-    def create_quote(self, criteria: Document, offers: list[ProductOffer], options: Document) -> dict[str, Any]:
+    def create_quote(
+        self, criteria: Document, offers: list[ProductOffer], options: Document
+    ) -> dict[str, Any]:
         search = FlightCriteria.model_validate(criteria)
         require_partners(offers)
-        details = FlightDetails(journeys=[journey for offer in offers for journey in offer.details["journeys"]])
+        details = FlightDetails(
+            journeys=[journey for offer in offers for journey in offer.details["journeys"]]
+        )
         open_journeys = {
             part_index: journey
             for part_index, journey in enumerate(details.journeys)
@@ -53,7 +62,9 @@ class SandboxFlights(SandboxProduct):
             "details": details.to_json_object(),
             "traveller_slots": [TravellerSlot(type=type_) for type_ in search.traveller_types],
             "price_lines": list_price_lines(search, offers),
-            "allowed_changes": ["cancel"] if has_block_fare else ["cancel", "partial_cancel", "reissue", "modify"],
+            "allowed_changes": ["cancel"]
+            if has_block_fare
+            else ["cancel", "partial_cancel", "reissue", "modify"],
             "required_fields": ["dob", "passport", "nationality"] if details.is_international else [],
             "add_ons": add_ons if open_journeys else [],
             "seat_maps": seat_maps,
@@ -66,7 +77,8 @@ class SandboxFlights(SandboxProduct):
         seats_by_code = {
             add_on.code: add_on
             for add_on in quote.add_ons
-            if add_on.kind is AddOnKind.SEAT and add_on.segment_index < len(journeys[add_on.part_index].segments)
+            if add_on.kind is AddOnKind.SEAT
+            and add_on.segment_index < len(journeys[add_on.part_index].segments)
         }
         return [
             StockUnit(

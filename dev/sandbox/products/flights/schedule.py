@@ -18,7 +18,16 @@ TAXI_MINUTES = 40
 MAX_DETOUR_RATIO = 1.35
 MIN_CONNECTING_CARRIER_COUNT = 2
 TRUNK_AIRPORTS = {"DEL", "BOM", "BLR", "HYD", "CCU", "MAA", "GOI", "AMD", "PNQ", "COK"}
-TERMINALS = {"DEL": "123", "BOM": "12", "BLR": "12", "MAA": "14", "AMD": "12", "DXB": "13", "SIN": "123", "LHR": "245"}
+TERMINALS = {
+    "DEL": "123",
+    "BOM": "12",
+    "BLR": "12",
+    "MAA": "14",
+    "AMD": "12",
+    "DXB": "13",
+    "SIN": "123",
+    "LHR": "245",
+}
 
 
 @dataclass(frozen=True)
