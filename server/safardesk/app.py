@@ -1,6 +1,7 @@
 """The application factory, and the lists that register each feature."""
 
 from pathlib import Path
+from typing import Any
 
 from flask import Blueprint, Flask
 from flask_compress import Compress
@@ -8,7 +9,9 @@ from flask_migrate import Migrate
 from redis import BlockingConnectionPool, Redis
 from sqlalchemy import make_url
 
-from safardesk.accounts import models as _accounts_models  # noqa: F401
+from safardesk.bookings import routes as booking_routes
+from safardesk.bookings import webhooks as supplier_webhooks
+from safardesk.bookings.tasks import BOOKING_JOB
 from safardesk.config import Settings
 from safardesk.core.celery_app import Schedules, create_celery
 from safardesk.core.error_handlers import register_error_handlers
@@ -16,15 +19,29 @@ from safardesk.core.jobs import Job
 from safardesk.extensions import db, jwt, limiter, socketio
 from safardesk.integrations.supplier.client import HttpSupplier
 from safardesk.integrations.supplier.protocol import Supplier
-from safardesk.reconciliation import models as _reconciliation_models  # noqa: F401
-from safardesk.wallet import models as _wallet_models  # noqa: F401
+from safardesk.pricing import routes as pricing_routes
+from safardesk.search import routes as search_routes
+from safardesk.search.products import ProductDefinition
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_BODY_BYTES = 1024 * 1024
 
-BLUEPRINTS: list[Blueprint] = []
+PRODUCTS: list[ProductDefinition[Any, Any]] = []
 
-JOBS: list[Job] = []
+BLUEPRINTS: list[Blueprint] = [
+    pricing_routes.blueprint,
+    search_routes.blueprint,
+    booking_routes.blueprint,
+    supplier_webhooks.blueprint,
+]
+
+SUPPLIER_EVENT_HANDLERS: dict[str, supplier_webhooks.SupplierEventHandler] = {
+    "order.updated": supplier_webhooks.handle_order_updated,
+}
+
+JOBS: list[Job] = [
+    BOOKING_JOB,
+]
 
 SCHEDULES: Schedules = {}
 
@@ -57,6 +74,8 @@ def create_app(settings: Settings) -> Flask:
         celery=create_celery(app, settings.redis_url, SCHEDULES),
         jobs={job.model.__tablename__: job for job in JOBS},
         suppliers={supplier.id: supplier for supplier in suppliers},
+        supplier_event_handlers=SUPPLIER_EVENT_HANDLERS,
+        products={definition.product: definition for definition in PRODUCTS},
     )
 
     db.init_app(app)

@@ -1,4 +1,5 @@
 from decimal import ROUND_HALF_UP, Decimal
+from itertools import accumulate, pairwise
 
 
 def round_to_paise(amount_paise: Decimal) -> int:
@@ -19,3 +20,10 @@ def format_paise(amount_paise: int) -> str:
     sign = "−" if amount_paise < 0 else ""
     fraction = f".{paise:02d}" if paise else ""
     return f"{sign}₹{','.join(groups)}{fraction}"
+
+
+def allocate_paise(amount_paise: int, weights: list[int]) -> list[int]:
+    """Split `amount_paise` in proportion to `weights`, into shares that add up to it exactly."""
+    total_weight = sum(weights)
+    boundaries = [amount_paise * weight_sum // total_weight for weight_sum in accumulate(weights, initial=0)]
+    return [end - start for start, end in pairwise(boundaries)]

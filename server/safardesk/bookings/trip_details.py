@@ -1,0 +1,33 @@
+"""Keeps a booking's summary columns and its product's tables in step with its details."""
+
+from typing import Any
+
+from safardesk.bookings.models import Booking, BookingDate
+from safardesk.integrations.supplier.offers import AddOn
+from safardesk.search.products import get_product_definition
+
+
+def set_trip_details(booking: Booking, details: Any) -> None:
+    """`details` is an instance of the product's details model."""
+    trip = get_product_definition(booking.product).summarize_trip(details)
+    booking.details = details.to_json_object()
+    booking.title = trip.title
+    booking.caption = trip.caption
+    booking.starts_at = trip.starts_at
+    booking.travel_date = trip.travel_dates[0]
+    booking.last_travel_date = trip.last_travel_date
+    existing_dates = {row.travel_date: row for row in booking.dates}
+    booking.dates = [
+        existing_dates.get(travel_date) or BookingDate(agency_id=booking.agency_id, travel_date=travel_date)
+        for travel_date in sorted(set(trip.travel_dates))
+    ]
+
+
+def store_product_rows(booking: Booking) -> None:
+    definition = get_product_definition(booking.product)
+    definition.store_details(
+        booking.id,
+        definition.details_model.model_validate(booking.details),
+        [AddOn.model_validate(add_on) for add_on in booking.add_ons if not add_on.is_failed],
+        definition.extras_model.model_validate(booking.extras),
+    )

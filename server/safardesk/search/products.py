@@ -1,0 +1,81 @@
+"""What a product tells the one search and booking pipeline about itself."""
+
+from abc import ABC, abstractmethod
+from dataclasses import dataclass
+from datetime import date, datetime
+from typing import Any, Generic, TypeVar, cast
+from uuid import UUID
+
+from flask import current_app
+
+from safardesk.core.errors import InvalidFieldsError
+from safardesk.core.model import JsonObject
+from safardesk.core.product import Product
+from safardesk.core.schema import Schema
+from safardesk.integrations.supplier.offers import AddOn
+from safardesk.integrations.supplier.orders import OrderTraveller
+from safardesk.search.schemas import Offer
+
+CriteriaT = TypeVar("CriteriaT", bound=Schema)
+DetailsT = TypeVar("DetailsT", bound=Schema)
+
+
+class NoFields(Schema):
+    pass
+
+
+@dataclass(frozen=True)
+class TripSummary:
+    """How a booking appears in lists, the calendar and the ledger."""
+
+    title: str  # "Delhi to Mumbai"
+    caption: str  # "06:15" or "3 nights"
+    starts_at: datetime
+    # Local dates that get a dot in the calendar, in order.
+    travel_dates: list[date]
+    # Ages and passport validity are measured on this date.
+    last_travel_date: date
+    is_passport_required: bool = False
+
+
+class ProductDefinition(ABC, Generic[CriteriaT, DetailsT]):
+    product: Product
+    criteria_model: type[CriteriaT]
+    # The `details` of offers, quotes, supplier orders and bookings.
+    details_model: type[DetailsT]
+    # Choices that change a quote's price, such as bus seats.
+    options_model: type[Schema] = NoFields
+    # Fields of a hold that leave the price alone, such as special requests.
+    extras_model: type[Schema] = NoFields
+
+    @abstractmethod
+    def count_travellers(self, criteria: CriteriaT) -> int:
+        """Count the adults and children that an offer's price covers, for a `per_pax` markup."""
+
+    @abstractmethod
+    def summarize_trip(self, details: DetailsT) -> TripSummary: ...
+
+    def build_supplier_criteria(self, criteria: CriteriaT, supplier_id: str) -> JsonObject | None:
+        """Return what to ask this supplier, or None to leave it out of the search."""
+        return criteria.to_json_object()
+
+    def prepare_offers(self, agency_id: UUID, criteria: CriteriaT, offers: list[Offer]) -> list[Offer]:
+        """Record, filter or enrich one supplier's priced offers before the app receives them."""
+        return offers
+
+    def validate_hold(
+        self, agency_id: UUID, details: DetailsT, travellers: list[OrderTraveller], extras: Any
+    ) -> dict[str, str]:
+        """Return the product's own field errors, by path within the hold item."""
+        return {}
+
+    def store_details(self, booking_id: UUID, details: DetailsT, add_ons: list[AddOn], extras: Any) -> None:
+        """Write the product's own tables. Called at the hold, and again when the details change."""
+        return
+
+
+def get_product_definition(product: Product) -> ProductDefinition[Any, Any]:
+    definitions = cast(dict[Product, ProductDefinition[Any, Any]], current_app.extensions["products"])
+    if product not in definitions:
+        raise InvalidFieldsError({"product": "not_searchable"})
+    return definitions[product]
