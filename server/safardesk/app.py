@@ -20,19 +20,24 @@ from safardesk.extensions import db, jwt, limiter, socketio
 from safardesk.integrations.supplier.client import HttpSupplier
 from safardesk.integrations.supplier.protocol import Supplier
 from safardesk.pricing import routes as pricing_routes
+from safardesk.products.flights import routes as flight_routes
+from safardesk.products.flights.definition import FlightDefinition
 from safardesk.search import routes as search_routes
 from safardesk.search.products import ProductDefinition
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_BODY_BYTES = 1024 * 1024
 
-PRODUCTS: list[ProductDefinition[Any, Any]] = []
+PRODUCTS: list[ProductDefinition[Any, Any]] = [
+    FlightDefinition(),
+]
 
 BLUEPRINTS: list[Blueprint] = [
     pricing_routes.blueprint,
     search_routes.blueprint,
     booking_routes.blueprint,
     supplier_webhooks.blueprint,
+    flight_routes.blueprint,
 ]
 
 SUPPLIER_EVENT_HANDLERS: dict[str, supplier_webhooks.SupplierEventHandler] = {
