@@ -5,7 +5,7 @@ import os
 from base64 import b64encode
 from pathlib import Path
 
-from safardesk.config import Settings, SupplierSettings
+from safardesk.config import BankAccountSettings, MailSettings, Settings, SmsSettings, SupplierSettings
 from safardesk.core.product import Product
 
 DEV_HOST = os.environ.get("DEV_HOST", "localhost")
@@ -59,4 +59,21 @@ def create_settings(
         gateway_url=f"{sandbox_url}/gateway",
         gateway_api_key=SANDBOX_API_KEY,
         gateway_webhook_secret=SANDBOX_WEBHOOK_SECRET,
+        bank_account=BankAccountSettings(
+            account_name="Safardesk Travel Services",
+            account_number="000012345678",
+            ifsc="SBOX0000001",
+            bank_name="Sandbox Bank, Fort branch",
+        ),
+        sms=SmsSettings(
+            url=f"{sandbox_url}/cgi-bin/sendsms", username="safardesk", password=SANDBOX_API_KEY, sender_id="SAFRDK"
+        ),
+        mail=MailSettings(
+            host="127.0.0.1", port=SMTP_PORT, uses_starttls=False, sender_address="no-reply@safardesk.example"
+        ),
+        app_link_url=f"http://{DEV_HOST}:{PREVIEW_PORT}/",
+        # Every request of a test run comes from one address.
+        auth_address_limit="1000/minute",
+        auth_account_limit="100/minute",
+        is_cookie_secure=False,
     )

@@ -17,6 +17,31 @@ class SupplierSettings(BaseModel):
     products: list[Product]
 
 
+class SmsSettings(BaseModel):
+    url: str = Field(description="Kannel's sendsms URL")
+    username: str
+    password: SecretStr
+    sender_id: str
+    dlt_entity_id: str = ""
+    dlt_template_ids: dict[str, str] = Field({}, description="DLT template id by template name")
+
+
+class MailSettings(BaseModel):
+    host: str
+    port: int = 587
+    uses_starttls: bool = True
+    username: str = ""
+    password: SecretStr = SecretStr("")
+    sender_address: str
+
+
+class BankAccountSettings(BaseModel):
+    account_name: str
+    account_number: str
+    ifsc: str
+    bank_name: str
+
+
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
@@ -32,6 +57,16 @@ class Settings(BaseSettings):
     gateway_url: str
     gateway_api_key: SecretStr
     gateway_webhook_secret: SecretStr
+    bank_account: BankAccountSettings
+
+    sms: SmsSettings
+    mail: MailSettings
+
+    trusted_proxy_count: int = Field(0, ge=0, description="Proxies that append to X-Forwarded-For")
+    auth_address_limit: str = "30/minute;300/hour"
+    auth_account_limit: str = "10/15 minutes"
+    sms_code_limit: str = "5/hour"
+    is_cookie_secure: bool = True
 
 
 def get_settings() -> Settings:

@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 from datetime import timedelta
-from functools import wraps
+from functools import partial, wraps
 from typing import Any, cast
 from uuid import UUID, uuid4
 
@@ -10,13 +10,14 @@ from flask import g, request
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, delete, select
 
-from safardesk.accounts.models import Role, User, UserSession
+from safardesk.accounts.models import Role, SessionSocket, User, UserSession
 from safardesk.core.api import View
 from safardesk.core.clock import get_now
 from safardesk.core.errors import ForbiddenError, UnauthorizedError
-from safardesk.extensions import db
+from safardesk.extensions import db, socketio
+from safardesk.core.database import run_after_commit
 
 SESSION_DURATION = timedelta(days=30)
 
@@ -30,13 +31,32 @@ def create_session_token(user: User) -> str:
     return token
 
 
-def authenticate_token(token: str) -> tuple[User, UUID]:
-    """Return the token's user and session id, or raise a 401."""
+def revoke_sessions(*conditions: ColumnElement[bool]) -> None:
+    """Delete the matching sessions, and close their sockets after the caller's commit."""
+    # The lock makes a socket that is connecting now either appear below or fail its insert.
+    session_ids = db.session.scalars(select(UserSession.id).where(*conditions).with_for_update()).all()
+    sockets = select(SessionSocket.socket_id).where(SessionSocket.session_id.in_(session_ids))
+    for socket_id in db.session.scalars(sockets):
+        run_after_commit(partial(socketio.server.disconnect, socket_id))
+    db.session.execute(delete(UserSession).where(UserSession.id.in_(session_ids)))
+
+
+def get_bearer_token() -> str:
+    return request.headers.get("Authorization", "").removeprefix("Bearer ")
+
+
+def decode_token_id(token: str) -> UUID:
     try:
-        session_id = UUID(decode_token(token)["jti"])
+        return UUID(decode_token(token)["jti"])
     except (PyJWTError, JWTExtendedException) as error:
         raise UnauthorizedError("session token is missing, malformed or expired") from error
-    user = db.session.scalar(select(User).join(UserSession).where(UserSession.id == session_id))
+
+
+def authenticate_token(token: str) -> tuple[User, UUID]:
+    """Return the token's user and session id, or raise a 401."""
+    session_id = decode_token_id(token)
+    statement = select(User).join(UserSession).where(UserSession.id == session_id, User.removed_at.is_(None))
+    user = db.session.scalar(statement)
     if user is None:
         raise UnauthorizedError("session was revoked")
     return user, session_id
@@ -48,8 +68,7 @@ def require_user(*roles: Role) -> Callable[[View], View]:
     def decorate_view(view: View) -> View:
         @wraps(view)
         def run_guarded_view(**path_arguments: Any) -> Any:
-            token = request.headers.get("Authorization", "").removeprefix("Bearer ")
-            g.user, g.session_id = authenticate_token(token)
+            g.user, g.session_id = authenticate_token(get_bearer_token())
             if roles and g.user.role not in roles:
                 raise ForbiddenError(f"user has role={g.user.role}, expected {' or '.join(roles)}")
             return view(**path_arguments)

@@ -79,3 +79,5 @@ PassportNumber = Annotated[
     ShortText, _create_identifier_validator(PASSPORT_NUMBER_PATTERN, "invalid_passport")
 ]
 CountryCode = Annotated[str, Field(pattern=r"^[A-Z]{2}$")]
+# A GST state code.
+StateCode = Annotated[str, Field(pattern=r"^(0[1-9]|[12][0-9]|3[0-8]|97)$")]
