@@ -71,7 +71,6 @@ def create_settings(
         mail=MailSettings(
             host="127.0.0.1", port=SMTP_PORT, uses_starttls=False, sender_address="no-reply@safardesk.example"
         ),
-        app_link_url=f"http://{DEV_HOST}:{PREVIEW_PORT}/",
         # Every request of a test run comes from one address.
         auth_address_limit="1000/minute",
         auth_account_limit="100/minute",
