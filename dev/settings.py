@@ -18,6 +18,7 @@ DATABASE_URL = os.environ.get("DATABASE_URL", f"postgresql://{getpass.getuser()}
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379/0")
 DATA_DIRECTORY = Path(__file__).parent.parent / ".dev-data" / str(PREVIEW_PORT)
 
+ADMIN_TOTP_SECRET = "SAFARDESKSANDBOXSAFARDESKSANDBOX"
 SANDBOX_API_KEY = "sandbox-api-key"
 SANDBOX_WEBHOOK_SECRET = "whsec_" + b64encode(b"sandbox-webhook-secret-for-dev").decode()
 SUPPLIER_PRODUCTS = {
@@ -39,6 +40,7 @@ def create_settings(
     database_url: str = DATABASE_URL,
     redis_url: str = REDIS_URL,
     sandbox_url: str = SANDBOX_URL,
+    smtp_port: int = SMTP_PORT,
     data_directory: Path = DATA_DIRECTORY,
 ) -> Settings:
     return Settings(
@@ -66,10 +68,13 @@ def create_settings(
             bank_name="Sandbox Bank, Fort branch",
         ),
         sms=SmsSettings(
-            url=f"{sandbox_url}/cgi-bin/sendsms", username="safardesk", password=SANDBOX_API_KEY, sender_id="SAFRDK"
+            url=f"{sandbox_url}/cgi-bin/sendsms",
+            username="safardesk",
+            password=SANDBOX_API_KEY,
+            sender_id="SAFRDK",
         ),
         mail=MailSettings(
-            host="127.0.0.1", port=SMTP_PORT, uses_starttls=False, sender_address="no-reply@safardesk.example"
+            host="127.0.0.1", port=smtp_port, uses_starttls=False, sender_address="no-reply@safardesk.example"
         ),
         # Every request of a test run comes from one address.
         auth_address_limit="1000/minute",

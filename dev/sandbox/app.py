@@ -6,6 +6,9 @@ from pathlib import Path
 from flask import Blueprint, Flask
 
 from dev.sandbox.errors import register_error_handlers
+from dev.sandbox.gateway import checkout
+from dev.sandbox.gateway import routes as gateway_routes
+from dev.sandbox.inbox import routes as inbox_routes
 from dev.sandbox.outbox import Outbox
 from dev.sandbox.state import SandboxState
 from dev.sandbox.store import Store
@@ -13,6 +16,9 @@ from dev.sandbox.supplier import control as supplier_control
 from dev.sandbox.supplier import routes as supplier_routes
 
 BLUEPRINTS: list[Blueprint] = [
+    gateway_routes.blueprint,
+    checkout.blueprint,
+    inbox_routes.blueprint,
     supplier_routes.blueprint,
     supplier_control.blueprint,
 ]

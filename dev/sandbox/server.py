@@ -10,8 +10,9 @@ from gevent.pool import Pool
 from gevent.pywsgi import WSGIServer
 
 from dev.sandbox.app import PERIODIC_TASKS, create_sandbox
+from dev.sandbox.inbox.smtp import start_smtp_server
 from dev.sandbox.state import get_state
-from dev.settings import API_URL, DATA_DIRECTORY, DEV_HOST, SANDBOX_URL
+from dev.settings import API_URL, DATA_DIRECTORY, DEV_HOST, SANDBOX_URL, SMTP_PORT
 
 TASK_INTERVAL_SECONDS = 0.2
 WEBHOOK_CONCURRENCY = 20
@@ -47,6 +48,7 @@ def run_server() -> None:
     app = create_sandbox(data_directory=DATA_DIRECTORY, public_url=SANDBOX_URL)
     for task in [deliver_due_webhooks, *PERIODIC_TASKS]:
         Thread(target=repeat_task, args=(app, task), daemon=True).start()
+    start_smtp_server(app.extensions["sandbox"].store, SMTP_PORT)
     server = WSGIServer((DEV_HOST, urlsplit(SANDBOX_URL).port), app, backlog=2048, log=None)
     with suppress(KeyboardInterrupt):
         server.serve_forever()

@@ -1,29 +1,43 @@
 """The application factory, and the lists that register each feature."""
 
+from datetime import timedelta
 from pathlib import Path
 from typing import Any
 
 from flask import Blueprint, Flask
 from flask_compress import Compress
+from flask_mail import Mail
 from flask_migrate import Migrate
 from redis import BlockingConnectionPool, Redis
 from sqlalchemy import make_url
+from werkzeug.middleware.proxy_fix import ProxyFix
 
+from safardesk.accounts import auth_routes
+from safardesk.accounts import routes as account_routes
+from safardesk.accounts.registration import delete_expired_credentials
+from safardesk.accounts.sockets import register_socket_handlers
+from safardesk.admin.console import register_admin_console
 from safardesk.bookings import routes as booking_routes
 from safardesk.bookings import webhooks as supplier_webhooks
+from safardesk.bookings.payment import pay_after_top_up
 from safardesk.bookings.tasks import BOOKING_JOB
 from safardesk.config import Settings
 from safardesk.core.celery_app import Schedules, create_celery
 from safardesk.core.error_handlers import register_error_handlers
 from safardesk.core.jobs import Job
 from safardesk.extensions import db, jwt, limiter, socketio
+from safardesk.integrations.gateway import HttpPaymentGateway
+from safardesk.integrations.sms import KannelSmsSender
 from safardesk.integrations.supplier.client import HttpSupplier
 from safardesk.integrations.supplier.protocol import Supplier
+from safardesk.messages.service import MESSAGE_JOB
 from safardesk.pricing import routes as pricing_routes
 from safardesk.products.flights import routes as flight_routes
 from safardesk.products.flights.definition import FlightDefinition
 from safardesk.search import routes as search_routes
 from safardesk.search.products import ProductDefinition
+from safardesk.wallet import routes as wallet_routes
+from safardesk.wallet.top_ups import create_top_up_job
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_BODY_BYTES = 1024 * 1024
@@ -33,6 +47,9 @@ PRODUCTS: list[ProductDefinition[Any, Any]] = [
 ]
 
 BLUEPRINTS: list[Blueprint] = [
+    auth_routes.blueprint,
+    account_routes.blueprint,
+    wallet_routes.blueprint,
     pricing_routes.blueprint,
     search_routes.blueprint,
     booking_routes.blueprint,
@@ -46,9 +63,13 @@ SUPPLIER_EVENT_HANDLERS: dict[str, supplier_webhooks.SupplierEventHandler] = {
 
 JOBS: list[Job] = [
     BOOKING_JOB,
+    MESSAGE_JOB,
+    create_top_up_job(pay_after_top_up),
 ]
 
-SCHEDULES: Schedules = {}
+SCHEDULES: Schedules = {
+    delete_expired_credentials: timedelta(hours=1),
+}
 
 
 def create_app(settings: Settings) -> Flask:
@@ -75,6 +96,8 @@ def create_app(settings: Settings) -> Flask:
     suppliers: list[Supplier] = [HttpSupplier(supplier) for supplier in settings.suppliers]
     app.extensions.update(
         settings=settings,
+        gateway=HttpPaymentGateway(settings.gateway_url, settings.gateway_api_key),
+        sms_sender=KannelSmsSender(settings.sms),
         redis=Redis(connection_pool=redis_pool),
         celery=create_celery(app, settings.redis_url, SCHEDULES),
         jobs={job.model.__tablename__: job for job in JOBS},
@@ -91,8 +114,13 @@ def create_app(settings: Settings) -> Flask:
     socketio.init_app(app, message_queue=settings.redis_url, channel=channel, async_mode="threading")
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Compress(app)
+    Mail(app)
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 
     register_error_handlers(app)
+    register_socket_handlers(socketio)
+    register_admin_console(app, settings)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     return app

@@ -35,6 +35,7 @@ def app(tmp_path_factory, sandbox):
         database_url=database_url,
         redis_url=get_test_redis_url(),
         sandbox_url=sandbox.url,
+        smtp_port=sandbox.smtp_port,
         data_directory=tmp_path_factory.mktemp("data"),
     )
     app = create_app(settings)

@@ -76,7 +76,9 @@ def _get_webhook_rule(order: Order) -> WebhookRule:
     return WebhookRule.model_validate(document or {})
 
 
-def record_payment(reference: str, method: PaymentMethod | None, failure_reason: str | None) -> GatewayPayment:
+def record_payment(
+    reference: str, method: PaymentMethod | None, failure_reason: str | None
+) -> GatewayPayment:
     """Record an attempt, captured unless it has a `failure_reason`, and queue its webhook."""
     with get_store().lock():
         order = get_order(reference)
@@ -91,7 +93,9 @@ def record_payment(reference: str, method: PaymentMethod | None, failure_reason:
         )
         order.payments.append(payment)
         rule = _get_webhook_rule(order)
-        reported_payment = payment.model_copy(update={"amount_paise": rule.amount_paise or order.amount_paise})
+        reported_payment = payment.model_copy(
+            update={"amount_paise": rule.amount_paise or order.amount_paise}
+        )
         events = [GatewayEvent(type=f"payment.{payment.status}", data=reported_payment)] * rule.copy_count
         if rule.mode == "hold":
             order.held_events += events

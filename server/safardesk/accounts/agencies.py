@@ -1,12 +1,13 @@
 from uuid import UUID
 
-from safardesk.accounts.models import Agency, KycStatus, Role, User
 from sqlalchemy import select
+
+from safardesk.accounts.models import Agency, KycStatus, Role, User
+from safardesk.core.database import lock_row
+from safardesk.core.errors import ForbiddenError, InvalidTransitionError
 from safardesk.core.events import emit_after_commit
 from safardesk.extensions import db
 from safardesk.messages.service import queue_email
-from safardesk.core.database import lock_row
-from safardesk.core.errors import ForbiddenError, InvalidTransitionError
 
 
 def lock_agency(agency_id: UUID) -> Agency:

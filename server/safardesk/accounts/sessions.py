@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 from datetime import timedelta
-from functools import partial, wraps
+from functools import wraps
 from typing import Any, cast
 from uuid import UUID, uuid4
 
@@ -16,8 +16,8 @@ from safardesk.accounts.models import Role, SessionSocket, User, UserSession
 from safardesk.core.api import View
 from safardesk.core.clock import get_now
 from safardesk.core.errors import ForbiddenError, UnauthorizedError
-from safardesk.extensions import db, socketio
-from safardesk.core.database import run_after_commit
+from safardesk.core.events import disconnect_after_commit
+from safardesk.extensions import db
 
 SESSION_DURATION = timedelta(days=30)
 
@@ -37,7 +37,7 @@ def revoke_sessions(*conditions: ColumnElement[bool]) -> None:
     session_ids = db.session.scalars(select(UserSession.id).where(*conditions).with_for_update()).all()
     sockets = select(SessionSocket.socket_id).where(SessionSocket.session_id.in_(session_ids))
     for socket_id in db.session.scalars(sockets):
-        run_after_commit(partial(socketio.server.disconnect, socket_id))
+        disconnect_after_commit(socket_id)
     db.session.execute(delete(UserSession).where(UserSession.id.in_(session_ids)))
 
 

@@ -38,7 +38,9 @@ def invite_user(agency_id: UUID, invitation: TeamUserInvitation) -> User:
         email=invitation.email,
     )
     add_user(user)
-    text = f'{agency.name} added you to Safardesk. Open the app and tap "Forgot password?" to set your password.'
+    text = (
+        f'{agency.name} added you to Safardesk. Open the app and tap "Forgot password?" to set your password.'
+    )
     queue_sms(user.mobile, text, template_name="team_invitation")
     queue_email(user.email, f"Join {agency.name} on Safardesk", text, reply_to=agency.email)
     db.session.commit()

@@ -119,7 +119,9 @@ class RecordView(ConsoleView, Generic[RowT]):
     @expose("/<uuid:row_id>/uploads/<uuid:upload_id>")
     def show_upload(self, row_id: UUID, upload_id: UUID) -> Response:
         uploads = self.list_uploads(get_row(self.model, row_id)).values()
-        return send_upload(next((item for item in uploads if item and item.id == upload_id), None) or abort(404))
+        return send_upload(
+            next((item for item in uploads if item and item.id == upload_id), None) or abort(404)
+        )
 
     @expose("/<uuid:row_id>/actions/<action_name>", methods=("GET", "POST"))
     def run_action(self, row_id: UUID, action_name: str) -> ResponseReturnValue:
@@ -133,7 +135,9 @@ class RecordView(ConsoleView, Generic[RowT]):
 
     @expose("/actions/<action_name>", methods=("GET", "POST"))
     def run_list_action(self, action_name: str) -> ResponseReturnValue:
-        return self._handle_action_form(_get_action(self.list_actions, action_name), None, url_for(".list_records"))
+        return self._handle_action_form(
+            _get_action(self.list_actions, action_name), None, url_for(".list_records")
+        )
 
     def _handle_action_form(self, action: Action, row: RowT | None, return_url: str) -> ResponseReturnValue:
         form = action.form_class(obj=row if action.is_prefilled else None)
@@ -153,7 +157,9 @@ class RecordView(ConsoleView, Generic[RowT]):
             "action.html", action=action, form=form, subject_label=subject_label, return_url=return_url
         )
 
-    def _build_audit_entry(self, action: Action, row: RowT | None, label: str, form: ReasonForm) -> AuditEntry:
+    def _build_audit_entry(
+        self, action: Action, row: RowT | None, label: str, form: ReasonForm
+    ) -> AuditEntry:
         fields = [field for field in form if field.name not in ("reason", "csrf_token")]
         return AuditEntry(
             admin_email=current_user.email,

@@ -55,6 +55,8 @@ def send_email(
     except smtplib.SMTPRecipientsRefused as error:
         is_permanent = all(status >= 500 for status, _ in error.recipients.values())
         outcome_message = "SMTP server refused the recipient"
-        raise IntegrationError(outcome_message, outcome="not_applied" if is_permanent else "unknown") from None
+        raise IntegrationError(
+            outcome_message, outcome="not_applied" if is_permanent else "unknown"
+        ) from None
     except OSError as error:
         raise IntegrationError(f"SMTP delivery failed with {type(error).__name__}") from error

@@ -66,7 +66,9 @@ def _deliver_message(message: OutboundMessage) -> None:
         message.body,
         sender_name=message.sender_name,
         reply_to=message.reply_to,
-        attachments=[Attachment(upload.file_name, upload.content_type, read_upload(upload))] if upload else [],
+        attachments=[Attachment(upload.file_name, upload.content_type, read_upload(upload))]
+        if upload
+        else [],
     )
 
 

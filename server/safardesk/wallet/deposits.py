@@ -16,7 +16,13 @@ from safardesk.extensions import db
 from safardesk.uploads.service import get_agency_upload
 from safardesk.wallet.entries import add_pending_entry, lock_source_entry, reject_pending_entry
 from safardesk.wallet.ledger import post_ledger_entry
-from safardesk.wallet.models import DepositClaim, DepositMethod, LedgerEntry, LedgerEntryState, LedgerEntryType
+from safardesk.wallet.models import (
+    DepositClaim,
+    DepositMethod,
+    LedgerEntry,
+    LedgerEntryState,
+    LedgerEntryType,
+)
 from safardesk.wallet.schemas import DepositClaimPage, DepositClaimRequest, DepositClaimResponse
 
 DEPOSIT_LABELS = {
@@ -30,7 +36,9 @@ def create_deposit_claim(user: User, identity: RequestIdentity, request: Deposit
     agency = lock_agency(user.agency_id)
     if claim := find_replayed_row(DepositClaim, identity):
         return claim
-    earlier_claims = select(DepositClaim.id).filter_by(agency_id=agency.id, bank_reference=request.bank_reference)
+    earlier_claims = select(DepositClaim.id).filter_by(
+        agency_id=agency.id, bank_reference=request.bank_reference
+    )
     if db.session.scalar(earlier_claims.where(DepositClaim.state != LedgerEntryState.REJECTED)):
         raise InvalidFieldsError({"bankReference": "reference_claimed"})
     claim = DepositClaim(
@@ -89,6 +97,8 @@ def reject_deposit_claim(claim_id: UUID, reason: str) -> None:
     claim.state = LedgerEntryState.REJECTED
     claim.rejection_reason = reason
     reject_pending_entry(lock_source_entry(claim.id, LedgerEntryType.CASH_DEPOSIT))
-    body = f"We could not credit {format_paise(claim.amount_paise)} (reference {claim.bank_reference}): {reason}"
+    body = (
+        f"We could not credit {format_paise(claim.amount_paise)} (reference {claim.bank_reference}): {reason}"
+    )
     queue_owner_email(agency, "Your deposit was not credited", body)
     db.session.commit()

@@ -27,7 +27,12 @@ def test_pdf_is_refused_as_a_logo(client):
 
 
 def test_invoice_header_is_saved(client):
-    body = {"address": "12 Fort Road", "stateCode": "27", "phone": "022 2261 0000", "email": "desk@example.com"}
+    body = {
+        "address": "12 Fort Road",
+        "stateCode": "27",
+        "phone": "022 2261 0000",
+        "email": "desk@example.com",
+    }
     client.put("/agency/branding", body | {"invoiceHeader": "IATA 1234567"})
 
     assert get_json(client.get("/agency/branding"))["invoiceHeader"] == "IATA 1234567"
@@ -36,7 +41,11 @@ def test_invoice_header_is_saved(client):
 def test_invited_user_sets_a_password_with_a_code(client, sandbox):
     get_json(client.post("/agency/users", INVITATION))
     ApiClient().post("/auth/forgot-password", {"identifier": "9811122233"})
-    body = {"identifier": "9811122233", "code": read_code(sandbox, "+919811122233"), "password": "new password"}
+    body = {
+        "identifier": "9811122233",
+        "code": read_code(sandbox, "+919811122233"),
+        "password": "new password",
+    }
 
     assert get_json(ApiClient().post("/auth/reset-password", body))["user"]["role"] == "staff"
 

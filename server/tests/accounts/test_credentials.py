@@ -73,13 +73,17 @@ def test_reset_code_works_once(sandbox):
 def test_password_change_ends_only_other_sessions(client, owner):
     other_client = ApiClient(owner)
 
-    get_json(client.post("/auth/change-password", {"currentPassword": PASSWORD, "newPassword": "new password"}))
+    get_json(
+        client.post("/auth/change-password", {"currentPassword": PASSWORD, "newPassword": "new password"})
+    )
 
     assert (client.get("/me").status_code, other_client.get("/me").status_code) == (200, 401)
 
 
 def test_password_change_needs_the_current_password(client):
-    response = client.post("/auth/change-password", {"currentPassword": "wrong", "newPassword": "new password"})
+    response = client.post(
+        "/auth/change-password", {"currentPassword": "wrong", "newPassword": "new password"}
+    )
 
     assert response.json["details"]["fields"] == {"currentPassword": "wrong_password"}
 

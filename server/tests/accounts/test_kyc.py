@@ -14,7 +14,12 @@ def agency():
 
 
 def submit_kyc(client, **fields):
-    body = {"pan": "aapfu0939f", "address": "12 Fort Road", "stateCode": "27", "panUploadId": create_upload_id(client)}
+    body = {
+        "pan": "aapfu0939f",
+        "address": "12 Fort Road",
+        "stateCode": "27",
+        "panUploadId": create_upload_id(client),
+    }
     return client.put("/agency/kyc", body | fields)
 
 
@@ -37,7 +42,9 @@ def test_gstin_needs_its_certificate_and_the_same_pan(client, gstin, expected_fi
 def test_another_agency_upload_cannot_be_attached(client):
     upload_id = create_upload_id(ApiClient(create_user(create_agency())))
 
-    assert submit_kyc(client, panUploadId=upload_id).json["details"]["fields"] == {"panUploadId": "unknown_upload"}
+    assert submit_kyc(client, panUploadId=upload_id).json["details"]["fields"] == {
+        "panUploadId": "unknown_upload"
+    }
 
 
 def test_approval_activates_the_agency(client, agency):

@@ -34,7 +34,10 @@ def test_verified_registration_is_an_owner_pending_kyc(visitor, sandbox):
     profile = get_json(visitor.get("/me"))
 
     assert (profile["user"]["role"], profile["user"]["email"]) == ("owner", "asha@example.com")
-    assert (profile["agency"]["kycStatus"], profile["agency"]["kycReviewState"]) == ("pending_kyc", "not_submitted")
+    assert (profile["agency"]["kycStatus"], profile["agency"]["kycReviewState"]) == (
+        "pending_kyc",
+        "not_submitted",
+    )
 
 
 def test_unverified_token_opens_no_account(visitor):

@@ -43,7 +43,9 @@ def test_command_creates_a_user_who_can_sign_in(app):
     arguments = ["admin", "create-user", "new@example.com", "--password", "a long password"]
     secret = app.test_cli_runner().invoke(args=arguments).output.split("secret=")[1].split("&")[0]
 
-    response = ConsoleClient().sign_in(email="new@example.com", password="a long password", code=TOTP(secret).now())
+    response = ConsoleClient().sign_in(
+        email="new@example.com", password="a long password", code=TOTP(secret).now()
+    )
 
     assert response.request.path == "/admin/"
 

@@ -21,7 +21,11 @@ def test_action_is_audited_with_who_and_why(run_action):
     run_action("suspend", reason="Chargebacks")
 
     entry = db.session.scalars(select(AuditEntry)).one()
-    assert (entry.admin_email, entry.action, entry.reason) == ("ops@example.com", "Agencies: Suspend", "Chargebacks")
+    assert (entry.admin_email, entry.action, entry.reason) == (
+        "ops@example.com",
+        "Agencies: Suspend",
+        "Chargebacks",
+    )
 
 
 def test_action_needs_a_reason(run_action, agency):

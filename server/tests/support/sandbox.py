@@ -1,6 +1,7 @@
 """The sandbox on a loopback port in a thread, so that time-machine moves its clock too."""
 
 import logging
+import socket
 from threading import Thread
 
 from flask import current_app
@@ -8,6 +9,12 @@ from pydantic.alias_generators import to_camel
 from werkzeug.serving import make_server
 
 from dev.sandbox.app import create_sandbox
+from dev.sandbox.inbox.smtp import start_smtp_server
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
 
 
 class Sandbox:
@@ -17,6 +24,8 @@ class Sandbox:
         self.url = f"http://127.0.0.1:{self.server.port}"
         self.app = create_sandbox(data_directory=data_directory, public_url=self.url, has_latency=False)
         self.state = self.app.extensions["sandbox"]
+        self.smtp_port = find_free_port()
+        start_smtp_server(self.state.store, self.smtp_port)
         Thread(target=self.server.serve_forever, daemon=True).start()
 
     def reset(self):

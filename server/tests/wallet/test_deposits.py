@@ -63,6 +63,8 @@ def test_ledger_dates_are_indian_dates(owner, agency, time_machine):
         time_machine.move_to(datetime.fromisoformat(instant).timestamp())
         credit_agency(agency, amount_paise)
 
-    entries = get_json(ApiClient(owner).get("/ledger-entries", fromDate="2027-01-12", toDate="2027-01-12"))["items"]
+    entries = get_json(ApiClient(owner).get("/ledger-entries", fromDate="2027-01-12", toDate="2027-01-12"))[
+        "items"
+    ]
 
     assert [entry["amountPaise"] for entry in entries] == [2]

@@ -94,9 +94,15 @@ def test_order_paid_twice_credits_both_payments(agency, sandbox, top_up_id):
 
 def test_webhook_with_a_wrong_signature_is_refused(agency, sandbox, top_up_id):
     pay_at_gateway(sandbox, top_up_id)
-    headers = {"webhook-id": "1", "webhook-timestamp": int(get_now().timestamp()), "webhook-signature": "v1,AAAA"}
+    headers = {
+        "webhook-id": "1",
+        "webhook-timestamp": int(get_now().timestamp()),
+        "webhook-signature": "v1,AAAA",
+    }
 
-    response = ApiClient().send("POST", "/webhooks/gateway", data=sandbox.list_webhooks()[0]["body"], headers=headers)
+    response = ApiClient().send(
+        "POST", "/webhooks/gateway", data=sandbox.list_webhooks()[0]["body"], headers=headers
+    )
 
     assert (response.status_code, get_balance_paise(agency)) == (401, 0)
 

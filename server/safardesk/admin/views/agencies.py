@@ -4,7 +4,7 @@ from uuid import UUID
 from flask import url_for
 from markupsafe import Markup
 from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select
-from wtforms import SelectField
+from wtforms import SelectChoice, SelectField
 from wtforms.validators import NumberRange
 
 from safardesk.accounts.agencies import reactivate_agency, set_credit_limit, suspend_agency
@@ -29,7 +29,11 @@ class AdjustmentForm(ReasonForm):
 
 
 class CorrectionForm(AdjustmentForm):
-    sign = SelectField("Direction", choices=[(1, "Credit the agency"), (-1, "Debit the agency")], coerce=int)
+    sign = SelectField(
+        "Direction",
+        choices=[SelectChoice("1", "Credit the agency"), SelectChoice("-1", "Debit the agency")],
+        coerce=int,
+    )
 
 
 def render_users(agency: Agency) -> Markup:
