@@ -19,12 +19,17 @@ from safardesk.accounts.sockets import register_socket_handlers
 from safardesk.admin.console import register_admin_console
 from safardesk.bookings import routes as booking_routes
 from safardesk.bookings import webhooks as supplier_webhooks
+from safardesk.bookings.hold import HoldListener
 from safardesk.bookings.payment import pay_after_top_up
 from safardesk.bookings.tasks import BOOKING_JOB
 from safardesk.config import Settings
 from safardesk.core.celery_app import Schedules, create_celery
 from safardesk.core.error_handlers import register_error_handlers
 from safardesk.core.jobs import Job
+from safardesk.customers import routes as customer_routes
+from safardesk.customers.service import save_group_customers
+from safardesk.deletion import routes as deletion_routes
+from safardesk.deletion.service import DELETION_JOB
 from safardesk.extensions import db, jwt, limiter, socketio
 from safardesk.integrations.gateway import HttpPaymentGateway
 from safardesk.integrations.sms import KannelSmsSender
@@ -34,6 +39,7 @@ from safardesk.messages.service import MESSAGE_JOB
 from safardesk.pricing import routes as pricing_routes
 from safardesk.products.flights import routes as flight_routes
 from safardesk.products.flights.definition import FlightDefinition
+from safardesk.reports import accounting_routes
 from safardesk.search import routes as search_routes
 from safardesk.search.products import ProductDefinition
 from safardesk.wallet import routes as wallet_routes
@@ -50,6 +56,9 @@ BLUEPRINTS: list[Blueprint] = [
     auth_routes.blueprint,
     account_routes.blueprint,
     wallet_routes.blueprint,
+    customer_routes.blueprint,
+    deletion_routes.blueprint,
+    accounting_routes.blueprint,
     pricing_routes.blueprint,
     search_routes.blueprint,
     booking_routes.blueprint,
@@ -61,9 +70,12 @@ SUPPLIER_EVENT_HANDLERS: dict[str, supplier_webhooks.SupplierEventHandler] = {
     "order.updated": supplier_webhooks.handle_order_updated,
 }
 
+HOLD_LISTENERS: list[HoldListener] = [save_group_customers]
+
 JOBS: list[Job] = [
     BOOKING_JOB,
     MESSAGE_JOB,
+    DELETION_JOB,
     create_top_up_job(pay_after_top_up),
 ]
 
@@ -96,6 +108,7 @@ def create_app(settings: Settings) -> Flask:
     suppliers: list[Supplier] = [HttpSupplier(supplier) for supplier in settings.suppliers]
     app.extensions.update(
         settings=settings,
+        hold_listeners=HOLD_LISTENERS,
         gateway=HttpPaymentGateway(settings.gateway_url, settings.gateway_api_key),
         sms_sender=KannelSmsSender(settings.sms),
         redis=Redis(connection_pool=redis_pool),

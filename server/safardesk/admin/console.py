@@ -13,7 +13,10 @@ from safardesk.admin.commands import admin_commands
 from safardesk.admin.users import load_admin_user
 from safardesk.admin.views.agencies import AgencyView
 from safardesk.admin.views.audit import AuditView
+from safardesk.admin.views.bookings import BookingView
+from safardesk.admin.views.cases import CaseView
 from safardesk.admin.views.dashboard import DashboardView
+from safardesk.admin.views.deletions import DeletionView
 from safardesk.admin.views.deposits import DepositClaimView
 from safardesk.admin.views.kyc import KycView
 from safardesk.admin.views.ledger import LedgerView
@@ -26,7 +29,10 @@ CONTENT_SECURITY_POLICY = "default-src 'self'; script-src 'none'; frame-ancestor
 VIEW_CLASSES: list[type[ConsoleView]] = [
     KycView,
     DepositClaimView,
+    CaseView,
+    DeletionView,
     AgencyView,
+    BookingView,
     LedgerView,
     AuditView,
 ]

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 
+from flask import current_app
 from sqlalchemy import func, select
 
 from safardesk.accounts.agencies import lock_agency, require_active_agency
@@ -29,6 +30,8 @@ MAX_OPEN_HOLD_COUNT = 200
 LIVE_STATUSES = (BookingStatus.HELD, BookingStatus.PENDING_PAYMENT, BookingStatus.CONFIRMED)
 
 GroupCustomizer = Callable[[BookingGroup], None]
+# Registered by `create_app`, and called with every new group in its first transaction.
+HoldListener = Callable[[BookingGroup], None]
 
 
 def hold_booking_group(
@@ -82,6 +85,8 @@ def _create_group(
         store_product_rows(booking)
     if customize_group:
         customize_group(group)
+    for listener in current_app.extensions["hold_listeners"]:
+        listener(group)
     db.session.commit()
     return group
 

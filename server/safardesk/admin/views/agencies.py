@@ -16,7 +16,7 @@ from safardesk.admin.records import Action, RecordView
 from safardesk.core.money import format_paise
 from safardesk.wallet.adjustments import post_correction, post_payout
 
-RELATED_VIEWS = {"Ledger": "admin_ledger", "Audit log": "admin_audit"}
+RELATED_VIEWS = {"Bookings": "admin_bookings", "Ledger": "admin_ledger", "Audit log": "admin_audit"}
 
 
 class CreditLimitForm(ReasonForm):

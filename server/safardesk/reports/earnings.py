@@ -1,0 +1,85 @@
+"""Markup plus commission of the bookings that stand, by the Indian month of their confirmation."""
+
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from dateutil.relativedelta import relativedelta
+from pydantic import Field
+from sqlalchemy import SQLColumnExpression, case, func, select
+
+from safardesk.accounts.models import User
+from safardesk.bookings.models import Booking, BookingGroup, BookingStatus
+from safardesk.core.clock import INDIA_ZONE, get_india_date, get_india_day_start
+from safardesk.core.product import Product
+from safardesk.core.schema import Schema
+from safardesk.extensions import db
+
+CHART_MONTH_COUNT = 12
+EARNING_STATUSES = (BookingStatus.CONFIRMED, BookingStatus.CANCEL_REQUESTED)
+
+
+class EarningsQuery(Schema):
+    month: str | None = Field(
+        None, pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$", description="Defaults to this month"
+    )
+
+
+class EarningsRow(Schema):
+    key: str = Field(description="A month as YYYY-MM, a product, or a user's name")
+    booking_count: int = 0
+    markup_paise: int = 0
+    commission_paise: int = 0
+
+
+class EarningsResponse(Schema):
+    month: str
+    months: list[EarningsRow] = Field(description="The last 12 months, oldest first")
+    products: list[EarningsRow]
+    users: list[EarningsRow]
+
+
+def _sum_earnings(
+    agency_id: UUID, first_month: date, month_count: int, key: SQLColumnExpression[str], *group_columns: Any
+) -> list[EarningsRow]:
+    # A package's markup is on its group, and counts once.
+    group_markup_paise = case((Booking.item_index == 0, BookingGroup.markup_paise), else_=0)
+    statement = (
+        select(
+            key.label("key"),
+            func.count().label("booking_count"),
+            func.sum(Booking.markup_paise + group_markup_paise).label("markup_paise"),
+            func.sum(Booking.commission_paise).label("commission_paise"),
+        )
+        .select_from(Booking)
+        .join(Booking.group)
+        .join(User, User.id == Booking.user_id)
+        .where(
+            Booking.agency_id == agency_id,
+            Booking.status.in_(EARNING_STATUSES),
+            Booking.confirmed_at >= get_india_day_start(first_month),
+            Booking.confirmed_at < get_india_day_start(first_month + relativedelta(months=month_count)),
+        )
+        .group_by("key", *group_columns)
+    )
+    rows = [EarningsRow.model_validate(row) for row in db.session.execute(statement)]
+    return sorted(rows, key=lambda row: row.markup_paise + row.commission_paise, reverse=True)
+
+
+def _list_monthly_earnings(agency_id: UUID, last_month: date) -> list[EarningsRow]:
+    months = [last_month - relativedelta(months=offset) for offset in reversed(range(CHART_MONTH_COUNT))]
+    month_key = func.to_char(func.timezone(INDIA_ZONE.key, Booking.confirmed_at), "YYYY-MM")
+    rows = {row.key: row for row in _sum_earnings(agency_id, months[0], CHART_MONTH_COUNT, month_key)}
+    return [rows.get(key, EarningsRow(key=key)) for key in (f"{month:%Y-%m}" for month in months)]
+
+
+def build_earnings_report(agency_id: UUID, query: EarningsQuery) -> EarningsResponse:
+    current_month = get_india_date().replace(day=1)
+    month = date.fromisoformat(f"{query.month}-01") if query.month else current_month
+    product_key = case((Booking.package_id.is_(None), Booking.product), else_=Product.PACKAGE)
+    return EarningsResponse(
+        month=f"{month:%Y-%m}",
+        months=_list_monthly_earnings(agency_id, current_month),
+        products=_sum_earnings(agency_id, month, 1, product_key),
+        users=_sum_earnings(agency_id, month, 1, User.name, User.id),
+    )
