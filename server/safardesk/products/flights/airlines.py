@@ -1,10 +1,13 @@
 """The airline catalogue, filled from suppliers and corrected in the admin console."""
 
+from collections.abc import Iterable
+
 import structlog
 from pydantic import ValidationError
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from safardesk.core.errors import ConflictError
 from safardesk.core.product import Product
 from safardesk.core.schema import Schema
 from safardesk.extensions import db
@@ -33,6 +36,18 @@ def list_airlines() -> AirlineList:
     return AirlineList(items=db.session.scalars(select(Airline).order_by(func.lower(Airline.name))).all())
 
 
+def create_airline(item: AirlineCatalogItem) -> None:
+    statement = insert(Airline).values(**dict(item), is_edited=True).on_conflict_do_nothing()
+    if db.session.scalar(statement.returning(Airline.id)) is None:
+        raise ConflictError(f"an airline with code {item.code} already exists")
+    db.session.commit()
+
+
+def update_airline(airline: Airline, item: AirlineCatalogItem) -> None:
+    db.session.execute(update(Airline).filter_by(id=airline.id).values(**dict(item), is_edited=True))
+    db.session.commit()
+
+
 def sync_airlines() -> int:
     """Store every flight supplier's catalogue, and return the airline count. The first supplier wins."""
     db.session.commit()
@@ -51,12 +66,17 @@ def sync_airlines() -> int:
                 logger.warning("invalid_airline_dropped", supplier_id=supplier.id, error=str(error))
 
     if items_by_code:
-        statement = insert(Airline)
-        columns = {name: statement.excluded[name] for name in AirlineCatalogItem.model_fields}
-        db.session.execute(
-            statement.on_conflict_do_update(index_elements=["code"], set_=columns, where=~Airline.is_edited),
-            [item.model_dump(by_alias=False) for item in items_by_code.values()],
-            execution_options={"render_nulls": True},
-        )
-        db.session.commit()
+        save_airlines(items_by_code.values())
     return len(items_by_code)
+
+
+def save_airlines(items: Iterable[AirlineCatalogItem]) -> None:
+    """Insert or update each airline, except one that an admin user edited."""
+    statement = insert(Airline)
+    columns = {name: statement.excluded[name] for name in AirlineCatalogItem.model_fields}
+    db.session.execute(
+        statement.on_conflict_do_update(index_elements=["code"], set_=columns, where=~Airline.is_edited),
+        [dict(item) for item in items],
+        execution_options={"render_nulls": True},
+    )
+    db.session.commit()

@@ -16,6 +16,9 @@ from safardesk.products.flights.airports import HOME_COUNTRY_CODE, get_airports
 
 MAX_LEG_COUNT = 6
 MAX_SEAT_COUNT = 9
+AIRLINE_CODE_PATTERN = r"^[A-Z0-9]{2}$"
+PHONE_PATTERN = r"^\+?[0-9 ()-]{5,25}$"
+CHECK_IN_URL_PATTERN = r"^https://\S+$"
 
 
 class FareType(StrEnum):
@@ -53,7 +56,7 @@ def parse_airport_code(text: str) -> str:
 
 
 AirportCode = Annotated[str, Field(max_length=10), AfterValidator(parse_airport_code)]
-AirlineCode = Annotated[str, Field(pattern=r"^[A-Z0-9]{2}$")]
+AirlineCode = Annotated[str, Field(pattern=AIRLINE_CODE_PATTERN)]
 
 
 class FlightLeg(Schema):
@@ -221,5 +224,5 @@ class AirlineCatalogItem(Schema):
     code: AirlineCode
     name: str = Field(min_length=1, max_length=200)
     country_name: str | None = None
-    phone: str | None = Field(None, pattern=r"^\+?[0-9 ()-]{5,25}$")
-    check_in_url: str | None = Field(None, pattern=r"^https://\S+$", description="null without web check-in")
+    phone: str | None = Field(None, pattern=PHONE_PATTERN)
+    check_in_url: str | None = Field(None, pattern=CHECK_IN_URL_PATTERN, description="null without web check-in")
