@@ -35,6 +35,10 @@ from safardesk.integrations.gateway import HttpPaymentGateway
 from safardesk.integrations.sms import KannelSmsSender
 from safardesk.integrations.supplier.client import HttpSupplier
 from safardesk.integrations.supplier.protocol import Supplier
+from safardesk.inventory import commands as inventory_commands
+from safardesk.inventory.departures.product import DepartureInventory
+from safardesk.inventory.products import InventoryProduct
+from safardesk.inventory.supplier import InventorySupplier
 from safardesk.messages.service import MESSAGE_JOB
 from safardesk.pricing import routes as pricing_routes
 from safardesk.products.flights import routes as flight_routes
@@ -52,6 +56,11 @@ PRODUCTS: list[ProductDefinition[Any, Any]] = [
     FlightDefinition(),
 ]
 
+# What the platform sells from its own tables.
+INVENTORY_PRODUCTS: list[InventoryProduct] = [
+    DepartureInventory(),
+]
+
 BLUEPRINTS: list[Blueprint] = [
     auth_routes.blueprint,
     account_routes.blueprint,
@@ -64,6 +73,7 @@ BLUEPRINTS: list[Blueprint] = [
     booking_routes.blueprint,
     supplier_webhooks.blueprint,
     flight_routes.blueprint,
+    inventory_commands.blueprint,
 ]
 
 SUPPLIER_EVENT_HANDLERS: dict[str, supplier_webhooks.SupplierEventHandler] = {
@@ -106,6 +116,7 @@ def create_app(settings: Settings) -> Flask:
         COMPRESS_LEVEL=1,
     )
     suppliers: list[Supplier] = [HttpSupplier(supplier) for supplier in settings.suppliers]
+    suppliers.append(InventorySupplier(INVENTORY_PRODUCTS))
     app.extensions.update(
         settings=settings,
         hold_listeners=HOLD_LISTENERS,

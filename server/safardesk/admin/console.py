@@ -12,11 +12,14 @@ from safardesk.admin.cells import format_time
 from safardesk.admin.commands import admin_commands
 from safardesk.admin.users import load_admin_user
 from safardesk.admin.views.agencies import AgencyView
+from safardesk.admin.views.airlines import AirlineView
 from safardesk.admin.views.audit import AuditView
 from safardesk.admin.views.bookings import BookingView
 from safardesk.admin.views.cases import CaseView
 from safardesk.admin.views.dashboard import DashboardView
 from safardesk.admin.views.deletions import DeletionView
+from safardesk.admin.views.departure_import import DepartureImportView
+from safardesk.admin.views.departures import DepartureView
 from safardesk.admin.views.deposits import DepositClaimView
 from safardesk.admin.views.kyc import KycView
 from safardesk.admin.views.ledger import LedgerView
@@ -34,6 +37,9 @@ VIEW_CLASSES: list[type[ConsoleView]] = [
     AgencyView,
     BookingView,
     LedgerView,
+    DepartureView,
+    DepartureImportView,
+    AirlineView,
     AuditView,
 ]
 

@@ -8,8 +8,8 @@ from safardesk.core.schema import MAX_AMOUNT_PAISE
 
 MONTH_PREFIXES = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
 WEEKDAY_PATTERN = re.compile(r"^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\b")
-# Excel writes `?` for `₹` when it saves a CSV that is not UTF-8.
-CURRENCY_PATTERN = re.compile(r"^(₹|\?|rs\.?|inr)|(₹|inr|/-)$")
+# `₹` is saved as `?` in Windows-1252, and becomes three characters when UTF-8 is read as Windows-1252.
+CURRENCY_PATTERN = re.compile(r"^(₹|\?|â‚¹|rs\.?|inr)|(₹|inr|/-)$")
 GROUPED_AMOUNT_PATTERN = re.compile(r"([0-9]+|[0-9]{1,3}(,[0-9]{2,3})*,[0-9]{3})(\.[0-9]{1,2}0*)?")
 DECIMAL_COMMA_PATTERN = re.compile(r"([0-9]+|[0-9]{1,3}(\.[0-9]{3})+),[0-9]{1,2}")
 TIME_PATTERN = re.compile(r"([0-9]{1,2})[:.]?([0-9]{2})(?::00)?(am|pm|hrs?|h)?")

@@ -107,12 +107,17 @@ class InventorySupplier:
         with open_transaction():
             orders = db.session.scalars(
                 select(InventoryOrder)
-                .where(InventoryOrder.updated_at >= updated_since, InventoryOrder.client_reference > (cursor or ""))
+                .where(
+                    InventoryOrder.updated_at >= updated_since,
+                    InventoryOrder.client_reference > (cursor or ""),
+                )
                 .order_by(InventoryOrder.client_reference)
                 .limit(ORDER_PAGE_SIZE)
             ).all()
             next_cursor = orders[-1].client_reference if len(orders) == ORDER_PAGE_SIZE else None
-            return SupplierOrderPage(items=[serialize_order(order) for order in orders], next_cursor=next_cursor)
+            return SupplierOrderPage(
+                items=[serialize_order(order) for order in orders], next_cursor=next_cursor
+            )
 
     def release_order(self, client_reference: str) -> SupplierOrder:
         with open_transaction():

@@ -40,13 +40,17 @@ class TableRow:
     cells: dict[str, str]
 
 
-def read_table(data: bytes, aliases: Mapping[str, Collection[str]], required: Collection[str]) -> list[TableRow]:
+def read_table(
+    data: bytes, aliases: Mapping[str, Collection[str]], required: Collection[str]
+) -> list[TableRow]:
     """Return the non-blank rows below the header. `aliases` lists other headings of each column."""
     if len(data) > MAX_FILE_BYTES:
         raise TableError(FILE_TOO_LARGE_MESSAGE)
     if data.startswith(XLS_SIGNATURE):
         raise TableError("The file is an old or password-protected workbook. Save it as XLSX or CSV.")
-    names = {_normalize_heading(heading): name for name, others in aliases.items() for heading in (name, *others)}
+    names = {
+        _normalize_heading(heading): name for name, others in aliases.items() for heading in (name, *others)
+    }
     grids = _open_sheets(data) if data.startswith(XLSX_SIGNATURE) else _open_delimited_grids(data)
 
     best_columns: list[str | None] = []
@@ -68,17 +72,23 @@ def read_table(data: bytes, aliases: Mapping[str, Collection[str]], required: Co
     return max(tables, key=len)
 
 
-def _read_rows(grid: Grid, columns: list[str | None], header_number: int, names: dict[str, str]) -> list[TableRow]:
+def _read_rows(
+    grid: Grid, columns: list[str | None], header_number: int, names: dict[str, str]
+) -> list[TableRow]:
     for name in filter(None, columns):
         if columns.count(name) > 1:
             raise TableError(f"Row {header_number} has more than one “{name}” column.")
     rows = []
     for row_number, cells in enumerate(grid, start=header_number + 1):
         if any(cells[len(columns) :]):
-            raise TableError(f"Row {row_number} has more cells than the header. Put an amount with a comma in quotes.")
+            raise TableError(
+                f"Row {row_number} has more cells than the header. Put an amount with a comma in quotes."
+            )
         is_repeated_header = any(cells) and names.get(_normalize_heading(cells[0]), "") == columns[0]
         if any(cells) and not is_repeated_header:
-            rows.append(TableRow(row_number, {name: cell for name, cell in zip(columns, cells, strict=False) if name}))
+            rows.append(
+                TableRow(row_number, {name: cell for name, cell in zip(columns, cells, strict=False) if name})
+            )
         if len(rows) > MAX_ROW_COUNT:
             raise TableError("The file has more than 20,000 rows. Split it into smaller files.")
     return rows
@@ -122,7 +132,9 @@ def _open_sheets(data: bytes) -> list[Grid]:
         raise TableError("The workbook is damaged or not XLSX. Save it again as XLSX or CSV.") from error
     sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
     return [
-        _read_sheet_grid(sheet.iter_rows(max_row=10 * MAX_ROW_COUNT, max_col=MAX_COLUMN_COUNT, values_only=True))
+        _read_sheet_grid(
+            sheet.iter_rows(max_row=10 * MAX_ROW_COUNT, max_col=MAX_COLUMN_COUNT, values_only=True)
+        )
         for sheet in sheets
     ]
 

@@ -146,7 +146,9 @@ def test_departure_that_was_already_imported_is_refused():
 
 
 def test_more_than_20000_rows_are_refused():
-    assert list_problems(create_csv(*[{}] * 20_001).encode())[0].startswith("The file has more than 20,000 rows")
+    assert list_problems(create_csv(*[{}] * 20_001).encode())[0].startswith(
+        "The file has more than 20,000 rows"
+    )
 
 
 def test_file_over_5_mb_is_refused():

@@ -39,11 +39,16 @@ class CellProblem:
 
 
 def parse_departures(data: bytes) -> list[Departure]:
-    """Return unsaved departures, or raise ImportRefusedError with the row, column and cause of each problem."""
+    """Return unsaved departures, or raise ImportRefusedError with every problem."""
     airline_codes = set(db.session.scalars(select(Airline.code)))
-    upcoming_departures = select(Departure.pnr, Departure.flight_no, Departure.departure_time, Departure.fare_type)
+    upcoming_departures = select(
+        Departure.pnr, Departure.flight_no, Departure.departure_time, Departure.fare_type
+    )
     earliest_time = get_now().replace(tzinfo=None) - timedelta(days=1)
-    existing_keys = {tuple(row) for row in db.session.execute(upcoming_departures.where(Departure.departure_time > earliest_time))}
+    existing_keys = {
+        tuple(row)
+        for row in db.session.execute(upcoming_departures.where(Departure.departure_time > earliest_time))
+    }
     db.session.commit()
     return run_in_native_thread(_parse_file, data, airline_codes, existing_keys)
 
@@ -73,7 +78,9 @@ def _parse_file(data: bytes, airline_codes: set[str], existing_keys: set[Departu
             problems = _check_departure(departure, airline_codes)
             key = (departure.pnr, departure.flight_no, departure.departure_time, departure.fare_type)
             if key in locations:
-                problems.append(CellProblem("PNR", f"is already in {locations[key]} with this flight and time"))
+                problems.append(
+                    CellProblem("PNR", f"is already in {locations[key]} with this flight and time")
+                )
             locations[key] = f"row {row.number}"
             departures.append(departure)
         messages += [problem.describe(row) for problem in problems]
@@ -100,14 +107,18 @@ def _build_departure(values: dict[str, Any]) -> Departure:
     departure_time = datetime.combine(values["Date"], values["Departure"])
     departs_at = convert_to_instant(departure_time, values["From"])
     # The row has no arrival date. It is the first day on which the local time follows the departure.
-    arrival_times = (datetime.combine(values["Date"] + timedelta(days=day), values["Arrival"]) for day in range(-2, 4))
+    arrival_times = (
+        datetime.combine(values["Date"] + timedelta(days=day), values["Arrival"]) for day in range(-2, 4)
+    )
     return Departure(
         airline_code=values["Flight"][0],
         flight_no=values["Flight"][1],
         origin=values["From"],
         destination=values["To"],
         departure_time=departure_time,
-        arrival_time=next(item for item in arrival_times if convert_to_instant(item, values["To"]) > departs_at),
+        arrival_time=next(
+            item for item in arrival_times if convert_to_instant(item, values["To"]) > departs_at
+        ),
         departure_terminal=values["Departure terminal"],
         arrival_terminal=values["Arrival terminal"],
         fare_type=values["Fare type"],
@@ -123,7 +134,9 @@ def _build_departure(values: dict[str, Any]) -> Departure:
     )
 
 
-def _resolve_sale_cutoff(cutoff: timedelta | tuple[date, time | None], departs_at: datetime, origin: str) -> datetime:
+def _resolve_sale_cutoff(
+    cutoff: timedelta | tuple[date, time | None], departs_at: datetime, origin: str
+) -> datetime:
     """A date without a time closes the sale as that day begins."""
     if isinstance(cutoff, timedelta):
         return departs_at - cutoff
@@ -133,10 +146,18 @@ def _resolve_sale_cutoff(cutoff: timedelta | tuple[date, time | None], departs_a
 def _check_departure(departure: Departure, airline_codes: set[str]) -> list[CellProblem]:
     departs_at, now = departure.departs_at, get_now()
     checks = [
-        (departure.airline_code in airline_codes, "Flight", "has an airline that is not on the Airlines page"),
+        (
+            departure.airline_code in airline_codes,
+            "Flight",
+            "has an airline that is not on the Airlines page",
+        ),
         (departure.origin != departure.destination, "To", "is the same as From"),
         (departs_at > now, "Date", "is in the past (the day comes first)"),
-        (departure.arrives_at - departs_at <= MAX_FLIGHT_DURATION, "Arrival", "makes the flight over 20 hours long"),
+        (
+            departure.arrives_at - departs_at <= MAX_FLIGHT_DURATION,
+            "Arrival",
+            "makes the flight over 20 hours long",
+        ),
         (departure.seat_count > 0, "Seats", "must be at least 1"),
         (departure.net_paise > 0, "Net", "must be above zero"),
         (departure.commission_paise <= departure.net_paise // 2, "Commission", "is more than half of Net"),

@@ -38,7 +38,9 @@ class DepartureOffer:
             PriceLine(
                 traveller_index=index,
                 part_index=part_index,
-                base_fare_paise=departure.infant_net_paise if type_ is TravellerType.INFANT else departure.net_paise,
+                base_fare_paise=departure.infant_net_paise
+                if type_ is TravellerType.INFANT
+                else departure.net_paise,
                 tax_paise=0,
                 commission_paise=0 if type_ is TravellerType.INFANT else departure.commission_paise,
             )
@@ -65,8 +67,12 @@ class DepartureOffer:
             airline_code=departure.airline_code,
             airline_name=departure.airline.name,
             flight_no=departure.flight_no,
-            departure=FlightEndpoint.from_airport(departure.origin, departure.departs_at, departure.departure_terminal),
-            arrival=FlightEndpoint.from_airport(departure.destination, departure.arrives_at, departure.arrival_terminal),
+            departure=FlightEndpoint.from_airport(
+                departure.origin, departure.departs_at, departure.departure_terminal
+            ),
+            arrival=FlightEndpoint.from_airport(
+                departure.destination, departure.arrives_at, departure.arrival_terminal
+            ),
             duration_minutes=duration_minutes,
         )
         return Journey(

@@ -43,14 +43,17 @@ class DepartureInventory(InventoryProduct):
         return [
             _serialize_offer(offer, seats_left)
             for offer in offers
-            if (seats_left := offer.departure.seat_count - sold_counts[offer.departure.id]) >= offer.seat_count
+            if (seats_left := offer.departure.seat_count - sold_counts[offer.departure.id])
+            >= offer.seat_count
         ]
 
     def build_quote(self, quote_id: str, offer_ids: list[str]) -> SupplierQuote:
         offers = [DepartureOffer.load(offer_id) for offer_id in offer_ids]
         for offer in offers:
             if offer.departure.cancelled_at or offer.departure.sale_closes_at <= get_now():
-                raise InventoryRefusalError("sold_out", f"departure {offer.departure.id} is no longer on sale")
+                raise InventoryRefusalError(
+                    "sold_out", f"departure {offer.departure.id} is no longer on sale"
+                )
         lines_by_part = [offer.build_price_lines(part_index) for part_index, offer in enumerate(offers)]
         policies = [
             offer.build_cancellation_policy(sum(line.net_paise for line in lines))
@@ -106,7 +109,9 @@ def _list_departures_on_sale(leg: FlightLeg) -> list[Departure]:
     statement = select(Departure).where(
         Departure.origin == leg.origin,
         Departure.destination == leg.destination,
-        Departure.departure_time.between(datetime.combine(leg.date, time.min), datetime.combine(leg.date, time.max)),
+        Departure.departure_time.between(
+            datetime.combine(leg.date, time.min), datetime.combine(leg.date, time.max)
+        ),
         Departure.sale_closes_at > get_now(),
         Departure.cancelled_at.is_(None),
     )

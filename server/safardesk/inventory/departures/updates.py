@@ -51,7 +51,9 @@ def cancel_departure(departure_id: UUID) -> None:
     db.session.commit()
 
 
-def update_departure_stock(departure_id: UUID, *, seat_count: int, net_paise: int, commission_paise: int) -> None:
+def update_departure_stock(
+    departure_id: UUID, *, seat_count: int, net_paise: int, commission_paise: int
+) -> None:
     """Seats that are already held or sold keep their price."""
     departure = _lock_open_departure(departure_id)
     sold_count = count_sold_seats([departure_id])[departure_id]
@@ -59,7 +61,11 @@ def update_departure_stock(departure_id: UUID, *, seat_count: int, net_paise: in
         raise ApiError(f"{sold_count} seats are held or sold, so there cannot be fewer")
     if net_paise == 0 or commission_paise > net_paise // 2:
         raise ApiError("the net must be above zero, and the commission at most half of it")
-    departure.seat_count, departure.net_paise, departure.commission_paise = seat_count, net_paise, commission_paise
+    departure.seat_count, departure.net_paise, departure.commission_paise = (
+        seat_count,
+        net_paise,
+        commission_paise,
+    )
     db.session.commit()
 
 

@@ -225,4 +225,6 @@ class AirlineCatalogItem(Schema):
     name: str = Field(min_length=1, max_length=200)
     country_name: str | None = None
     phone: str | None = Field(None, pattern=PHONE_PATTERN)
-    check_in_url: str | None = Field(None, pattern=CHECK_IN_URL_PATTERN, description="null without web check-in")
+    check_in_url: str | None = Field(
+        None, pattern=CHECK_IN_URL_PATTERN, description="null without web check-in"
+    )
