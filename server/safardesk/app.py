@@ -21,6 +21,8 @@ from safardesk.bookings import routes as booking_routes
 from safardesk.bookings import webhooks as supplier_webhooks
 from safardesk.bookings.hold import HoldListener
 from safardesk.bookings.payment import pay_after_top_up
+from safardesk.bookings.changes import routes as booking_change_routes
+from safardesk.bookings.changes.tasks import BOOKING_CHANGE_JOB
 from safardesk.bookings.tasks import BOOKING_JOB
 from safardesk.config import Settings
 from safardesk.core.celery_app import Schedules, create_celery
@@ -71,6 +73,7 @@ BLUEPRINTS: list[Blueprint] = [
     pricing_routes.blueprint,
     search_routes.blueprint,
     booking_routes.blueprint,
+    booking_change_routes.blueprint,
     supplier_webhooks.blueprint,
     flight_routes.blueprint,
     inventory_commands.blueprint,
@@ -84,6 +87,7 @@ HOLD_LISTENERS: list[HoldListener] = [save_group_customers]
 
 JOBS: list[Job] = [
     BOOKING_JOB,
+    BOOKING_CHANGE_JOB,
     MESSAGE_JOB,
     DELETION_JOB,
     create_top_up_job(pay_after_top_up),

@@ -14,6 +14,7 @@ from dev.sandbox.supplier.records import ChangeQuoteRecord, OrderRecord
 from dev.sandbox.supplier.rules import take_rule
 from dev.sandbox.supplier.stock import claim_units, release_units
 from safardesk.core.clock import get_now
+from safardesk.integrations.supplier.offers import AddOnKind
 from safardesk.integrations.supplier.orders import (
     ChangeKind,
     OrderState,
@@ -121,6 +122,9 @@ def _cancel_lines(record: OrderRecord, request: SupplierChangeQuoteRequest) -> N
 
 
 def _reissue_lines(record: OrderRecord, change_quote: ChangeQuoteRecord) -> None:
+    add_ons = select_add_ons(record, select_lines(record, change_quote.request))
+    lapsed_seats = [item for item in add_ons if item.add_on.kind is AddOnKind.SEAT]
+    record.add_ons = [item for item in record.add_ons if item not in lapsed_seats]
     _remove_selection(record, change_quote.request)
     record.price_lines += change_quote.quote.price_lines
     record.terms_by_part |= change_quote.new_terms_by_part

@@ -18,6 +18,7 @@ from safardesk.core.api import parse_json_object
 from safardesk.core.clock import get_now
 from safardesk.core.errors import InvalidFieldsError
 from safardesk.integrations.supplier.orders import OrderTraveller
+from safardesk.integrations.supplier.policies import get_free_cancel_deadline
 from safardesk.pricing.service import find_markup_rule
 from safardesk.search.products import get_product_definition
 
@@ -59,6 +60,8 @@ def build_booking(user: User, request: HoldRequest, item_index: int, quote: Quot
         extras=extras.to_json_object(),
         terms=BookingTerms.model_validate(supplier_quote).to_json_object(),
         add_on_catalog=AddOnCatalog.model_validate(supplier_quote).to_json_object(),
+        cancelled_part_indexes=[],
+        free_cancel_until=get_free_cancel_deadline(supplier_quote.cancellation_policy, get_now()),
         net_paise=supplier_quote.net_paise,
         add_ons_paise=sum(add_on.price_paise for add_on in add_ons),
         commission_paise=sum(line.commission_paise for line in price_lines),

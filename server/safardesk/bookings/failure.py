@@ -9,6 +9,7 @@ from pydantic import ValidationError
 from safardesk.accounts.models import User
 from safardesk.bookings.locking import LockedGroup, lock_booking, lock_group
 from safardesk.bookings.models import Actor, Booking, BookingGroup, BookingStatus, FailureCode
+from safardesk.bookings.notifications import notify_booking_failed
 from safardesk.bookings.postings import post_booking_entry
 from safardesk.bookings.transitions import change_status
 from safardesk.core.clock import get_now
@@ -47,6 +48,9 @@ def fail_booking(locked: LockedGroup, booking: Booking, code: FailureCode, actor
         post_booking_entry(locked.agency, booking, LedgerEntryType.REFUND, booking.payable_paise)
         for kind in (CaseKind.CONFIRM_UNRESOLVED, CaseKind.COMPENSATION_FAILED):
             close_case(kind, booking.id, "The booking failed and was refunded.")
+        # One message covers a package, and it is about the part that failed first.
+        if code is not FailureCode.GROUP_FAILED:
+            notify_booking_failed(booking)
     booking.failure_code = code
     change_status(booking, BookingStatus.FAILED, actor)
     schedule_job(booking)

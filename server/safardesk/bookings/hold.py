@@ -14,6 +14,7 @@ from safardesk.bookings.locking import lock_group
 from safardesk.bookings.models import Actor, Booking, BookingGroup, BookingStatus, FailureCode
 from safardesk.bookings.quote_schemas import BookingTerms, QuoteResponse
 from safardesk.bookings.quotes import Quote, convert_supplier_error, load_quote, save_quote
+from safardesk.bookings.search_terms import index_booking
 from safardesk.bookings.transitions import record_event
 from safardesk.bookings.trip_details import store_product_rows
 from safardesk.core.clock import get_now
@@ -83,6 +84,7 @@ def _create_group(
     db.session.flush()
     for booking in bookings:
         store_product_rows(booking)
+        index_booking(booking)
     if customize_group:
         customize_group(group)
     for listener in current_app.extensions["hold_listeners"]:

@@ -72,9 +72,16 @@ def _validate_traveller(
     }
     if slot.gender and traveller.gender != slot.gender:
         errors["title"] = f"{slot.gender}_only"
-    if traveller.dob and (age_error := _check_age(traveller.dob, slot, trip)):
+    return errors | check_travel_dates(traveller.dob, traveller.passport_expiry, slot, trip)
+
+
+def check_travel_dates(
+    dob: date | None, passport_expiry: date | None, slot: TravellerSlot, trip: TripSummary
+) -> dict[str, str]:
+    errors = {}
+    if dob and (age_error := _check_age(dob, slot, trip)):
         errors["dob"] = age_error
-    if traveller.passport_expiry and traveller.passport_expiry < trip.last_travel_date + PASSPORT_VALIDITY:
+    if passport_expiry and passport_expiry < trip.last_travel_date + PASSPORT_VALIDITY:
         errors["passportExpiry"] = "passport_expires_soon"
     return errors
 

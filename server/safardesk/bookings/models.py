@@ -2,9 +2,10 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, text
+from sqlalchemy import BigInteger, ForeignKey, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from safardesk.bookings.changes.models import BookingChange
 from safardesk.core.idempotency import IdempotentEntity
 from safardesk.core.jobs import JobEntity, create_job_index
 from safardesk.core.model import Base, Entity, JsonObject, PaiseColumn
@@ -59,7 +60,11 @@ class Booking(JobEntity):
     __table_args__ = (
         create_job_index(),
         Index(None, "agency_id", "created_at", "id"),
+        Index(None, "agency_id", "status", "created_at", "id"),
+        Index(None, "agency_id", "product", "created_at", "id"),
         Index(None, "agency_id", "trip_fingerprint"),
+        Index(None, "agency_id", "free_cancel_until", postgresql_where=text("free_cancel_until IS NOT NULL")),
+        Index(None, "agency_id", "schedule_changed_at", postgresql_where=text("schedule_changed_at IS NOT NULL")),
         Index(None, "agency_id", "hold_expires_at", postgresql_where=text("status = 'held'")),
         Index(
             None,
@@ -93,11 +98,18 @@ class Booking(JobEntity):
     terms: Mapped[JsonObject]
     # AddOnCatalog, from the quote. Seat maps make it large.
     add_on_catalog: Mapped[JsonObject] = mapped_column(deferred=True)
+    # Parts that `details` still lists, although nobody travels in them any more.
+    cancelled_part_indexes: Mapped[list[int]]
+    free_cancel_until: Mapped[datetime | None]
+    # Set when the supplier moves the trip, and cleared when a user acknowledges it.
+    schedule_changed_at: Mapped[datetime | None]
 
     net_paise: Mapped[PaiseColumn]
     add_ons_paise: Mapped[PaiseColumn]
     commission_paise: Mapped[PaiseColumn]
     markup_paise: Mapped[PaiseColumn]
+    # What the supplier kept for reissues, modifications and partial cancellations.
+    penalty_paise: Mapped[PaiseColumn] = mapped_column(default=0)
     # The net that the supplier asked for when the booking failed with `fare_changed`.
     changed_net_paise: Mapped[PaiseColumn | None]
 
@@ -124,9 +136,10 @@ class Booking(JobEntity):
     group: Mapped[BookingGroup] = relationship(back_populates="bookings")
     travellers: Mapped[list["Traveller"]] = relationship(order_by="Traveller.index")
     price_lines: Mapped[list["BookingPriceLine"]] = relationship(
-        order_by="(BookingPriceLine.part_index, BookingPriceLine.traveller_index)"
+        order_by="(BookingPriceLine.part_index, BookingPriceLine.traveller_index)", cascade="all, delete-orphan"
     )
-    add_ons: Mapped[list["BookingAddOn"]] = relationship(order_by="BookingAddOn.created_at")
+    add_ons: Mapped[list["BookingAddOn"]] = relationship(order_by="BookingAddOn.created_at", cascade="all, delete-orphan")
+    changes: Mapped[list[BookingChange]] = relationship(order_by=BookingChange.created_at)
     dates: Mapped[list["BookingDate"]] = relationship(cascade="all, delete-orphan")
     events: Mapped[list["BookingEvent"]] = relationship(order_by="BookingEvent.id")
 
@@ -144,7 +157,11 @@ class Booking(JobEntity):
 
     @property
     def customer_total_paise(self) -> int:
-        return self.sell_paise + self.add_ons_paise
+        return self.sell_paise + self.add_ons_paise + self.penalty_paise
+
+    @property
+    def package_markup_paise(self) -> int | None:
+        return self.group.markup_paise if self.group.is_atomic else None
 
 
 class Traveller(Entity):
@@ -164,6 +181,7 @@ class Traveller(Entity):
     passport_expiry: Mapped[date | None]
     nationality: Mapped[str | None]
     pan: Mapped[str | None]
+    is_cancelled: Mapped[bool] = mapped_column(default=False)
 
 
 class BookingPriceLine(Entity):
@@ -200,6 +218,18 @@ class BookingDate(Base):
 
     booking_id: Mapped[UUID] = mapped_column(ForeignKey("bookings.id"), primary_key=True)
     travel_date: Mapped[date] = mapped_column(primary_key=True)
+    agency_id: Mapped[UUID]
+
+
+class BookingSearchTerm(Base):
+    """One lower-case word by which a booking is found."""
+
+    __tablename__ = "booking_search_terms"
+    __table_args__ = (Index(None, "agency_id", "term", "booking_id"),)
+
+    booking_id: Mapped[UUID] = mapped_column(ForeignKey("bookings.id"), primary_key=True)
+    # Byte order makes a prefix one range of the index.
+    term: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
     agency_id: Mapped[UUID]
 
 

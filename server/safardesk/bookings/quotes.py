@@ -33,6 +33,7 @@ REFUSAL_CODES = {
     "not_found": "offer_expired",
     "sold_out": "sold_out",
     "add_on_unavailable": "add_on_unavailable",
+    "not_allowed": "change_not_allowed",
 }
 
 

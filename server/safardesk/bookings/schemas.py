@@ -4,6 +4,7 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
+from safardesk.bookings.changes.schemas import BookingChangeResponse
 from safardesk.bookings.models import Actor, BookingStatus, FailureCode
 from safardesk.bookings.quote_schemas import BookingTerms
 from safardesk.core.product import Product
@@ -19,6 +20,7 @@ class TravellerResponse(Schema):
     title: str
     first_name: str
     last_name: str
+    is_cancelled: bool
 
 
 class BookingAddOnResponse(AddOn):
@@ -63,6 +65,8 @@ class BookingResponse(BookingSummary):
     commission_paise: int
     markup_paise: int
     sell_paise: int
+    penalty_paise: int
+    package_markup_paise: int | None
     changed_net_paise: int | None
     price_lines: list[PriceLine]
     add_ons: list[BookingAddOnResponse]
@@ -73,6 +77,10 @@ class BookingResponse(BookingSummary):
     supplier_ref: str | None
     tickets: list[Ticket]
     events: list[BookingEventResponse]
+    changes: list[BookingChangeResponse]
+    cancelled_part_indexes: list[int]
+    free_cancel_until: datetime | None
+    schedule_changed_at: datetime | None
 
 
 class GroupBookingResponse(BookingSummary):

@@ -6,6 +6,7 @@ from pydantic import ValidationError
 from safardesk.bookings.locking import LockedGroup
 from safardesk.bookings.models import Actor, Booking, BookingStatus
 from safardesk.bookings.postings import post_booking_entry
+from safardesk.bookings.search_terms import add_search_terms
 from safardesk.bookings.transitions import change_status
 from safardesk.bookings.trip_details import set_trip_details, store_product_rows
 from safardesk.core.clock import get_now
@@ -44,6 +45,7 @@ def copy_order(locked: LockedGroup, booking: Booking, order: SupplierOrder) -> N
     booking.supplier_version = order.version
     booking.supplier_ref = order.supplier_ref
     booking.pnr = order.pnr
+    add_search_terms(booking, {order.pnr or "", *(ticket.pnr for ticket in order.tickets)})
     booking.tickets = [ticket.to_json_object() for ticket in order.tickets]
     if order.failed_add_ons:
         _refund_failed_add_ons(locked, booking, order)

@@ -9,7 +9,8 @@ from safardesk.search.products import get_product_definition
 
 def set_trip_details(booking: Booking, details: Any) -> None:
     """`details` is an instance of the product's details model."""
-    trip = get_product_definition(booking.product).summarize_trip(details)
+    definition = get_product_definition(booking.product)
+    trip = definition.summarize_trip(definition.omit_parts(details, booking.cancelled_part_indexes))
     booking.details = details.to_json_object()
     booking.title = trip.title
     booking.caption = trip.caption

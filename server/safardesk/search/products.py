@@ -55,6 +55,14 @@ class ProductDefinition(ABC, Generic[CriteriaT, DetailsT]):
     @abstractmethod
     def summarize_trip(self, details: DetailsT) -> TripSummary: ...
 
+    def omit_parts(self, details: DetailsT, part_indexes: list[int]) -> DetailsT:
+        """Return the trip that remains when these parts are cancelled, for its title and dates."""
+        return details
+
+    def list_schedule_times(self, details: DetailsT) -> list[datetime]:
+        """Return the times whose move by the supplier is a schedule change."""
+        return [self.summarize_trip(details).starts_at]
+
     def build_supplier_criteria(self, criteria: CriteriaT, supplier_id: str) -> JsonObject | None:
         """Return what to ask this supplier, or None to leave it out of the search."""
         return criteria.to_json_object()

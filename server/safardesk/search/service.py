@@ -17,14 +17,14 @@ from safardesk.search.store import SearchSource, load_source, save_source, save_
 logger = structlog.get_logger()
 
 
-def create_search(agency_id: UUID, request: SearchRequest) -> SearchResponse:
-    """Record one source per supplier. No supplier is called until its offers are requested."""
+def create_search(agency_id: UUID, request: SearchRequest, supplier_id: str | None = None) -> SearchResponse:
+    """Record one source per supplier, or only for `supplier_id`. None is called until offers are read."""
     definition = get_product_definition(request.product)
     criteria = parse_json_object(definition.criteria_model, request.criteria, path="criteria")
     source_ids = []
     for supplier in list_suppliers(request.product):
         supplier_criteria = definition.build_supplier_criteria(criteria, supplier.id)
-        if supplier_criteria is None:
+        if supplier_criteria is None or supplier_id not in (None, supplier.id):
             continue
         source = SearchSource(
             id=uuid4().hex,

@@ -11,6 +11,12 @@ def get_penalty_paise(policy: Sequence[PenaltyTier], instant: datetime) -> int:
     return max(started_tiers, key=lambda tier: tier.starts_at).penalty_paise if started_tiers else 0
 
 
+def get_free_cancel_deadline(policy: Sequence[PenaltyTier] | None, instant: datetime) -> datetime | None:
+    """Return when the first penalty starts, if that is after `instant`."""
+    deadline = min((tier.starts_at for tier in policy or [] if tier.penalty_paise), default=instant)
+    return deadline if deadline > instant else None
+
+
 def merge_policies(policies: Sequence[list[PenaltyTier] | None]) -> list[PenaltyTier] | None:
     """Return the policy of an order made of several offers. It is unknown if any of theirs is."""
     known_policies = [policy for policy in policies if policy is not None]

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from itertools import pairwise
 from typing import Any
 from uuid import UUID
@@ -41,6 +41,14 @@ class FlightDefinition(ProductDefinition[FlightCriteria, FlightDetails]):
             last_travel_date=max(journeys[-1].departure.time.date(), journeys[-1].arrival.time.date()),
             is_passport_required=details.is_international,
         )
+
+    def omit_parts(self, details: FlightDetails, part_indexes: list[int]) -> FlightDetails:
+        journeys = [journey for index, journey in enumerate(details.journeys) if index not in part_indexes]
+        return FlightDetails(journeys=journeys)
+
+    def list_schedule_times(self, details: FlightDetails) -> list[datetime]:
+        segments = [segment for journey in details.journeys for segment in journey.segments]
+        return [endpoint.time for segment in segments for endpoint in (segment.departure, segment.arrival)]
 
     def build_supplier_criteria(self, criteria: FlightCriteria, supplier_id: str) -> JsonObject:
         for leg_index, leg in enumerate(criteria.legs):
