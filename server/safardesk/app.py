@@ -19,10 +19,10 @@ from safardesk.accounts.sockets import register_socket_handlers
 from safardesk.admin.console import register_admin_console
 from safardesk.bookings import routes as booking_routes
 from safardesk.bookings import webhooks as supplier_webhooks
-from safardesk.bookings.hold import HoldListener
-from safardesk.bookings.payment import pay_after_top_up
 from safardesk.bookings.changes import routes as booking_change_routes
 from safardesk.bookings.changes.tasks import BOOKING_CHANGE_JOB
+from safardesk.bookings.hold import HoldListener
+from safardesk.bookings.payment import pay_after_top_up
 from safardesk.bookings.tasks import BOOKING_JOB
 from safardesk.config import Settings
 from safardesk.core.celery_app import Schedules, create_celery

@@ -11,7 +11,8 @@ from dev.settings import DATABASE_URL, REDIS_URL, create_settings
 from safardesk.app import create_app
 from safardesk.extensions import db, get_redis
 from tests.support.api import ApiClient
-from tests.support.factories import create_agency, create_user
+from tests.support.changes import MONDAY
+from tests.support.factories import create_agency, create_user, credit_agency
 from tests.support.sandbox import Sandbox
 
 
@@ -70,4 +71,13 @@ def owner(agency):
 @pytest.fixture
 def client(owner):
     """An API client that is signed in as the owner of an active agency with no balance."""
+    return ApiClient(owner)
+
+
+@pytest.fixture
+def funded_client(time_machine, agency, owner, sandbox):
+    """The owner's client on Monday 1 March 2027, with ₹10,000. A fare is ₹5,000 with ₹200 commission."""
+    time_machine.move_to(MONDAY)
+    credit_agency(agency, 1_000_000)
+    sandbox.set_fare(500_000, 20_000, penalty_paise=300_000)
     return ApiClient(owner)

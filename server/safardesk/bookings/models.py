@@ -64,7 +64,9 @@ class Booking(JobEntity):
         Index(None, "agency_id", "product", "created_at", "id"),
         Index(None, "agency_id", "trip_fingerprint"),
         Index(None, "agency_id", "free_cancel_until", postgresql_where=text("free_cancel_until IS NOT NULL")),
-        Index(None, "agency_id", "schedule_changed_at", postgresql_where=text("schedule_changed_at IS NOT NULL")),
+        Index(
+            None, "agency_id", "schedule_changed_at", postgresql_where=text("schedule_changed_at IS NOT NULL")
+        ),
         Index(None, "agency_id", "hold_expires_at", postgresql_where=text("status = 'held'")),
         Index(
             None,
@@ -136,9 +138,12 @@ class Booking(JobEntity):
     group: Mapped[BookingGroup] = relationship(back_populates="bookings")
     travellers: Mapped[list["Traveller"]] = relationship(order_by="Traveller.index")
     price_lines: Mapped[list["BookingPriceLine"]] = relationship(
-        order_by="(BookingPriceLine.part_index, BookingPriceLine.traveller_index)", cascade="all, delete-orphan"
+        order_by="(BookingPriceLine.part_index, BookingPriceLine.traveller_index)",
+        cascade="all, delete-orphan",
     )
-    add_ons: Mapped[list["BookingAddOn"]] = relationship(order_by="BookingAddOn.created_at", cascade="all, delete-orphan")
+    add_ons: Mapped[list["BookingAddOn"]] = relationship(
+        order_by="BookingAddOn.created_at", cascade="all, delete-orphan"
+    )
     changes: Mapped[list[BookingChange]] = relationship(order_by=BookingChange.created_at)
     dates: Mapped[list["BookingDate"]] = relationship(cascade="all, delete-orphan")
     events: Mapped[list["BookingEvent"]] = relationship(order_by="BookingEvent.id")

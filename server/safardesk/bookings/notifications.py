@@ -10,7 +10,11 @@ from safardesk.extensions import db
 from safardesk.integrations.supplier.orders import ChangeKind
 from safardesk.messages.service import queue_email, queue_sms
 
-CHANGE_LABELS = {ChangeKind.CANCEL: "cancellation", ChangeKind.REISSUE: "reissue", ChangeKind.MODIFY: "change"}
+CHANGE_LABELS = {
+    ChangeKind.CANCEL: "cancellation",
+    ChangeKind.REISSUE: "reissue",
+    ChangeKind.MODIFY: "change",
+}
 
 
 def notify_booking_failed(booking: Booking) -> None:

@@ -6,23 +6,28 @@ from uuid import UUID
 from sqlalchemy import select
 
 from safardesk.bookings.changes.models import BookingChange, ChangeState
-from safardesk.bookings.changes.outcomes import apply_change, record_supplier_cancellation, refund_change, reject_change
+from safardesk.bookings.changes.outcomes import (
+    apply_change,
+    record_supplier_cancellation,
+    refund_change,
+    reject_change,
+)
 from safardesk.bookings.changes.validation import has_open_change
 from safardesk.bookings.locking import LockedGroup, lock_booking
 from safardesk.bookings.models import Actor, Booking, BookingStatus
 from safardesk.bookings.notifications import notify_schedule_change
-from safardesk.core.clock import get_now
-from safardesk.core.database import get_row
-from safardesk.integrations.supplier.orders import ChangeKind, OrderState, SupplierChange, SupplierOrder
-from safardesk.reconciliation.models import CaseKind
-from safardesk.reconciliation.service import open_case
-from safardesk.search.products import get_product_definition
 from safardesk.bookings.ticketing import copy_order
 from safardesk.bookings.transitions import emit_booking_updated
+from safardesk.core.clock import get_now
+from safardesk.core.database import get_row
 from safardesk.core.jobs import calculate_retry_time, schedule_job
 from safardesk.extensions import db
 from safardesk.integrations.errors import IntegrationError
+from safardesk.integrations.supplier.orders import ChangeKind, OrderState, SupplierChange, SupplierOrder
 from safardesk.integrations.supplier.protocol import get_suppliers
+from safardesk.reconciliation.models import CaseKind
+from safardesk.reconciliation.service import open_case
+from safardesk.search.products import get_product_definition
 
 
 def request_order_sync(supplier_id: str, client_reference: str) -> None:
@@ -70,7 +75,9 @@ def apply_order(locked: LockedGroup, booking: Booking, order: SupplierOrder) -> 
         _copy_order_update(locked, booking, order)
 
 
-def _apply_report(locked: LockedGroup, booking: Booking, change: BookingChange, report: SupplierChange) -> None:
+def _apply_report(
+    locked: LockedGroup, booking: Booking, change: BookingChange, report: SupplierChange
+) -> None:
     if report.state == "rejected":
         reject_change(locked, booking, change, Actor.SUPPLIER)
     elif report.state == "completed":

@@ -70,7 +70,9 @@ def _replace_lines(booking: Booking, request: SupplierChangeQuoteRequest, quote:
     booking.schedule_changed_at = None
 
 
-def _modify_booking(booking: Booking, request: SupplierChangeQuoteRequest, quote: SupplierChangeQuote) -> None:
+def _modify_booking(
+    booking: Booking, request: SupplierChangeQuoteRequest, quote: SupplierChangeQuote
+) -> None:
     for selection, add_on in zip(request.add_ons, quote.add_ons, strict=True):
         booking.add_ons.append(BookingAddOn(traveller_index=selection.traveller_index, **dict(add_on)))
     booking.add_ons_paise += quote.fare_difference_paise

@@ -22,7 +22,11 @@ def apply_change(locked: LockedGroup, booking: Booking, change: BookingChange, a
     change.applied_at = get_now()
     apply_change_effects(booking, change)
     post_booking_entry(
-        locked.agency, booking, LedgerEntryType.COMMISSION, change.commission_change_paise, source_id=change.id
+        locked.agency,
+        booking,
+        LedgerEntryType.COMMISSION,
+        change.commission_change_paise,
+        source_id=change.id,
     )
     close_case(CaseKind.CHANGE_UNRESOLVED, change.id, "The supplier applied the change.")
     if change.kind is not ChangeKind.CANCEL:
@@ -36,7 +40,9 @@ def apply_change(locked: LockedGroup, booking: Booking, change: BookingChange, a
 
 def refund_change(locked: LockedGroup, booking: Booking, change: BookingChange, actor: Actor) -> None:
     """Credit a cancellation whose refund the supplier has paid."""
-    post_booking_entry(locked.agency, booking, LedgerEntryType.REFUND, change.refund_paise, source_id=change.id)
+    post_booking_entry(
+        locked.agency, booking, LedgerEntryType.REFUND, change.refund_paise, source_id=change.id
+    )
     close_case(CaseKind.REFUND_OVERDUE, change.id, "The supplier paid the refund.")
     _finish_change(booking, change, ChangeState.COMPLETED)
     has_pending_refund = any(other.state is ChangeState.REFUND_PENDING for other in booking.changes)
@@ -46,7 +52,9 @@ def refund_change(locked: LockedGroup, booking: Booking, change: BookingChange, 
 
 def reject_change(locked: LockedGroup, booking: Booking, change: BookingChange, actor: Actor) -> None:
     """Return a requested change's debit. The booking stands as it was."""
-    post_booking_entry(locked.agency, booking, LedgerEntryType.REFUND, change.charge_paise, source_id=change.id)
+    post_booking_entry(
+        locked.agency, booking, LedgerEntryType.REFUND, change.charge_paise, source_id=change.id
+    )
     close_case(CaseKind.CHANGE_UNRESOLVED, change.id, "The change was rejected.")
     _finish_change(booking, change, ChangeState.REJECTED)
     if change.kind is ChangeKind.CANCEL:

@@ -72,7 +72,9 @@ def create_change_quote(user: User, booking_id: UUID, request: ChangeQuoteReques
     return ChangeQuoteResponse(
         **dict(ChangeAmounts.model_validate(change)),
         expires_at=supplier_quote.expires_at,
-        shortfall_paise=calculate_shortfall_paise(user.agency, change.charge_paise) if change.charge_paise else 0,
+        shortfall_paise=calculate_shortfall_paise(user.agency, change.charge_paise)
+        if change.charge_paise
+        else 0,
         details=supplier_quote.details,
     )
 

@@ -70,6 +70,8 @@ def _validate_new_add_ons(booking: Booking, selections: list[AddOnSelection]) ->
     for index, selection in enumerate(selections):
         if code := combined_errors.get(f"addOns.{len(owned) + index}"):
             errors[f"addOns.{index}"] = code
-        elif not has_line(booking.price_lines, selection.traveller_index, part_indexes_by_code[selection.code]):
+        elif not has_line(
+            booking.price_lines, selection.traveller_index, part_indexes_by_code[selection.code]
+        ):
             errors[f"addOns.{index}"] = "unknown_add_on"
     return errors
