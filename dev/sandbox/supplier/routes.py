@@ -85,16 +85,14 @@ def run_order_operation(
 @blueprint.post("/searches")
 def create_search(supplier_id: str) -> Response:
     search = searches.create_search(supplier_id, SupplierSearchRequest.model_validate_json(request.data))
-    return run_operation(
-        "search_offers", search.context, lambda: searches.get_search_result(search, is_first_call=True)
-    )
+    return run_operation("search_offers", search.context, lambda: searches.get_search_result(search))
 
 
-@blueprint.get("/searches/<search_id>")
-def get_search(supplier_id: str, search_id: str) -> Response:
+@blueprint.get("/searches/<search_id>.<int:expiry_timestamp>")
+def get_search(supplier_id: str, search_id: str, expiry_timestamp: int) -> Response:
     search = SearchRecord.get(supplier_id, search_id)
     return run_operation(
-        "search_offers", search.context, lambda: searches.get_search_result(search, is_first_call=False)
+        "search_offers", search.context, lambda: searches.get_search_result(search, expiry_timestamp)
     )
 
 

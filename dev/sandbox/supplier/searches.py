@@ -45,12 +45,15 @@ def create_search(supplier_id: str, request: SupplierSearchRequest) -> SearchRec
     return search
 
 
-def get_search_result(search: SearchRecord, *, is_first_call: bool) -> SupplierSearchResult:
-    expires_at = get_now() + OFFER_LIFETIME
+def get_search_result(search: SearchRecord, expiry_timestamp: int | None = None) -> SupplierSearchResult:
+    """A continued search passes its first call's `expiry_timestamp`, so that its offers keep their ids."""
+    is_first_call = expiry_timestamp is None
+    expires_at = expiry_timestamp or int((get_now() + OFFER_LIFETIME).timestamp())
+    search_id = f"{search.id}.{expires_at}"
     rules = list_rules("offer")
     offers = [
         SupplierOffer(
-            offer_id=f"{search.id}.{int(expires_at.timestamp())}.{offer.key}",
+            offer_id=f"{search_id}.{offer.key}",
             hold_type=offer.hold_type,
             expires_at=expires_at,
             net_paise=offer.net_paise,
@@ -66,7 +69,7 @@ def get_search_result(search: SearchRecord, *, is_first_call: bool) -> SupplierS
         offers = offers[::2]
     if take_rule("invalid_offer", search.context):
         offers.insert(0, {"offerId": "invalid", "netPaise": "call for price"})
-    return SupplierSearchResult(search_id=search.id, is_complete=not is_incomplete, offers=offers)
+    return SupplierSearchResult(search_id=search_id, is_complete=not is_incomplete, offers=offers)
 
 
 def build_quote(supplier_id: str, request: SupplierQuoteRequest) -> QuoteRecord:

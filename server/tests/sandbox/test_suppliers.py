@@ -104,6 +104,18 @@ def test_rule_leaves_other_scopes_alone(swift, sandbox):
     assert search_offers(swift)
 
 
+def test_continued_search_keeps_the_ids_of_its_first_offers(swift, sandbox, time_machine):
+    sandbox.add_rule("incomplete_search")
+    request = SupplierSearchRequest(product="flight", criteria={"legs": [OUTBOUND]})
+    first = swift.search_offers(request, None)
+    time_machine.shift(timedelta(seconds=5))
+
+    second = swift.search_offers(request, first.search_id)
+
+    assert (first.is_complete, second.is_complete) == (False, True)
+    assert first.offers[0]["offerId"] == second.offers[0]["offerId"]
+
+
 def test_hold_expires(swift, time_machine):
     create_order(swift, create_quote(swift))
 
