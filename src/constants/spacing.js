@@ -12,4 +12,6 @@ export const radius = {
 
 export const MIN_TOUCH_SIZE = 44;
 
+export const TAB_BAR_CLEARANCE = 80;
+
 export default spacing;

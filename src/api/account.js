@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { sendRequest } from './client';
+import { STORED_QUERY } from './queryClient';
+
+/** The signed-in `user` and their `agency`. */
+export function useAccount() {
+  return useQuery({
+    queryKey: ['account', 'me'],
+    queryFn: () => sendRequest({ url: '/me' }),
+    ...STORED_QUERY,
+  });
+}
+
+export const BRANDING_QUERY = {
+  queryKey: ['account', 'branding'],
+  queryFn: () => sendRequest({ url: '/agency/branding' }),
+  ...STORED_QUERY,
+};
+
+/** What documents print about the agency. */
+export function useBranding() {
+  return useQuery(BRANDING_QUERY);
+}

@@ -1,0 +1,28 @@
+import { io } from 'socket.io-client';
+import { create } from 'zustand';
+
+/** Holds the signed-in session's socket, or null. */
+export const useSocketStore = create(() => ({ socket: null }));
+
+/**
+ * Opens the socket, which reconnects with backoff, and refreshes what its events name.
+ * Queries about bookings have keys that start with `bookings`; those about money, `wallet`.
+ * @returns {() => void} Closes the socket.
+ */
+export function connectSocket({ apiUrl, token, queryClient }) {
+  // Long polling fails when consecutive requests reach different server processes.
+  const socket = io(new URL(apiUrl).origin, { transports: ['websocket'], auth: { token } });
+  const refreshQueries = rootKey => queryClient.invalidateQueries({ queryKey: [rootKey] });
+
+  socket.on('booking:updated', () => refreshQueries('bookings'));
+  socket.on('wallet:updated', () => refreshQueries('wallet'));
+  socket.on('agency:updated', () => refreshQueries('account'));
+  // Events sent while the socket was down are lost.
+  socket.io.on('reconnect', () => ['bookings', 'wallet', 'account'].forEach(refreshQueries));
+  useSocketStore.setState({ socket });
+
+  return () => {
+    useSocketStore.setState({ socket: null });
+    socket.close();
+  };
+}

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+
+import { tones } from '../constants/colors';
+import spacing, { radius } from '../constants/spacing';
+import Icon from './Icon';
+import LinkButton from './LinkButton';
+import Row from './Row';
+import Text from './Text';
+
+const DEFAULT_ICONS = { success: 'check-circle-outline', error: 'alert-circle-outline' };
+
+/** A tinted message, with an optional bold `title` before it and `action: {title, onPress}` after. */
+export default function Notice({ tone = 'warning', icon, title, action, children, style }) {
+  const { color, surface } = tones[tone];
+
+  return (
+    <Row role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: surface }, style]}>
+      <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-outline'} color={color} />
+      <Text color={color} isFlexible>
+        {Boolean(title) && <Text variant="strong" color={color}>{`${title} `}</Text>}
+        {children}
+      </Text>
+      {action && <LinkButton color={color} {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { minHeight: 44, paddingHorizontal: spacing.md, paddingVertical: 10, borderRadius: radius.control },
+});

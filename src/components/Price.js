@@ -1,0 +1,29 @@
+import { useIsTradePriceHidden } from '../store/preferences';
+import { formatPaise } from '../utils/money';
+import Text from './Text';
+
+const MASK = '₹••••';
+const TABULAR_FIGURES = { fontVariant: ['tabular-nums'] };
+
+/** Returns a formatter of net, commission, markup or balance, which masks them in customer view. */
+export function useTradePriceFormatter() {
+  return useIsTradePriceHidden() ? () => MASK : formatPaise;
+}
+
+/** Renders nothing in customer view. For content whose label alone would tell too much. */
+export function TradeOnly({ children }) {
+  return useIsTradePriceHidden() ? null : children;
+}
+
+/** An amount. Set `isTrade` on any that the agency's customer must not see. */
+export default function Price({ paise, isTrade, isSigned, variant = 'strong', style, ...props }) {
+  const formatTradePrice = useTradePriceFormatter();
+  const format = isTrade ? formatTradePrice : formatPaise;
+  const sign = paise < 0 ? '− ' : '+ ';
+
+  return (
+    <Text variant={variant} style={[TABULAR_FIGURES, style]} {...props}>
+      {isSigned && paise !== 0 ? sign + format(Math.abs(paise)) : format(paise)}
+    </Text>
+  );
+}

@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { TAB_ROUTES } from './routes';
+import TabBar from './TabBar';
+import useDeepLinks from './useDeepLinks';
+
+const Tab = createBottomTabNavigator();
+
+const renderTabBar = props => <TabBar {...props} />;
+
+/** Mounted for the whole signed-in session, so session-wide hooks run here. */
+export default function Tabs() {
+  useDeepLinks();
+
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+      {Object.entries(TAB_ROUTES).map(([name, getComponent]) => (
+        <Tab.Screen key={name} name={name} getComponent={getComponent} />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,10 @@
+import { createPersistentStore } from './createStore';
+
+export const usePreferencesStore = createPersistentStore('preferences', set => ({
+  isTradePriceHidden: false,
+  toggleTradePrices: () => set(state => ({ isTradePriceHidden: !state.isTradePriceHidden })),
+}));
+
+export function useIsTradePriceHidden() {
+  return usePreferencesStore(state => state.isTradePriceHidden);
+}

@@ -1,0 +1,38 @@
+export function collapseWhitespace(text) {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+/** `1 adult`, `2 adults` */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the non-empty parts with a middle dot. */
+export function joinParts(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function getInitials(name) {
+  const words = collapseWhitespace(name).split(' ').slice(0, 2);
+  return words.map(word => [...word][0]?.toUpperCase()).join('');
+}
+
+/** `Rohan Iyer` */
+export function formatName({ firstName, lastName }) {
+  return `${firstName} ${lastName}`.trim();
+}
+
+/** `Mr Rohan Iyer` */
+export function formatTitledName(traveller) {
+  return `${traveller.title} ${formatName(traveller)}`;
+}
+
+/** `Meera Nair +1` */
+export function formatParty(travellers) {
+  const otherCount = travellers.length - 1;
+  return formatName(travellers[0]) + (otherCount > 0 ? ` +${otherCount}` : '');
+}
+
+export function capitalize(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
