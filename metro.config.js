@@ -14,6 +14,12 @@ const config = {
   // Babel inlines API_URL, so a cached transform is valid for one value only.
   cacheVersion: `API_URL=${process.env.API_URL}`,
   resolver: { blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern) },
+  transformer: {
+    // Together these evaluate a module when its export is first used, not at start-up.
+    getTransformOptions: async () => ({
+      transform: { experimentalImportSupport: true, inlineRequires: true },
+    }),
+  },
 };
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), config);

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -11,6 +11,8 @@ import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
 
+export const navigationRef = createNavigationContainerRef();
+
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.background } };
 
 export default function RootNavigator({ apiUrl }) {
@@ -21,7 +23,7 @@ export default function RootNavigator({ apiUrl }) {
   useEffect(() => (token ? connectSocket({ apiUrl, token, queryClient }) : undefined), [apiUrl, token, queryClient]);
 
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigationRef} theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(routes).map(([name, getComponent]) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} />

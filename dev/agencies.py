@@ -1,0 +1,75 @@
+"""Creates agencies directly, for the seed and for end-to-end tests."""
+
+import secrets
+from uuid import uuid4
+
+from flask import Blueprint, request
+
+from safardesk.accounts.models import Agency, KycStatus, Role, User
+from safardesk.accounts.passwords import hash_password
+from safardesk.accounts.sessions import create_session_token
+from safardesk.core.model import JsonObject
+from safardesk.core.schema import Schema
+from safardesk.extensions import db
+from safardesk.wallet.ledger import post_ledger_entry
+from safardesk.wallet.models import LedgerEntry, LedgerEntryType
+
+TEST_PASSWORD = "safar-test-2027"
+
+blueprint = Blueprint("dev", __name__, url_prefix="/dev")
+
+
+class SampleAgency(Schema):
+    name: str = "Mehta Travels"
+    user_name: str = "Asha Mehta"
+    role: Role = Role.OWNER
+    kyc_status: KycStatus = KycStatus.ACTIVE
+    gstin: str | None = "27AAPFU0939F1ZV"
+    balance_paise: int = 0
+    credit_limit_paise: int = 0
+
+
+def create_agency(sample: SampleAgency) -> Agency:
+    agency = Agency(
+        name=sample.name,
+        kyc_status=sample.kyc_status,
+        credit_limit_paise=sample.credit_limit_paise,
+        **({"gstin": sample.gstin, "pan": "AAPFU0939F"} if sample.kyc_status is not KycStatus.PENDING_KYC else {}),
+    )
+    db.session.add(agency)
+    db.session.flush()
+    if sample.balance_paise:
+        entry = LedgerEntry(
+            type=LedgerEntryType.CASH_DEPOSIT,
+            amount_paise=sample.balance_paise,
+            source_id=uuid4(),
+            description="Opening deposit",
+        )
+        post_ledger_entry(agency, entry)
+    return agency
+
+
+def create_user(agency: Agency, role: Role, name: str, mobile: str, email: str) -> User:
+    user = User(
+        agency=agency, role=role, name=name, mobile=mobile, email=email, password_hash=hash_password(TEST_PASSWORD)
+    )
+    db.session.add(user)
+    db.session.flush()
+    return user
+
+
+@blueprint.post("/agencies")
+def create_test_agency() -> JsonObject:
+    """Create an agency with one signed-in user."""
+    sample = SampleAgency.model_validate(request.json)
+    digits = f"{secrets.randbelow(10**8):08d}"
+    user = create_user(create_agency(sample), sample.role, sample.user_name, f"+9198{digits}", f"{digits}@example.com")
+    token = create_session_token(user)
+    db.session.commit()
+    return {
+        "token": token,
+        "agencyId": user.agency_id,
+        "mobile": user.mobile,
+        "email": user.email,
+        "password": TEST_PASSWORD,
+    }

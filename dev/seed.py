@@ -1,0 +1,74 @@
+"""Fills the development database, then prints the addresses and test logins. Safe to repeat."""
+
+import socket
+import time
+from collections.abc import Callable
+from decimal import Decimal
+from urllib.parse import urlsplit
+
+from sqlalchemy import select
+
+from dev.agencies import TEST_PASSWORD, SampleAgency, create_agency, create_user
+from dev.server import app
+from dev.settings import API_URL, DEV_HOST, PREVIEW_PORT, SANDBOX_URL
+from safardesk.accounts.models import KycStatus, Role, User
+from safardesk.core.product import Product
+from safardesk.extensions import db
+from safardesk.pricing.models import MarkupBasis, MarkupRule, MarkupType
+
+START_TIMEOUT_SECONDS = 120
+
+
+def seed_agencies() -> None:
+    if db.session.scalar(select(User).filter_by(mobile="+919876543210")):
+        return
+    agency = create_agency(SampleAgency(balance_paise=14_825_050, credit_limit_paise=5_000_000))
+    create_user(agency, Role.OWNER, "Asha Mehta", "+919876543210", "owner@example.com")
+    create_user(agency, Role.STAFF, "Vikram Rao", "+919876543211", "staff@example.com")
+    create_user(agency, Role.CORPORATE, "Farah Khan", "+919876543212", "corporate@example.com")
+    db.session.add_all(
+        MarkupRule(
+            agency_id=agency.id,
+            product=product,
+            type=MarkupType.PERCENT,
+            value=Decimal(5),
+            applies_to=MarkupBasis.PER_BOOKING,
+        )
+        for product in Product
+    )
+    new_agency = create_agency(SampleAgency(name="Nair Holidays", kyc_status=KycStatus.PENDING_KYC))
+    create_user(new_agency, Role.OWNER, "Meera Nair", "+919876543213", "new@example.com")
+
+
+# Each step checks for its own data first.
+SEED_STEPS: list[Callable[[], object]] = [
+    seed_agencies,
+]
+
+
+def wait_for_server(url: str) -> None:
+    deadline = time.monotonic() + START_TIMEOUT_SECONDS
+    while time.monotonic() < deadline:
+        with socket.socket() as connection:
+            if connection.connect_ex((DEV_HOST, urlsplit(url).port)) == 0:
+                return
+        time.sleep(0.2)
+    raise TimeoutError(f"{url} accepted no connection within {START_TIMEOUT_SECONDS} seconds")
+
+
+def print_summary() -> None:
+    print(f"""Safardesk is running. Ctrl-C stops it.
+  App preview    http://{DEV_HOST}:{PREVIEW_PORT}
+  Admin console  {API_URL}/admin
+  SMS and mail   {SANDBOX_URL}/inbox
+  App logins     owner@, staff@, corporate@ or new@example.com, password {TEST_PASSWORD}""")
+
+
+if __name__ == "__main__":
+    wait_for_server(SANDBOX_URL)
+    with app.app_context():
+        for run_step in SEED_STEPS:
+            run_step()
+            db.session.commit()
+    wait_for_server(API_URL)
+    print_summary()

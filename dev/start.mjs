@@ -1,0 +1,62 @@
+// Starts the whole development stack. With --test it starts a fresh one for Playwright instead, on
+// its own database, Redis index and ports, with a built preview and no Metro.
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, rmSync } from 'node:fs';
+import { resolve } from 'node:path';
+
+import concurrently from 'concurrently';
+
+const isTest = process.argv.includes('--test');
+const host = isTest ? 'localhost' : (process.env.DEV_HOST ?? 'localhost');
+const port = Number(isTest ? (process.env.E2E_PORT ?? 4050) : (process.env.DEV_PORT ?? 4000));
+const dataDirectory = resolve('.dev-data', String(port));
+
+Object.assign(process.env, {
+  DEV_HOST: host,
+  DEV_PORT: port,
+  API_URL: `http://${host}:${port + 1}`,
+  PYTHONUNBUFFERED: '1',
+  ...(isTest && { DEV_STACK: 'e2e' }),
+});
+if (isTest) {
+  rmSync(dataDirectory, { recursive: true, force: true });
+}
+mkdirSync(dataDirectory, { recursive: true });
+
+function runPoetry(...args) {
+  const options = { encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] };
+  return execFileSync('poetry', ['-P', 'server', ...args], options).trim();
+}
+
+let python;
+try {
+  python = `"${runPoetry('env', 'info', '--executable')}" -m`;
+  runPoetry('run', 'python', '-m', 'dev.prepare');
+} catch (error) {
+  const hint = error.code === 'ENOENT' ? 'Poetry is not on PATH. ' : '';
+  console.error(`${hint}The server did not start. The README lists what it needs first.`);
+  process.exit(1);
+}
+
+const celery = `${python} celery --quiet --app dev.server:celery`;
+const vite = 'vite --config dev/preview/vite.config.mjs --logLevel warn';
+const previewDirectory = `--outDir "${dataDirectory}/preview"`;
+const seed = `${python} dev.seed`;
+
+const commands = {
+  sandbox: `${python} dev.sandbox`,
+  api: `${python} gunicorn dev.server:app --bind ${host}:${port + 1} --worker-class gevent --graceful-timeout 1 --log-level warning ${isTest ? '--workers 2' : '--reload'}`,
+  worker: `${celery} worker --pool gevent --concurrency 20 --queues default,suppliers,payments --without-gossip --without-mingle`,
+  beat: `${celery} beat --schedule "${dataDirectory}/beat"`,
+  ...(isTest
+    ? { preview: `${vite} build ${previewDirectory} && ${seed} && ${vite} preview ${previewDirectory}` }
+    : { seed, preview: vite, metro: `react-native start --no-interactive --port ${process.env.METRO_PORT ?? 8081}` }),
+};
+
+const { result } = concurrently(
+  Object.entries(commands).map(([name, command]) => ({ name, command })),
+  { killOthersOn: ['failure'], killTimeout: 5000, prefixColors: 'auto' },
+);
+result.catch(() => {
+  process.exitCode = 1;
+});

@@ -1,0 +1,45 @@
+/**
+ * What a product gives the shared screens: Home, Review, Payment, Booking Detail and the documents.
+ * `details` is the product's details object of an offer, quote or booking.
+ * @typedef {object} ProductDefinition
+ * @property {string} resultsRoute Takes the params `{criteria, selectFor?}`, and hands the chosen
+ *   offers to `useOfferSelection`.
+ * @property {string} supplierNoun As in "Confirming with the airline".
+ * @property {string} documentName "Ticket", "Voucher" or "Policy".
+ * @property {string} referenceLabel What its `pnr` is called.
+ * @property {import('react').ComponentType<{details, extras?, booking?, action?}>} Itinerary The
+ *   content of the trip's card in Review and Booking Detail. `action` is a node for its top right.
+ * @property {(booking: object) => import('../documents/html').Html} renderDocumentSection
+ * @property {(details, partIndex: number, segmentIndex?: number | null) => string} getPartLabel
+ *   Names a direction, room or segment, such as "DEL to BOM".
+ * @property {import('react').ComponentType<SeatPickerProps>} [SeatPicker]
+ * @property {ProductExtras} [extras] The product's own fields in Review.
+ * @property {import('react').ComponentType<{booking}>} [BookingSection] Its own cards in Booking Detail.
+ */
+
+/**
+ * @typedef {object} SeatPickerProps
+ * @property {object} seatMap
+ * @property {object[]} addOns The free seats of that map.
+ * @property {Record<string, string>} initialsByCode Seats that this party has chosen.
+ * @property {string | undefined} selectedCode The current traveller's.
+ * @property {(code: string | null) => void} onSelect
+ */
+
+/**
+ * @typedef {object} ProductExtras
+ * @property {(quote: object) => object} getInitialValues
+ * @property {(quote: object) => import('valibot').GenericSchema} createSchema Outputs the hold's `extras`.
+ * @property {import('react').ComponentType<{name: string, quote: object}>} Fields Form fields under `name`.
+ */
+
+// Functions, so that Metro loads a product's code on first use.
+const DEFINITIONS = {};
+
+/** The route that each Home tile opens, by product or `forexSim`. */
+export const ENTRY_ROUTES = {};
+
+/** @returns {ProductDefinition} */
+export function getProduct(product) {
+  return DEFINITIONS[product]();
+}

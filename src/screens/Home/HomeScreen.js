@@ -1,0 +1,57 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useHome } from '../../api/home';
+import ActionGrid from '../../components/ActionGrid';
+import BookingRow from '../../components/BookingRow';
+import KycNotice from '../../components/KycNotice';
+import ListCard from '../../components/ListCard';
+import ListRow from '../../components/ListRow';
+import QueryContent from '../../components/QueryContent';
+import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
+import { RowsSkeleton } from '../../components/Skeleton';
+import PRODUCTS from '../../constants/products';
+import { ENTRY_ROUTES } from '../../products';
+import HoldNotice from './HoldNotice';
+import HomeHeader from './HomeHeader';
+
+const TILES = { ...PRODUCTS, forexSim: { label: 'Forex/SIM', icon: 'cash-multiple' } };
+
+export default function HomeScreen({ navigation }) {
+  const queryClient = useQueryClient();
+  const homeQuery = useHome();
+  const refreshQueries = () =>
+    Promise.all([['account'], ['wallet', 'balance'], ['bookings', 'home']].map(queryKey => queryClient.invalidateQueries({ queryKey })));
+
+  const tiles = Object.entries(TILES).map(([key, { label, icon }]) => ({
+    title: label,
+    icon,
+    onPress: () => navigation.navigate(ENTRY_ROUTES[key]),
+  }));
+
+  return (
+    <Screen isTab header={<HomeHeader />} onRefresh={refreshQueries}>
+      <KycNotice />
+      <ActionGrid actions={tiles} columnCount={5} tileSize={48} />
+      {homeQuery.data?.heldBookings.map(booking => <HoldNotice key={booking.id} booking={booking} />)}
+      <SectionHeader title="Upcoming trips" action={{ title: 'See all', onPress: () => navigation.navigate('Bookings') }} />
+      <QueryContent query={homeQuery} skeleton={<RowsSkeleton rowCount={3} />}>
+        {({ upcomingBookings }) => (
+          <ListCard>
+            {upcomingBookings.map(booking => (
+              <BookingRow key={booking.id} booking={booking} />
+            ))}
+            {upcomingBookings.length === 0 && (
+              <ListRow
+                icon="airplane-search"
+                title="No upcoming trips"
+                subtitle="Search a flight to book your next one"
+                onPress={() => navigation.navigate(ENTRY_ROUTES.flight)}
+              />
+            )}
+          </ListCard>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
