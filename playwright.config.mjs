@@ -23,7 +23,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 240_000, use: { deviceScaleFactor: 1.5 } },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      timeout: 240_000,
+      use: { deviceScaleFactor: 1.5 },
+    },
   ],
   webServer: {
     command: 'node dev/start.mjs --test',

@@ -34,7 +34,15 @@ def create_agency(sample: SampleAgency) -> Agency:
         name=sample.name,
         kyc_status=sample.kyc_status,
         credit_limit_paise=sample.credit_limit_paise,
-        **({"gstin": sample.gstin, "pan": "AAPFU0939F"} if sample.kyc_status is not KycStatus.PENDING_KYC else {}),
+        address="14 Veer Nariman Road, Fort, Mumbai 400001",
+        state_code="27",
+        phone="+91 22 5550 0100",
+        email="desk@example.com",
+        **(
+            {"gstin": sample.gstin, "pan": "AAPFU0939F"}
+            if sample.kyc_status is not KycStatus.PENDING_KYC
+            else {}
+        ),
     )
     db.session.add(agency)
     db.session.flush()
@@ -51,7 +59,12 @@ def create_agency(sample: SampleAgency) -> Agency:
 
 def create_user(agency: Agency, role: Role, name: str, mobile: str, email: str) -> User:
     user = User(
-        agency=agency, role=role, name=name, mobile=mobile, email=email, password_hash=hash_password(TEST_PASSWORD)
+        agency=agency,
+        role=role,
+        name=name,
+        mobile=mobile,
+        email=email,
+        password_hash=hash_password(TEST_PASSWORD),
     )
     db.session.add(user)
     db.session.flush()
@@ -63,7 +76,9 @@ def create_test_agency() -> JsonObject:
     """Create an agency with one signed-in user."""
     sample = SampleAgency.model_validate(request.json)
     digits = f"{secrets.randbelow(10**8):08d}"
-    user = create_user(create_agency(sample), sample.role, sample.user_name, f"+9198{digits}", f"{digits}@example.com")
+    user = create_user(
+        create_agency(sample), sample.role, sample.user_name, f"+9198{digits}", f"{digits}@example.com"
+    )
     token = create_session_token(user)
     db.session.commit()
     return {

@@ -1,4 +1,6 @@
-"""Creates databases on the PostgreSQL server that DATABASE_URL names."""
+"""Derives and creates databases on the servers that DATABASE_URL and REDIS_URL name."""
+
+from urllib.parse import urlsplit
 
 import psycopg
 from psycopg import sql
@@ -8,6 +10,11 @@ from sqlalchemy import make_url
 def add_database_suffix(database_url: str, suffix: str) -> str:
     url = make_url(database_url)
     return url.set(database=f"{url.database}_{suffix}").render_as_string(hide_password=False)
+
+
+def add_redis_index_offset(redis_url: str, offset: int) -> str:
+    url = urlsplit(redis_url)
+    return url._replace(path=f"/{int(url.path.lstrip('/') or 0) + offset}").geturl()
 
 
 def create_database(database_url: str, *, is_replaced: bool = False) -> None:

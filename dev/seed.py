@@ -10,11 +10,13 @@ from sqlalchemy import select
 
 from dev.agencies import TEST_PASSWORD, SampleAgency, create_agency, create_user
 from dev.server import app
-from dev.settings import API_URL, DEV_HOST, PREVIEW_PORT, SANDBOX_URL
+from dev.settings import ADMIN_TOTP_SECRET, API_URL, DEV_HOST, PREVIEW_PORT, SANDBOX_URL
 from safardesk.accounts.models import KycStatus, Role, User
+from safardesk.admin.users import find_admin_user, save_admin_user
 from safardesk.core.product import Product
 from safardesk.extensions import db
 from safardesk.pricing.models import MarkupBasis, MarkupRule, MarkupType
+from safardesk.products.flights.airlines import sync_airlines
 
 START_TIMEOUT_SECONDS = 120
 
@@ -40,9 +42,16 @@ def seed_agencies() -> None:
     create_user(new_agency, Role.OWNER, "Meera Nair", "+919876543213", "new@example.com")
 
 
-# Each step checks for its own data first.
+def seed_admin_user() -> None:
+    if not find_admin_user("admin@example.com"):
+        save_admin_user("admin@example.com", TEST_PASSWORD, ADMIN_TOTP_SECRET)
+
+
+# Each step is safe to repeat.
 SEED_STEPS: list[Callable[[], object]] = [
     seed_agencies,
+    seed_admin_user,
+    sync_airlines,
 ]
 
 
@@ -61,7 +70,8 @@ def print_summary() -> None:
   App preview    http://{DEV_HOST}:{PREVIEW_PORT}
   Admin console  {API_URL}/admin
   SMS and mail   {SANDBOX_URL}/inbox
-  App logins     owner@, staff@, corporate@ or new@example.com, password {TEST_PASSWORD}""")
+  App logins     owner@, staff@, corporate@ or new@example.com, password {TEST_PASSWORD}
+  Admin login    admin@example.com, the same password, and the code from `npm run admin-code`""")
 
 
 if __name__ == "__main__":

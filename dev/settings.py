@@ -5,6 +5,7 @@ import os
 from base64 import b64encode
 from pathlib import Path
 
+from dev.database import add_database_suffix, add_redis_index_offset
 from safardesk.config import BankAccountSettings, MailSettings, Settings, SmsSettings, SupplierSettings
 from safardesk.core.product import Product
 
@@ -16,6 +17,10 @@ SMTP_PORT = PREVIEW_PORT + 3
 
 DATABASE_URL = os.environ.get("DATABASE_URL", f"postgresql://{getpass.getuser()}@localhost/safardesk_dev")
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379/0")
+IS_E2E_STACK = os.environ.get("DEV_STACK") == "e2e"
+if IS_E2E_STACK:
+    DATABASE_URL = add_database_suffix(DATABASE_URL, "e2e")
+    REDIS_URL = add_redis_index_offset(REDIS_URL, 2)
 DATA_DIRECTORY = Path(__file__).parent.parent / ".dev-data" / str(PREVIEW_PORT)
 
 ADMIN_TOTP_SECRET = "SAFARDESKSANDBOXSAFARDESKSANDBOX"

@@ -2,7 +2,7 @@
 // its own database, Redis index and ports, with a built preview and no Metro.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, rmSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { delimiter, dirname, resolve } from 'node:path';
 
 import concurrently from 'concurrently';
 
@@ -28,9 +28,9 @@ function runPoetry(...args) {
   return execFileSync('poetry', ['-P', 'server', ...args], options).trim();
 }
 
-let python;
 try {
-  python = `"${runPoetry('env', 'info', '--executable')}" -m`;
+  const pythonDirectory = dirname(runPoetry('env', 'info', '--executable'));
+  process.env.PATH = pythonDirectory + delimiter + process.env.PATH;
   runPoetry('run', 'python', '-m', 'dev.prepare');
 } catch (error) {
   const hint = error.code === 'ENOENT' ? 'Poetry is not on PATH. ' : '';
@@ -38,19 +38,25 @@ try {
   process.exit(1);
 }
 
-const celery = `${python} celery --quiet --app dev.server:celery`;
+const celery = `python -m celery --quiet --app dev.server:celery`;
 const vite = 'vite --config dev/preview/vite.config.mjs --logLevel warn';
 const previewDirectory = `--outDir "${dataDirectory}/preview"`;
-const seed = `${python} dev.seed`;
+const seed = `python -m dev.seed`;
 
 const commands = {
-  sandbox: `${python} dev.sandbox`,
-  api: `${python} gunicorn dev.server:app --bind ${host}:${port + 1} --worker-class gevent --graceful-timeout 1 --log-level warning ${isTest ? '--workers 2' : '--reload'}`,
+  sandbox: `python -m dev.sandbox`,
+  api: `python -m gunicorn dev.server:app --bind ${host}:${port + 1} --worker-class gevent --graceful-timeout 1 --log-level warning ${isTest ? '--workers 2' : '--reload'}`,
   worker: `${celery} worker --pool gevent --concurrency 20 --queues default,suppliers,payments --without-gossip --without-mingle`,
   beat: `${celery} beat --schedule "${dataDirectory}/beat"`,
   ...(isTest
-    ? { preview: `${vite} build ${previewDirectory} && ${seed} && ${vite} preview ${previewDirectory}` }
-    : { seed, preview: vite, metro: `react-native start --no-interactive --port ${process.env.METRO_PORT ?? 8081}` }),
+    ? {
+        preview: `${vite} build ${previewDirectory} && ${seed} && ${vite} preview ${previewDirectory}`,
+      }
+    : {
+        seed,
+        preview: vite,
+        metro: `react-native start --no-interactive --port ${process.env.METRO_PORT ?? 8081}`,
+      }),
 };
 
 const { result } = concurrently(

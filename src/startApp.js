@@ -24,7 +24,9 @@ export default async function startApp({ device, apiUrl, queryClient }) {
 
   onlineManager.setEventListener(setOnline => device.network.subscribe(setOnline));
   focusManager.setEventListener(setFocused => {
-    const subscription = AppState.addEventListener('change', state => setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', state =>
+      setFocused(state === 'active'),
+    );
     return () => subscription.remove();
   });
   const disconnectStorage = connectQueryStorage(queryClient);

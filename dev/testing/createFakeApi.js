@@ -32,7 +32,10 @@ export default function createFakeApi(replies) {
       throw new AxiosError('Network Error', 'ERR_NETWORK', config);
     }
     if (reply instanceof ErrorReply) {
-      throw new AxiosError(reply.data.code, 'ERR_BAD_RESPONSE', config, null, { ...reply, headers: {} });
+      throw new AxiosError(reply.data.code, 'ERR_BAD_RESPONSE', config, null, {
+        ...reply,
+        headers: {},
+      });
     }
     return { status: 200, data: reply, headers: {}, config };
   }

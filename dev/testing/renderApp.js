@@ -10,13 +10,30 @@ import createFakeApi from './createFakeApi';
 import createMemoryDevice from './createMemoryDevice';
 
 export const ACCOUNT = {
-  user: { id: 'user-1', name: 'Asha Mehta', role: 'owner', mobile: '+919876543210', email: 'asha@example.com' },
-  agency: { id: 'agency-1', name: 'Mehta Travels', kycStatus: 'active', gstin: null, pan: 'AAPFU0939F' },
+  user: {
+    id: 'user-1',
+    name: 'Asha Mehta',
+    role: 'owner',
+    mobile: '+919876543210',
+    email: 'asha@example.com',
+  },
+  agency: {
+    id: 'agency-1',
+    name: 'Mehta Travels',
+    kycStatus: 'active',
+    gstin: null,
+    pan: 'AAPFU0939F',
+  },
 };
 
 const DEFAULT_REPLIES = {
   'GET /me': ACCOUNT,
-  'GET /agency/branding': { name: 'Mehta Travels', logoDataUrl: null, phone: '+919876543210', email: 'desk@example.com' },
+  'GET /agency/branding': {
+    name: 'Mehta Travels',
+    logoDataUrl: null,
+    phone: '+919876543210',
+    email: 'desk@example.com',
+  },
   'GET /wallet': { balancePaise: 1_000_000, creditLimitPaise: 0 },
   'GET /home': { upcomingBookings: [], heldBookings: [], earnedPaise: 0 },
 };
@@ -28,13 +45,21 @@ const DEFAULT_REPLIES = {
  * @param {object} [options.replies] See createFakeApi. They add to those that Home needs.
  * @param {object} [options.device] Pass an earlier test's device to restart the app on its data.
  */
-export default async function renderApp({ route, replies, isSignedIn = true, device = createMemoryDevice() } = {}) {
+export default async function renderApp({
+  route,
+  replies,
+  isSignedIn = true,
+  device = createMemoryDevice(),
+} = {}) {
   // Stores are module state, which a real restart would discard.
   await openStorage(createMemoryDevice().storage);
   resetStores();
 
   if (isSignedIn) {
-    await device.storage.setItem('store:session', JSON.stringify({ state: { token: 'token' }, version: 1 }));
+    await device.storage.setItem(
+      'store:session',
+      JSON.stringify({ state: { token: 'token' }, version: 1 }),
+    );
   }
   const api = createFakeApi({ ...DEFAULT_REPLIES, ...replies });
   httpClient.defaults.adapter = api.adapter;

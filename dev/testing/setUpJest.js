@@ -3,10 +3,14 @@
 // Jest has no server, so the socket never connects. Tests raise events through `io.mock.results`.
 jest.mock('socket.io-client', () => {
   const { EventEmitter } = require('node:events');
-  const createSocket = () => Object.assign(new EventEmitter(), { io: new EventEmitter(), close() {} });
+  const createSocket = () =>
+    Object.assign(new EventEmitter(), { io: new EventEmitter(), close() {} });
   return { io: jest.fn(createSocket) };
 });
 
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });

@@ -5,11 +5,14 @@ export const API_URL = `http://localhost:${Number(process.env.E2E_PORT ?? 4050) 
 
 /** Playwright's `test`, failing on any uncaught error in the app and on any 500 from the API. */
 export const test = base.extend({
-  page: async ({ page }, use) => {
+  page: async ({ page }, runTest) => {
     const problems = [];
     page.on('pageerror', error => problems.push(error.stack));
-    page.on('response', response => response.status() === 500 && problems.push(`500 from ${response.url()}`));
-    await use(page);
+    page.on(
+      'response',
+      response => response.status() === 500 && problems.push(`500 from ${response.url()}`),
+    );
+    await runTest(page);
     expect(problems).toEqual([]);
   },
 });
@@ -28,7 +31,9 @@ export async function sendApiRequest(agency, method, path, body) {
     body: JSON.stringify(body),
   });
   if (!response.ok) {
-    throw new Error(`${method} ${path} returned status=${response.status}: ${await response.text()}`);
+    throw new Error(
+      `${method} ${path} returned status=${response.status}: ${await response.text()}`,
+    );
   }
   return response.json();
 }
@@ -44,33 +49,43 @@ export function createAgency(fields = {}) {
 
 /** Opens the app on Home, signed in as `agency`'s user. */
 export async function openApp(page, agency) {
-  // A static file gives the page its origin without starting the app.
-  await page.goto('/api/dev/blank');
+  // Any response of this origin gives access to its storage without starting the app.
+  await page.goto('/api/me');
   await page.evaluate(token => {
-    localStorage.setItem('store:session', JSON.stringify({ state: { token }, version: 1 }));
+    localStorage.setItem('app.store:session', JSON.stringify({ state: { token }, version: 1 }));
   }, agency.token);
   await page.goto('/');
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 }
 
 /** Screens under the current one stay in the page, so text and label queries need this filter. */
-export const getText = (page, text, options) => page.getByText(text, options).filter({ visible: true });
+export const getText = (page, text, options) =>
+  page.getByText(text, options).filter({ visible: true });
 
 export const getField = (scope, label) => scope.getByRole('textbox', { name: label, exact: true });
 
-export const getButton = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
+export const getButton = (scope, name) =>
+  scope.getByRole('button', { name, exact: typeof name === 'string' });
 
 /** A FormCard by its title, or a PriceRow by its label. */
-export const getGroup = (scope, name) => scope.getByRole('group', { name, exact: typeof name === 'string' });
+export const getGroup = (scope, name) =>
+  scope.getByRole('group', { name, exact: typeof name === 'string' });
 
 /** The date `dayCount` days from today in India, as `YYYY-MM-DD`. */
 export function getFutureDate(dayCount) {
-  return new Date(Date.now() + dayCount * 86_400_000).toLocaleDateString('en-CA', { timeZone: 'Asia/Kolkata' });
+  return new Date(Date.now() + dayCount * 86_400_000).toLocaleDateString('en-CA', {
+    timeZone: 'Asia/Kolkata',
+  });
 }
 
 /** Picks `date` in the open month grid, moving forward as needed. */
 export async function pickDate(page, date) {
-  const dayText = new Date(date).toLocaleDateString('en-GB', { day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' });
+  const dayText = new Date(date).toLocaleDateString('en-GB', {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
   const day = getButton(page, new RegExp(`, ${dayText}`));
   await expect(getButton(page, 'Next month')).toBeVisible();
   while (!(await day.isVisible())) {

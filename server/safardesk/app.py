@@ -45,7 +45,7 @@ from safardesk.messages.service import MESSAGE_JOB
 from safardesk.pricing import routes as pricing_routes
 from safardesk.products.flights import routes as flight_routes
 from safardesk.products.flights.definition import FlightDefinition
-from safardesk.reports import accounting_routes
+from safardesk.reports import accounting_routes, home
 from safardesk.search import routes as search_routes
 from safardesk.search.products import ProductDefinition
 from safardesk.wallet import routes as wallet_routes
@@ -77,6 +77,7 @@ BLUEPRINTS: list[Blueprint] = [
     supplier_webhooks.blueprint,
     flight_routes.blueprint,
     inventory_commands.blueprint,
+    home.blueprint,
 ]
 
 SUPPLIER_EVENT_HANDLERS: dict[str, supplier_webhooks.SupplierEventHandler] = {

@@ -1,12 +1,10 @@
 """Fixtures: the real app on its own PostgreSQL database and Redis index."""
 
-from urllib.parse import urlsplit
-
 import pytest
 from flask_migrate import upgrade
 from sqlalchemy import text
 
-from dev.database import add_database_suffix, create_database
+from dev.database import add_database_suffix, add_redis_index_offset, create_database
 from dev.settings import DATABASE_URL, REDIS_URL, create_settings
 from safardesk.app import create_app
 from safardesk.extensions import db, get_redis
@@ -14,11 +12,6 @@ from tests.support.api import ApiClient
 from tests.support.changes import MONDAY
 from tests.support.factories import create_agency, create_user, credit_agency
 from tests.support.sandbox import Sandbox
-
-
-def get_test_redis_url():
-    url = urlsplit(REDIS_URL)
-    return url._replace(path=f"/{int(url.path.lstrip('/') or 0) + 1}").geturl()
 
 
 @pytest.fixture(scope="session")
@@ -34,7 +27,7 @@ def app(tmp_path_factory, sandbox):
     create_database(database_url, is_replaced=True)
     settings = create_settings(
         database_url=database_url,
-        redis_url=get_test_redis_url(),
+        redis_url=add_redis_index_offset(REDIS_URL, 1),
         sandbox_url=sandbox.url,
         smtp_port=sandbox.smtp_port,
         data_directory=tmp_path_factory.mktemp("data"),

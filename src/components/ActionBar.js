@@ -12,7 +12,14 @@ import Text from './Text';
  * button and says why, as being offline does unless `isAvailableOffline`. With `totalPaise`, the
  * total and its `totalCaption` stand beside the button.
  */
-export default function ActionBar({ totalPaise, totalCaption, note, disabledReason, isAvailableOffline, ...buttonProps }) {
+export default function ActionBar({
+  totalPaise,
+  totalCaption,
+  note,
+  disabledReason,
+  isAvailableOffline,
+  ...buttonProps
+}) {
   const isOnline = useIsOnline();
   const reason = isOnline || isAvailableOffline ? disabledReason : OFFLINE_REASON;
   const button = <Button isDisabled={Boolean(reason)} {...buttonProps} />;

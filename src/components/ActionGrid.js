@@ -11,9 +11,19 @@ export default function ActionGrid({ actions, columnCount = 3, tileSize = 40 }) 
   return (
     <Card style={styles.grid}>
       {actions.map(({ title, icon, onPress }) => (
-        <Touchable key={title} label={title} onPress={() => onPress()} style={[styles.action, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}>
+        <Touchable
+          key={title}
+          label={title}
+          onPress={() => onPress()}
+          style={[styles.action, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
+        >
           <IconTile icon={icon} size={tileSize} />
-          <Text variant="captionStrong" align="center" numberOfLines={title.includes(' ') ? 2 : 1} adjustsFontSizeToFit>
+          <Text
+            variant="captionStrong"
+            align="center"
+            numberOfLines={title.includes(' ') ? 2 : 1}
+            adjustsFontSizeToFit
+          >
             {title}
           </Text>
         </Touchable>
@@ -23,6 +33,13 @@ export default function ActionGrid({ actions, columnCount = 3, tileSize = 40 }) 
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, rowGap: spacing.md, paddingHorizontal: spacing.xs, paddingVertical: 14 },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 0,
+    rowGap: spacing.md,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 14,
+  },
   action: { alignItems: 'center', gap: 6 },
 });

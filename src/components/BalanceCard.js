@@ -25,7 +25,13 @@ function BalanceAmount({ paise }) {
   const variant = rupees.length > MAX_LARGE_DIGIT_COUNT ? 'title' : 'display';
 
   return (
-    <Text variant={variant} color="textInverse" numberOfLines={1} adjustsFontSizeToFit style={styles.amount}>
+    <Text
+      variant={variant}
+      color="textInverse"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={styles.amount}
+    >
       <Text variant={variant} color="accent">
         {prefix}
       </Text>
@@ -76,18 +82,32 @@ export default function BalanceCard() {
           </Text>
           <Balance query={balanceQuery} />
         </Column>
-        <Button title="Top up" icon="plus" variant="accent" isSmall isRound onPress={() => navigation.navigate('TopUp')} />
+        <Button
+          title="Top up"
+          icon="plus"
+          variant="accent"
+          isSmall
+          isRound
+          onPress={() => navigation.navigate('TopUp')}
+        />
       </Row>
       <Row justify="space-between" isWrapping gap="xs">
         {balanceQuery.data && (
           <Text variant="caption" color="textMutedInverse">
-            Credit limit <Price paise={balanceQuery.data.creditLimitPaise} isTrade variant="captionStrong" color="textInverse" />
+            Credit limit{' '}
+            <Price
+              paise={balanceQuery.data.creditLimitPaise}
+              isTrade
+              variant="captionStrong"
+              color="textInverse"
+            />
           </Text>
         )}
         {earnedPaise !== null && (
           <TradeOnly>
             <Text variant="caption" color="textMutedInverse">
-              Earned in {formatDate(getToday(), 'MMMM')} <Price paise={earnedPaise} variant="captionStrong" color="successInverse" />
+              Earned in {formatDate(getToday(), 'MMMM')}{' '}
+              <Price paise={earnedPaise} variant="captionStrong" color="successInverse" />
             </Text>
           </TradeOnly>
         )}
@@ -97,8 +117,23 @@ export default function BalanceCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', gap: spacing.sm, padding: spacing.lg, borderWidth: 1, borderColor: colors.accentOutline, borderRadius: 22 },
-  glow: { position: 'absolute', top: -50, right: -30, width: 130, height: 130, borderRadius: radius.pill, backgroundColor: colors.accentGlow },
+  card: {
+    overflow: 'hidden',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.accentOutline,
+    borderRadius: 22,
+  },
+  glow: {
+    position: 'absolute',
+    top: -50,
+    right: -30,
+    width: 130,
+    height: 130,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accentGlow,
+  },
   amount: { flexShrink: 1 },
   eye: { marginVertical: -spacing.sm, marginLeft: -spacing.xs },
   placeholder: { height: 34, justifyContent: 'center', alignItems: 'flex-start' },

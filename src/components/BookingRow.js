@@ -17,7 +17,14 @@ export default function BookingRow({ booking, subtitle, hasPrice }) {
     <ListRow
       icon={PRODUCTS[booking.product].icon}
       title={booking.title}
-      subtitle={subtitle ?? joinParts(formatRelativeDate(booking.travelDate), booking.caption, formatParty(booking.travellers))}
+      subtitle={
+        subtitle ??
+        joinParts(
+          formatRelativeDate(booking.travelDate),
+          booking.caption,
+          formatParty(booking.travellers),
+        )
+      }
       trailing={
         <Column align="flex-end" gap="xs">
           {hasPrice && <Price paise={booking.customerTotalPaise} />}

@@ -47,7 +47,12 @@ export default function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isLoading && Boolean(icon) && <Icon name={icon} color={color} />}
-      <Text variant={isSmall ? 'strong' : 'heading'} color={color} align="center" style={styles.title}>
+      <Text
+        variant={isSmall ? 'strong' : 'heading'}
+        color={color}
+        align="center"
+        style={styles.title}
+      >
         {title}
       </Text>
     </Touchable>

@@ -7,7 +7,12 @@ import spacing, { radius } from '../constants/spacing';
 export default function Card({ isFlush, isSelected, gap = 'md', style, ...props }) {
   return (
     <View
-      style={[styles.card, !isFlush && { padding: spacing.lg, gap: spacing[gap] }, isSelected && styles.selected, style]}
+      style={[
+        styles.card,
+        !isFlush && { padding: spacing.lg, gap: spacing[gap] },
+        isSelected && styles.selected,
+        style,
+      ]}
       {...props}
     />
   );

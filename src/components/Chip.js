@@ -7,7 +7,15 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** `role` is `radio` or `checkbox` for a choice, and `button` for a chip that opens something. */
-export default function Chip({ title, label, icon, trailingIcon, role = 'button', isSelected = false, onPress }) {
+export default function Chip({
+  title,
+  label,
+  icon,
+  trailingIcon,
+  role = 'button',
+  isSelected = false,
+  onPress,
+}) {
   return (
     <Touchable
       role={role}

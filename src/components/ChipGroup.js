@@ -8,12 +8,23 @@ export default function ChipGroup({ label, options, value, onChange }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => (
-        <Chip key={option.value} role="radio" title={option.label} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+        <Chip
+          key={option.value}
+          role="radio"
+          title={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: -spacing.xs },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
 });

@@ -18,6 +18,11 @@ export default function ChipRow({ children }) {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  scroller: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -spacing.lg,
+    marginVertical: -spacing.xs,
+  },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -15,7 +15,11 @@ export default function ChoiceRow({ role = 'radio', isSelected, trailing, ...pro
       trailing={
         <>
           {trailing}
-          <Icon name={ICONS[role][isSelected ? 1 : 0]} size={22} color={isSelected ? 'text' : 'textMuted'} />
+          <Icon
+            name={ICONS[role][isSelected ? 1 : 0]}
+            size={22}
+            color={isSelected ? 'text' : 'textMuted'}
+          />
         </>
       }
       {...props}

@@ -15,13 +15,20 @@ export default function ConfirmSheet({
   errorMessages,
   onConfirm,
   onClose,
+  onCancel = onClose,
   children,
   ...sheetProps
 }) {
   const footer = (
     <>
-      <Button title={cancelTitle} variant="secondary" isFlexible onPress={onClose} />
-      <Button title={confirmTitle} variant={isDanger ? 'danger' : 'primary'} isFlexible isLoading={isLoading} onPress={onConfirm} />
+      <Button title={cancelTitle} variant="secondary" isFlexible onPress={onCancel} />
+      <Button
+        title={confirmTitle}
+        variant={isDanger ? 'danger' : 'primary'}
+        isFlexible
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
     </>
   );
 

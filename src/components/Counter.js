@@ -9,11 +9,23 @@ import Text from './Text';
 export default function Counter({ title, subtitle, value, min = 0, max, onChange }) {
   const stepper = (
     <Row gap="xs">
-      <IconButton icon="minus" variant="soft" label={`Decrease ${title}`} isDisabled={value <= min} onPress={() => onChange(value - 1)} />
+      <IconButton
+        icon="minus"
+        variant="soft"
+        label={`Decrease ${title}`}
+        isDisabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
       <Text variant="heading" align="center" aria-live="polite" style={styles.value}>
         {value}
       </Text>
-      <IconButton icon="plus" variant="soft" label={`Increase ${title}`} isDisabled={value >= max} onPress={() => onChange(value + 1)} />
+      <IconButton
+        icon="plus"
+        variant="soft"
+        label={`Increase ${title}`}
+        isDisabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
     </Row>
   );
 

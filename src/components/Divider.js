@@ -4,7 +4,11 @@ import colors from '../constants/colors';
 
 export default function Divider({ isDashed, style }) {
   // iOS dashes a border only if all four sides have one, so the other three are clipped.
-  return <View style={[styles.line, !isDashed && styles.solid, style]}>{isDashed && <View style={styles.dashes} />}</View>;
+  return (
+    <View style={[styles.line, !isDashed && styles.solid, style]}>
+      {isDashed && <View style={styles.dashes} />}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

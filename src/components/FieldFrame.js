@@ -3,7 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import Text from './Text';
 
 /** A field's label above it, and its error, warning or hint below. */
-export default function FieldFrame({ label, error, warning, hint, frameRef, isFlexible, children }) {
+export default function FieldFrame({
+  label,
+  error,
+  warning,
+  hint,
+  frameRef,
+  isFlexible,
+  children,
+}) {
   return (
     <View ref={frameRef} collapsable={false} style={[styles.frame, isFlexible && styles.flexible]}>
       {Boolean(label) && <Text variant="captionStrong">{label}</Text>}

@@ -60,7 +60,11 @@ export default function FilterSheet({ categories, filters, getApplyTitle, onAppl
             </Touchable>
           ))}
         </ScrollView>
-        <ScrollView key={activeKey} style={styles.options} contentContainerStyle={styles.optionList}>
+        <ScrollView
+          key={activeKey}
+          style={styles.options}
+          contentContainerStyle={styles.optionList}
+        >
           {category.options.map(option => (
             <ChoiceRow
               key={String(option.value)}
@@ -68,7 +72,12 @@ export default function FilterSheet({ categories, filters, getApplyTitle, onAppl
               title={option.label}
               subtitle={option.description}
               isSelected={draft[activeKey]?.includes(option.value) ?? false}
-              onPress={() => setDraft({ ...draft, [activeKey]: toggleValue(draft[activeKey], option.value, category.isSingle) })}
+              onPress={() =>
+                setDraft({
+                  ...draft,
+                  [activeKey]: toggleValue(draft[activeKey], option.value, category.isSingle),
+                })
+              }
             />
           ))}
         </ScrollView>

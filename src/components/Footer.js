@@ -7,7 +7,9 @@ import spacing, { radius } from '../constants/spacing';
 /** The white bar that stays at the bottom of a screen. */
 export default function Footer({ children }) {
   const insets = useSafeAreaInsets();
-  return <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{children}</View>;
+  return (
+    <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{children}</View>
+  );
 }
 
 const styles = StyleSheet.create({

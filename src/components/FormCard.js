@@ -30,5 +30,9 @@ export default function FormCard({ title, icon, note, action, gap = 'md', childr
 }
 
 const styles = StyleSheet.create({
-  strip: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg, backgroundColor: colors.primary },
+  strip: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.primary,
+  },
 });

@@ -12,7 +12,11 @@ import Text from './Text';
 /** The navy area at the top of every screen. */
 export function HeaderFrame({ isHero, children }) {
   const insets = useSafeAreaInsets();
-  return <View style={[styles.frame, isHero && styles.hero, { paddingTop: insets.top + spacing.md }]}>{children}</View>;
+  return (
+    <View style={[styles.frame, isHero && styles.hero, { paddingTop: insets.top + spacing.md }]}>
+      {children}
+    </View>
+  );
 }
 
 /** A tab's header has a large title; any other has a back button. `children` go below the title. */
@@ -23,9 +27,22 @@ export default function Header({ title, subtitle, actions, isTab, isHero, onBack
   return (
     <HeaderFrame isHero={isHero}>
       <Row style={styles.bar}>
-        {!isTab && <IconButton icon="chevron-left" label="Back" variant="surface" onPress={onBack ?? navigation.goBack} />}
+        {!isTab && (
+          <IconButton
+            icon="chevron-left"
+            label="Back"
+            variant="surface"
+            onPress={onBack ?? navigation.goBack}
+          />
+        )}
         <Column isFlexible>
-          <Text role="heading" variant={isTab ? 'title' : 'heading'} color="textInverse" align={align} numberOfLines={1}>
+          <Text
+            role="heading"
+            variant={isTab ? 'title' : 'heading'}
+            color="textInverse"
+            align={align}
+            numberOfLines={1}
+          >
             {title}
           </Text>
           {Boolean(subtitle) && (
@@ -51,7 +68,11 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.header,
     backgroundColor: colors.primary,
   },
-  hero: { paddingBottom: spacing.lg, borderBottomLeftRadius: radius.hero, borderBottomRightRadius: radius.hero },
+  hero: {
+    paddingBottom: spacing.lg,
+    borderBottomLeftRadius: radius.hero,
+    borderBottomRightRadius: radius.hero,
+  },
   bar: { minHeight: MIN_TOUCH_SIZE },
   actions: { minWidth: MIN_TOUCH_SIZE },
 });

@@ -13,7 +13,16 @@ const VARIANTS = {
   plain: { fill: colors.transparent, color: 'text' },
 };
 
-export default function IconButton({ icon, label, variant = 'plain', color, hasBadge, isDisabled, onPress, style }) {
+export default function IconButton({
+  icon,
+  label,
+  variant = 'plain',
+  color,
+  hasBadge,
+  isDisabled,
+  onPress,
+  style,
+}) {
   const { fill, color: defaultColor } = VARIANTS[variant];
 
   return (

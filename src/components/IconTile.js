@@ -7,7 +7,12 @@ export default function IconTile({ icon, size = 40, tone = 'accent' }) {
   const { color, surface } = tones[tone];
 
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius: size * 0.3, backgroundColor: surface }]}>
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, borderRadius: size * 0.3, backgroundColor: surface },
+      ]}
+    >
       <Icon name={icon} size={size * 0.52} color={color} />
     </View>
   );

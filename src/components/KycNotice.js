@@ -26,7 +26,11 @@ export default function KycNotice() {
   }
   const action = { title: 'Open', label: 'Open KYC', onPress: () => navigation.navigate('Kyc') };
   return (
-    <Notice icon="shield-alert-outline" title="KYC pending." action={user.role === 'owner' ? action : undefined}>
+    <Notice
+      icon="shield-alert-outline"
+      title="KYC pending."
+      action={user.role === 'owner' ? action : undefined}
+    >
       {restriction}
     </Notice>
   );

@@ -5,7 +5,14 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** A text action with a full-size touch target that takes only a line's height in the layout. */
-export default function LinkButton({ title, label, color = 'accentText', variant = 'strong', onPress, style }) {
+export default function LinkButton({
+  title,
+  label,
+  color = 'accentText',
+  variant = 'strong',
+  onPress,
+  style,
+}) {
   return (
     <Touchable label={label ?? title} onPress={() => onPress()} style={[styles.link, style]}>
       <Text variant={variant} color={color}>

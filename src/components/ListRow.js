@@ -8,7 +8,16 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** A row with an icon tile or `leading` node. If pressable, it ends with a chevron or `trailing`. */
-export default function ListRow({ icon, tone, leading, title, subtitle, trailing, onPress, ...props }) {
+export default function ListRow({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  trailing,
+  onPress,
+  ...props
+}) {
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
@@ -36,6 +45,12 @@ export default function ListRow({ icon, tone, leading, title, subtitle, trailing
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
   texts: { gap: 2 },
 });

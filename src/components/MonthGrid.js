@@ -35,7 +35,14 @@ function Day({ date, isSelected, isInRange, isDisabled, markLabel, onSelect }) {
       onPress={() => onSelect(date)}
       style={[styles.cell, isDisabled && styles.disabled]}
     >
-      <View style={[styles.day, date === getToday() && styles.today, isInRange && styles.inRange, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.day,
+          date === getToday() && styles.today,
+          isInRange && styles.inRange,
+          isSelected && styles.selected,
+        ]}
+      >
         <Text variant={isSelected ? 'strong' : 'body'} maxFontSizeMultiplier={1.3}>
           {formatDate(date, 'D')}
         </Text>
@@ -49,7 +56,15 @@ function Day({ date, isSelected, isInRange, isDisabled, markLabel, onSelect }) {
  * One month, for date pickers and the calendar. Two `selectedDates` are a range. `marks` maps a
  * date that gets a dot to what a screen reader says of it.
  */
-export default function MonthGrid({ monthStart, onChangeMonth, selectedDates, minDate, maxDate, marks = {}, onSelect }) {
+export default function MonthGrid({
+  monthStart,
+  onChangeMonth,
+  selectedDates,
+  minDate,
+  maxDate,
+  marks = {},
+  onSelect,
+}) {
   const nextMonthStart = addToDate(monthStart, 1, 'months');
 
   return (
@@ -64,11 +79,22 @@ export default function MonthGrid({ monthStart, onChangeMonth, selectedDates, mi
         <Text role="heading" variant="heading" align="center" isFlexible>
           {formatDate(monthStart, 'MMMM YYYY')}
         </Text>
-        <IconButton icon="chevron-right" label="Next month" isDisabled={nextMonthStart > maxDate} onPress={() => onChangeMonth(nextMonthStart)} />
+        <IconButton
+          icon="chevron-right"
+          label="Next month"
+          isDisabled={nextMonthStart > maxDate}
+          onPress={() => onChangeMonth(nextMonthStart)}
+        />
       </Row>
       <View style={styles.grid}>
         {WEEKDAYS.map(weekday => (
-          <Text key={weekday} variant="caption" color="textMuted" align="center" style={styles.weekday}>
+          <Text
+            key={weekday}
+            variant="caption"
+            color="textMuted"
+            align="center"
+            style={styles.weekday}
+          >
             {weekday}
           </Text>
         ))}

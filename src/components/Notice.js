@@ -14,7 +14,10 @@ export default function Notice({ tone = 'warning', icon, title, action, children
   const { color, surface } = tones[tone];
 
   return (
-    <Row role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: surface }, style]}>
+    <Row
+      role={tone === 'error' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: surface }, style]}
+    >
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-outline'} color={color} />
       <Text color={color} isFlexible>
         {Boolean(title) && <Text variant="strong" color={color}>{`${title} `}</Text>}
@@ -26,5 +29,10 @@ export default function Notice({ tone = 'warning', icon, title, action, children
 }
 
 const styles = StyleSheet.create({
-  notice: { minHeight: 44, paddingHorizontal: spacing.md, paddingVertical: 10, borderRadius: radius.control },
+  notice: {
+    minHeight: 44,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radius.control,
+  },
 });

@@ -14,7 +14,8 @@ export default function OfferPrice({ offer }) {
             <>
               {' · '}
               <Text variant="captionStrong" color="success">
-                Comm. <Price paise={offer.commissionPaise} variant="captionStrong" color="success" />
+                Comm.{' '}
+                <Price paise={offer.commissionPaise} variant="captionStrong" color="success" />
               </Text>
             </>
           )}

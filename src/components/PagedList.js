@@ -14,7 +14,15 @@ import Text from './Text';
  * state. `getSectionTitle` starts a new card whenever its result changes. Its screen sets
  * `isScrollable={false}`.
  */
-export default function PagedList({ query, renderRow, getSectionTitle = () => null, header, emptyState, skeleton, onRefresh }) {
+export default function PagedList({
+  query,
+  renderRow,
+  getSectionTitle = () => null,
+  header,
+  emptyState,
+  skeleton,
+  onRefresh,
+}) {
   const contentStyle = useScreenContentStyle();
   const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
   const items = query.data?.pages.flatMap(page => page.items) ?? [];
@@ -47,15 +55,23 @@ export default function PagedList({ query, renderRow, getSectionTitle = () => nu
       contentContainerStyle={[contentStyle, styles.content]}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      onEndReached={() => query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage()}
+      onEndReached={() =>
+        query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage()
+      }
       ListHeaderComponent={
         <Column gap="md" style={Boolean(header || query.isError) && styles.header}>
           <RetryBanner query={query} />
           {header}
         </Column>
       }
-      ListEmptyComponent={query.data ? emptyState : <QueryPlaceholder query={query} skeleton={skeleton} />}
-      ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator aria-label="Loading more" color={colors.accentText} /> : null}
+      ListEmptyComponent={
+        query.data ? emptyState : <QueryPlaceholder query={query} skeleton={skeleton} />
+      }
+      ListFooterComponent={
+        query.isFetchingNextPage ? (
+          <ActivityIndicator aria-label="Loading more" color={colors.accentText} />
+        ) : null
+      }
     />
   );
 }
@@ -64,7 +80,22 @@ const styles = StyleSheet.create({
   content: { gap: 0 },
   header: { marginBottom: spacing.md },
   sectionTitle: { marginBottom: spacing.sm },
-  row: { paddingHorizontal: spacing.lg, borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  lastRow: { marginBottom: spacing.lg, borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  row: {
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastRow: {
+    marginBottom: spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
 });

@@ -8,13 +8,25 @@ export default function ProgressBar({ label, progress }) {
   const percent = Math.round(progress * 100);
 
   return (
-    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { height: 4, overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.skeleton },
+  track: {
+    height: 4,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: colors.skeleton,
+  },
   fill: { height: '100%', backgroundColor: colors.accent },
 });

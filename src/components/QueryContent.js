@@ -6,9 +6,19 @@ import { RowsSkeleton } from './Skeleton';
 /** What a query without data shows: its error, that it waits for a network, or `skeleton`. */
 export function QueryPlaceholder({ query, skeleton = <RowsSkeleton /> }) {
   if (query.isPaused) {
-    return <EmptyState icon="wifi-off" title="Not available offline" message="This loads as soon as you’re back online." />;
+    return (
+      <EmptyState
+        icon="wifi-off"
+        title="Not available offline"
+        message="This loads as soon as you’re back online."
+      />
+    );
   }
-  return query.isError && !query.isFetching ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+  return query.isError && !query.isFetching ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    skeleton
+  );
 }
 
 /** Shown over stored data whose refresh has failed. */

@@ -3,7 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import spacing from '../constants/spacing';
 
 /** Lays children out side by side. `gap` is a key of `spacing`, or `none`. */
-export default function Row({ gap = 'sm', align = 'center', justify, isWrapping, isFlexible, style, ...props }) {
+export default function Row({
+  gap = 'sm',
+  align = 'center',
+  justify,
+  isWrapping,
+  isFlexible,
+  style,
+  ...props
+}) {
   return (
     <View
       style={[

@@ -22,7 +22,15 @@ export function useScreenContentStyle() {
  * Header props are passed on; `headerContent` goes below the title, and `header` replaces it all.
  * Set `isScrollable={false}` when the body is a list. `footer` is usually an <ActionBar>.
  */
-export default function Screen({ header, headerContent, footer, isScrollable = true, onRefresh, children, ...headerProps }) {
+export default function Screen({
+  header,
+  headerContent,
+  footer,
+  isScrollable = true,
+  onRefresh,
+  children,
+  ...headerProps
+}) {
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(onRefresh);

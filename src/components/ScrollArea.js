@@ -16,13 +16,19 @@ export default function ScrollArea({ contentStyle, children, ...props }) {
   const contentRef = useRef(null);
 
   const scrollToViews = useCallback(async views => {
-    const measureTop = view => new Promise(resolve => view.measureLayout(contentRef.current, (_, top) => resolve(top)));
+    const measureTop = view =>
+      new Promise(resolve => view.measureLayout(contentRef.current, (_, top) => resolve(top)));
     const tops = await Promise.all(views.map(measureTop));
     scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - spacing.xl) });
   }, []);
 
   return (
-    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.growing} {...props}>
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.growing}
+      {...props}
+    >
       <View ref={contentRef} collapsable={false} style={[styles.growing, contentStyle]}>
         <ScrollContext value={scrollToViews}>{children}</ScrollContext>
       </View>

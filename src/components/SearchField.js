@@ -7,14 +7,34 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** A borderless criterion of a search form, such as "Departure / Tue, 12 Jan". It opens a picker. */
-export default function SearchField({ label, value, placeholder, caption, error, align = 'left', isLarge, isFlexible, hasChevron, onPress }) {
+export default function SearchField({
+  label,
+  value,
+  placeholder,
+  caption,
+  error,
+  align = 'left',
+  isLarge,
+  isFlexible,
+  hasChevron,
+  onPress,
+}) {
   return (
-    <Touchable label={`${label}, ${value || placeholder}`} onPress={() => onPress()} style={[styles.field, isFlexible && styles.flexible]}>
+    <Touchable
+      label={`${label}, ${value || placeholder}`}
+      onPress={() => onPress()}
+      style={[styles.field, isFlexible && styles.flexible]}
+    >
       <Column isFlexible style={styles.texts}>
         <Text variant="caption" color="textMuted" align={align}>
           {label}
         </Text>
-        <Text variant={isLarge && value ? 'display' : 'heading'} color={value ? 'text' : 'accentText'} align={align} numberOfLines={2}>
+        <Text
+          variant={isLarge && value ? 'display' : 'heading'}
+          color={value ? 'text' : 'accentText'}
+          align={align}
+          numberOfLines={2}
+        >
           {value || placeholder}
         </Text>
         {Boolean(caption) && (

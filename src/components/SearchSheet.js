@@ -10,7 +10,17 @@ import TextField from './TextField';
  * A type-ahead picker. The caller filters `items` by `text`; `describeItem` returns the props of an
  * item's <ListRow> and its `key`. `status` replaces the no-match message while loading or failed.
  */
-export default function SearchSheet({ title, placeholder, text, onChangeText, items, describeItem, status, onSelect, onClose }) {
+export default function SearchSheet({
+  title,
+  placeholder,
+  text,
+  onChangeText,
+  items,
+  describeItem,
+  status,
+  onSelect,
+  onClose,
+}) {
   function renderItem({ item }) {
     const { key, ...rowProps } = describeItem(item);
     return (
@@ -26,7 +36,15 @@ export default function SearchSheet({ title, placeholder, text, onChangeText, it
 
   return (
     <Sheet title={title} isFullHeight onClose={onClose}>
-      <TextField aria-label={placeholder} placeholder={placeholder} icon="magnify" autoFocus autoCorrect={false} value={text} onChangeText={onChangeText} />
+      <TextField
+        aria-label={placeholder}
+        placeholder={placeholder}
+        icon="magnify"
+        autoFocus
+        autoCorrect={false}
+        value={text}
+        onChangeText={onChangeText}
+      />
       <FlatList
         data={items}
         keyExtractor={item => String(describeItem(item).key)}
@@ -36,7 +54,9 @@ export default function SearchSheet({ title, placeholder, text, onChangeText, it
         ListEmptyComponent={
           status || (
             <Text color="textMuted" align="center">
-              {text.trim() ? `Nothing matches “${text.trim()}”. Check the spelling.` : 'Start typing to search.'}
+              {text.trim()
+                ? `Nothing matches “${text.trim()}”. Check the spelling.`
+                : 'Start typing to search.'}
             </Text>
           )
         }

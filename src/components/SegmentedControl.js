@@ -31,7 +31,18 @@ export default function SegmentedControl({ label, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: spacing.xs, borderRadius: radius.button, backgroundColor: colors.accentSurface },
-  segment: { flex: 1, minHeight: 40, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radius.chip },
+  track: {
+    flexDirection: 'row',
+    padding: spacing.xs,
+    borderRadius: radius.button,
+    backgroundColor: colors.accentSurface,
+  },
+  segment: {
+    flex: 1,
+    minHeight: 40,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.chip,
+  },
   selected: { backgroundColor: colors.primary },
 });

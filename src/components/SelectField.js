@@ -5,7 +5,14 @@ import { fieldStyles } from './TextField';
 import Touchable from './Touchable';
 
 /** Looks like a TextField, and opens a picker. `value` is the text to show. */
-export default function SelectField({ label, value, placeholder = 'Choose', icon, onPress, ...frameProps }) {
+export default function SelectField({
+  label,
+  value,
+  placeholder = 'Choose',
+  icon,
+  onPress,
+  ...frameProps
+}) {
   return (
     <FieldFrame label={label} {...frameProps}>
       <Touchable

@@ -10,7 +10,16 @@ import ListCard from './ListCard';
 import Row from './Row';
 
 export function SkeletonBlock({ width = '100%', height = 12, color = 'skeleton' }) {
-  return <View style={{ width, height, borderRadius: Math.min(height / 2, 10), backgroundColor: colors[color] }} />;
+  return (
+    <View
+      style={{
+        width,
+        height,
+        borderRadius: Math.min(height / 2, 10),
+        backgroundColor: colors[color],
+      }}
+    />
+  );
 }
 
 /** Pulses the blocks inside it, and announces that content is loading. */
@@ -22,7 +31,8 @@ export default function Skeleton({ children }) {
     if (isMotionReduced) {
       return undefined;
     }
-    const fadeTo = toValue => Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: true });
+    const fadeTo = toValue =>
+      Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: true });
     const animation = Animated.loop(Animated.sequence([fadeTo(0.55), fadeTo(1)]));
     animation.start();
     return () => animation.stop();

@@ -27,7 +27,11 @@ export default function SwipeToPay({ title, isLoading, onPay }) {
     moveThumbBack();
   }
 
-  const translateX = dragDistance.interpolate({ inputRange: [0, travel], outputRange: [0, travel], extrapolate: 'clamp' });
+  const translateX = dragDistance.interpolate({
+    inputRange: [0, travel],
+    outputRange: [0, travel],
+    extrapolate: 'clamp',
+  });
 
   return (
     <View
@@ -37,7 +41,9 @@ export default function SwipeToPay({ title, isLoading, onPay }) {
       aria-busy={isLoading}
       accessibilityActions={[{ name: 'activate', label: 'Pay' }]}
       onAccessibilityAction={() => !isLoading && onPay()}
-      onLayout={event => setTravel(Math.max(1, event.nativeEvent.layout.width - THUMB_SIZE - 2 * TRACK_PADDING))}
+      onLayout={event =>
+        setTravel(Math.max(1, event.nativeEvent.layout.width - THUMB_SIZE - 2 * TRACK_PADDING))
+      }
       onStartShouldSetResponder={() => !isLoading}
       onResponderTerminationRequest={() => false}
       onResponderGrant={event => {
@@ -48,18 +54,34 @@ export default function SwipeToPay({ title, isLoading, onPay }) {
       onResponderTerminate={moveThumbBack}
       style={styles.track}
     >
-      <Text variant="heading" color="textInverse" align="center" selectable={false} numberOfLines={2} style={styles.title}>
+      <Text
+        variant="heading"
+        color="textInverse"
+        align="center"
+        selectable={false}
+        numberOfLines={2}
+        style={styles.title}
+      >
         {isLoading ? 'Paying…' : title}
       </Text>
       <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]}>
-        {isLoading ? <ActivityIndicator aria-hidden color={colors.primary} /> : <Icon name="chevron-double-right" size={26} />}
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={colors.primary} />
+        ) : (
+          <Icon name="chevron-double-right" size={26} />
+        )}
       </Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { minHeight: THUMB_SIZE + 2 * TRACK_PADDING, justifyContent: 'center', borderRadius: radius.pill, backgroundColor: colors.primary },
+  track: {
+    minHeight: THUMB_SIZE + 2 * TRACK_PADDING,
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
   title: { paddingLeft: THUMB_SIZE + spacing.sm, paddingRight: spacing.xl },
   thumb: {
     position: 'absolute',

@@ -6,7 +6,14 @@ import { textVariants } from '../constants/typography';
 export const MAX_FONT_SCALE = 1.6;
 
 /** `variant` is a key of `textVariants`, and `color` a key of `colors`. */
-export default function Text({ variant = 'body', color = 'text', align, isFlexible, style, ...props }) {
+export default function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  isFlexible,
+  style,
+  ...props
+}) {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}

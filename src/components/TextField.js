@@ -42,8 +42,21 @@ export default function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
-    <FieldFrame label={label} error={error} warning={warning} hint={hint} frameRef={frameRef} isFlexible={isFlexible}>
-      <View style={[fieldStyles.box, isFocused && fieldStyles.focused, Boolean(error) && fieldStyles.invalid]}>
+    <FieldFrame
+      label={label}
+      error={error}
+      warning={warning}
+      hint={hint}
+      frameRef={frameRef}
+      isFlexible={isFlexible}
+    >
+      <View
+        style={[
+          fieldStyles.box,
+          isFocused && fieldStyles.focused,
+          Boolean(error) && fieldStyles.invalid,
+        ]}
+      >
         {Boolean(icon) && <Icon name={icon} color="textMuted" />}
         <TextInput
           aria-label={label}

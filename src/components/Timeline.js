@@ -15,7 +15,12 @@ export default function Timeline({ steps }) {
         return (
           <Row key={index} gap="md" align="stretch">
             <Column align="center">
-              <View style={[styles.dot, !isUpcoming && { borderColor: colors[color], backgroundColor: colors[color] }]} />
+              <View
+                style={[
+                  styles.dot,
+                  !isUpcoming && { borderColor: colors[color], backgroundColor: colors[color] },
+                ]}
+              />
               {!isLast && <View style={styles.line} />}
             </Column>
             <Row isFlexible align="flex-start" style={!isLast && styles.spaced}>
@@ -39,7 +44,14 @@ export default function Timeline({ steps }) {
 }
 
 const styles = StyleSheet.create({
-  dot: { width: 12, height: 12, marginTop: 4, borderWidth: 2, borderColor: colors.inputBorder, borderRadius: radius.pill },
+  dot: {
+    width: 12,
+    height: 12,
+    marginTop: 4,
+    borderWidth: 2,
+    borderColor: colors.inputBorder,
+    borderRadius: radius.pill,
+  },
   line: { flex: 1, width: 2, marginBottom: -4, backgroundColor: colors.border },
   spaced: { paddingBottom: spacing.md },
 });

@@ -11,7 +11,11 @@ export default function Touchable({ label, role = 'button', isDisabled = false, 
       role={role}
       aria-label={label}
       disabled={isDisabled}
-      style={({ pressed }) => [style, pressed && styles.dimmed, pressed && !isMotionReduced && styles.scaled]}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.dimmed,
+        pressed && !isMotionReduced && styles.scaled,
+      ]}
       {...props}
     />
   );

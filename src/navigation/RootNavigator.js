@@ -1,4 +1,8 @@
-import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -13,14 +17,20 @@ const Stack = createNativeStackNavigator();
 
 export const navigationRef = createNavigationContainerRef();
 
-const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.background } };
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.background },
+};
 
 export default function RootNavigator({ apiUrl }) {
   const queryClient = useQueryClient();
   const token = useSessionStore(state => state.token);
   const routes = token ? { Tabs: () => Tabs, ...SIGNED_IN_ROUTES } : SIGNED_OUT_ROUTES;
 
-  useEffect(() => (token ? connectSocket({ apiUrl, token, queryClient }) : undefined), [apiUrl, token, queryClient]);
+  useEffect(
+    () => (token ? connectSocket({ apiUrl, token, queryClient }) : undefined),
+    [apiUrl, token, queryClient],
+  );
 
   return (
     <NavigationContainer ref={navigationRef} theme={THEME} documentTitle={{ enabled: false }}>

@@ -7,7 +7,12 @@ import Touchable from '../components/Touchable';
 import colors from '../constants/colors';
 import spacing, { radius } from '../constants/spacing';
 
-const ICONS = { Home: 'home-variant', Bookings: 'calendar-month', Wallet: 'wallet', Agency: 'storefront' };
+const ICONS = {
+  Home: 'home-variant',
+  Bookings: 'calendar-month',
+  Wallet: 'wallet',
+  Agency: 'storefront',
+};
 
 export default function TabBar({ state, navigation }) {
   const insets = useSafeAreaInsets();
@@ -17,11 +22,25 @@ export default function TabBar({ state, navigation }) {
       {state.routes.map(({ key, name }, index) => {
         const isActive = index === state.index;
         return (
-          <Touchable key={key} role="tab" label={name} aria-selected={isActive} onPress={() => navigation.navigate(name)} style={styles.tab}>
+          <Touchable
+            key={key}
+            role="tab"
+            label={name}
+            aria-selected={isActive}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
             <View style={[styles.iconPill, isActive && styles.activePill]}>
-              <Icon name={isActive ? ICONS[name] : `${ICONS[name]}-outline`} color={isActive ? 'text' : 'textMutedInverse'} />
+              <Icon
+                name={isActive ? ICONS[name] : `${ICONS[name]}-outline`}
+                color={isActive ? 'text' : 'textMutedInverse'}
+              />
             </View>
-            <Text variant={isActive ? 'captionStrong' : 'caption'} color={isActive ? 'accent' : 'textMutedInverse'} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant={isActive ? 'captionStrong' : 'caption'}
+              color={isActive ? 'accent' : 'textMutedInverse'}
+              maxFontSizeMultiplier={1.3}
+            >
               {name}
             </Text>
           </Touchable>
@@ -42,6 +61,12 @@ const styles = StyleSheet.create({
     boxShadow: `0 8px 20px ${colors.shadow}`,
   },
   tab: { flex: 1, minHeight: 64, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  iconPill: { width: 44, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: 14 },
+  iconPill: {
+    width: 44,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 14,
+  },
   activePill: { backgroundColor: colors.accent },
 });

@@ -1,5 +1,9 @@
 // Each route maps to a function that returns its screen, so Metro loads a screen on first use.
+import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
 import HomeScreen from '../screens/Home/HomeScreen';
+import GroupOutcomeScreen from '../screens/Payment/GroupOutcomeScreen';
+import PaymentScreen from '../screens/Payment/PaymentScreen';
+import ReviewScreen from '../screens/Review/ReviewScreen';
 
 /** The first is where a signed-out user starts. */
 export const SIGNED_OUT_ROUTES = {};
@@ -10,4 +14,9 @@ export const TAB_ROUTES = {
 };
 
 /** Screens that open over the tabs. */
-export const SIGNED_IN_ROUTES = {};
+export const SIGNED_IN_ROUTES = {
+  Review: () => ReviewScreen,
+  Payment: () => PaymentScreen,
+  GroupOutcome: () => GroupOutcomeScreen,
+  BookingDetail: () => BookingDetailScreen,
+};

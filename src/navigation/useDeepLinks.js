@@ -18,7 +18,11 @@ export default function useDeepLinks() {
       const [, resource, id] = url?.match(LINK_PATTERN) ?? [];
       const target = LINK_TARGETS[resource];
       if (target) {
-        navigation.navigate(target.routeName, { [target.paramName]: id }, { pop: true, merge: true });
+        navigation.navigate(
+          target.routeName,
+          { [target.paramName]: id },
+          { pop: true, merge: true },
+        );
       }
     }
 

@@ -12,6 +12,10 @@
  * @property {(booking: object) => import('../documents/html').Html} renderDocumentSection
  * @property {(details, partIndex: number, segmentIndex?: number | null) => string} getPartLabel
  *   Names a direction, room or segment, such as "DEL to BOM".
+ * @property {string} [rulesTitle] Replaces "Rules", as "Fare rules" does.
+ * @property {(instant: string, details) => string} [formatDeadline] Replaces IST in penalty tiers.
+ * @property {(refusal, navigation) => boolean} [handleUnavailable] Returns true if it has taken
+ *   the agent somewhere better than fresh results, such as a refreshed seat map.
  * @property {import('react').ComponentType<SeatPickerProps>} [SeatPicker]
  * @property {ProductExtras} [extras] The product's own fields in Review.
  * @property {import('react').ComponentType<{booking}>} [BookingSection] Its own cards in Booking Detail.

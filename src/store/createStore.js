@@ -20,7 +20,9 @@ export function createStore(initializer) {
 
 /** Creates a store that also survives a restart. `options` are those of zustand's `persist`. */
 export function createPersistentStore(name, initializer, options) {
-  return createStore(persist(initializer, { name: `store:${name}`, storage, version: 1, ...options }));
+  return createStore(
+    persist(initializer, { name: `store:${name}`, storage, version: 1, ...options }),
+  );
 }
 
 /** Loads the stores that were created before the storage was opened. */

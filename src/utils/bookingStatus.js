@@ -19,7 +19,9 @@ const FAILURE_REASONS = {
 
 /** The `{title, tone}` of a booking's status. */
 export function describeStatus({ status, failureCode }) {
-  return status === 'failed' && failureCode === 'group_failed' ? STATUSES.cancelled : STATUSES[status];
+  return status === 'failed' && failureCode === 'group_failed'
+    ? STATUSES.cancelled
+    : STATUSES[status];
 }
 
 export function getFailureReason({ failureCode }) {

@@ -41,7 +41,8 @@ export const FIELD_MESSAGES = {
   passport_expires_soon: 'The passport must be valid for at least 6 months after the trip.',
   book_as_infant: 'This traveller is under 2 on the last travel date. Search again with an infant.',
   book_as_child: 'This traveller is 2 to 11 on the last travel date. Search again with a child.',
-  book_as_adult: 'This traveller is 12 or older on the last travel date. Search again with an adult.',
+  book_as_adult:
+    'This traveller is 12 or older on the last travel date. Search again with an adult.',
   age_differs_from_search: 'This does not match the age that you searched with.',
   female_only: 'This seat is for women only.',
   male_only: 'This seat is for men only.',

@@ -58,7 +58,11 @@ export const emailSchema = v.pipe(
   v.regex(/^[^\s@]+@[^\s@]+\.[^\s@]{2,}$/, FIELD_MESSAGES.invalid_email),
 );
 
-export const gstinSchema = createTextSchema(normalizeTaxId, isValidGstin, FIELD_MESSAGES.invalid_gstin);
+export const gstinSchema = createTextSchema(
+  normalizeTaxId,
+  isValidGstin,
+  FIELD_MESSAGES.invalid_gstin,
+);
 
 export const panSchema = createTextSchema(normalizeTaxId, isValidPan, FIELD_MESSAGES.invalid_pan);
 

@@ -31,7 +31,9 @@ export default function Form({ form, children }) {
   const scrollToViews = useScrollToViews();
 
   const revealErrors = useEffectEvent(() => {
-    const invalidViews = [...fieldViews].filter(([name]) => getIn(form.errors, name)).map(([, view]) => view);
+    const invalidViews = [...fieldViews]
+      .filter(([name]) => getIn(form.errors, name))
+      .map(([, view]) => view);
     const views = invalidViews.length > 0 ? invalidViews : [failureRef.current].filter(Boolean);
     if (views.length > 0) {
       Keyboard.dismiss();

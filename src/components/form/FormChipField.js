@@ -7,7 +7,12 @@ export default function FormChipField({ name, label, isLabelHidden, options, hin
   const { value, error, setValue, frameRef } = useFormField(name);
 
   return (
-    <FieldFrame label={isLabelHidden ? undefined : label} error={error} hint={hint} frameRef={frameRef}>
+    <FieldFrame
+      label={isLabelHidden ? undefined : label}
+      error={error}
+      hint={hint}
+      frameRef={frameRef}
+    >
       <ChipGroup label={label} options={options} value={value} onChange={setValue} />
     </FieldFrame>
   );

@@ -7,5 +7,7 @@ function insertSlashes(text) {
 
 /** A date that is typed, such as a date of birth. Validate it with `typedDateSchema`. */
 export default function FormDateField(props) {
-  return <FormTextField kind="number" placeholder="DD/MM/YYYY" formatInput={insertSlashes} {...props} />;
+  return (
+    <FormTextField kind="number" placeholder="DD/MM/YYYY" formatInput={insertSlashes} {...props} />
+  );
 }

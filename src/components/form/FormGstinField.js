@@ -7,5 +7,13 @@ export default function FormGstinField({ name, label = 'GSTIN', ...props }) {
   const gstin = normalizeTaxId(useFormField(name).value);
   const hasTypo = isValidGstin(gstin) && !hasValidGstinCheckDigit(gstin);
 
-  return <FormTextField name={name} label={label} kind="identifier" warning={hasTypo && 'Check this GSTIN for a typo'} {...props} />;
+  return (
+    <FormTextField
+      name={name}
+      label={label}
+      kind="identifier"
+      warning={hasTypo && 'Check this GSTIN for a typo'}
+      {...props}
+    />
+  );
 }

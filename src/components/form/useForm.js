@@ -20,7 +20,13 @@ function validateValues(schema, values) {
  * @param {Record<string, string>} [options.messages] The users' words for this form's error codes.
  * @param {(path: string) => string} [options.mapFieldPath] From a path in the request to one in the form.
  */
-export default function useForm({ initialValues, schema, onSubmit, messages, mapFieldPath = path => path }) {
+export default function useForm({
+  initialValues,
+  schema,
+  onSubmit,
+  messages,
+  mapFieldPath = path => path,
+}) {
   const [failure, setFailure] = useState(null);
 
   const formik = useFormik({

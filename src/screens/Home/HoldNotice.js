@@ -11,7 +11,11 @@ export default function HoldNotice({ booking }) {
 
   return (
     secondsLeft > 0 && (
-      <Notice icon="timer-sand" title={booking.title} action={{ title: 'Pay', label: `Pay for ${booking.title}`, onPress: openPayment }}>
+      <Notice
+        icon="timer-sand"
+        title={booking.title}
+        action={{ title: 'Pay', label: `Pay for ${booking.title}`, onPress: openPayment }}
+      >
         awaits payment for {formatCountdown(secondsLeft)}
       </Notice>
     )

@@ -39,10 +39,18 @@ export default function HomeHeader() {
             {user ? `${getGreeting()}, ${user.name.split(' ')[0]}` : getGreeting()}
           </Text>
           <Row gap="xs">
-            <Text role="heading" variant="heading" color="textInverse" numberOfLines={1} style={styles.name}>
+            <Text
+              role="heading"
+              variant="heading"
+              color="textInverse"
+              numberOfLines={1}
+              style={styles.name}
+            >
               {agency?.name ?? 'Safardesk'}
             </Text>
-            {agency?.kycStatus === 'active' && <Icon name="check-decagram" size={17} color="successInverse" />}
+            {agency?.kycStatus === 'active' && (
+              <Icon name="check-decagram" size={17} color="successInverse" />
+            )}
           </Row>
         </Column>
       </Row>

@@ -21,7 +21,11 @@ export default function HomeScreen({ navigation }) {
   const queryClient = useQueryClient();
   const homeQuery = useHome();
   const refreshQueries = () =>
-    Promise.all([['account'], ['wallet', 'balance'], ['bookings', 'home']].map(queryKey => queryClient.invalidateQueries({ queryKey })));
+    Promise.all(
+      [['account'], ['wallet', 'balance'], ['bookings', 'home']].map(queryKey =>
+        queryClient.invalidateQueries({ queryKey }),
+      ),
+    );
 
   const tiles = Object.entries(TILES).map(([key, { label, icon }]) => ({
     title: label,
@@ -33,8 +37,13 @@ export default function HomeScreen({ navigation }) {
     <Screen isTab header={<HomeHeader />} onRefresh={refreshQueries}>
       <KycNotice />
       <ActionGrid actions={tiles} columnCount={5} tileSize={48} />
-      {homeQuery.data?.heldBookings.map(booking => <HoldNotice key={booking.id} booking={booking} />)}
-      <SectionHeader title="Upcoming trips" action={{ title: 'See all', onPress: () => navigation.navigate('Bookings') }} />
+      {homeQuery.data?.heldBookings.map(booking => (
+        <HoldNotice key={booking.id} booking={booking} />
+      ))}
+      <SectionHeader
+        title="Upcoming trips"
+        action={{ title: 'See all', onPress: () => navigation.navigate('Bookings') }}
+      />
       <QueryContent query={homeQuery} skeleton={<RowsSkeleton rowCount={3} />}>
         {({ upcomingBookings }) => (
           <ListCard>

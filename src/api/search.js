@@ -1,0 +1,66 @@
+import { useQueries, useQuery } from '@tanstack/react-query';
+
+import { sendRequest } from './client';
+
+const POLL_INTERVAL_MS = 500;
+// Prices go stale, so a search is reused only while a screen shows it, and briefly after.
+const SEARCH_QUERY = { staleTime: Infinity, gcTime: 60_000 };
+
+function combineSources(results) {
+  const failedResults = results.filter(result => result.isError && !result.isFetching);
+  const completeResults = results.filter(result => result.data?.isComplete);
+  return {
+    sourceCount: results.length,
+    failedSourceCount: failedResults.length,
+    loadingSourceCount: results.length - failedResults.length - completeResults.length,
+    sourceError: failedResults[0]?.error,
+    isPaused: results.some(result => result.isPaused),
+    offers: results.flatMap(result => result.data?.offers ?? []),
+    retrySources: () => failedResults.forEach(result => result.refetch()),
+  };
+}
+
+/**
+ * Searches every supplier of `product` in parallel. `offers` grows as each one answers, and a
+ * supplier that fails hides no other's offers. Draw its states with <SearchStatus> and
+ * <SearchPlaceholder>.
+ */
+export function useOffers(product, criteria) {
+  const searchQuery = useQuery({
+    queryKey: ['search', product, criteria],
+    queryFn: () => sendRequest({ method: 'POST', url: '/searches', data: { product, criteria } }),
+    ...SEARCH_QUERY,
+  });
+  const sources = useQueries({
+    queries: (searchQuery.data?.sourceIds ?? []).map(sourceId => ({
+      queryKey: ['offers', sourceId],
+      queryFn: ({ signal }) => sendRequest({ url: `/searches/${sourceId}/offers`, signal }),
+      refetchInterval: ({ state }) =>
+        state.status === 'success' && !state.data.isComplete && POLL_INTERVAL_MS,
+      retry: false,
+      ...SEARCH_QUERY,
+    })),
+    combine: combineSources,
+  });
+  const isSearchExpired = sources.sourceError?.code === 'offer_expired';
+
+  return {
+    offers: sources.offers,
+    markupRule: searchQuery.data?.markupRule ?? null,
+    sourceCount: sources.sourceCount,
+    loadingSourceCount: sources.loadingSourceCount,
+    failedSourceCount: sources.failedSourceCount,
+    isLoading: searchQuery.isLoading || sources.loadingSourceCount > 0,
+    isPaused: searchQuery.isPaused || sources.isPaused,
+    error: searchQuery.error ?? sources.sourceError,
+    /** Repeats what failed. */
+    retry: searchQuery.isError || isSearchExpired ? searchQuery.refetch : sources.retrySources,
+    /** Searches again from the start. */
+    refresh: searchQuery.refetch,
+  };
+}
+
+/** Makes every open results screen search again. */
+export function resetSearches(queryClient) {
+  return queryClient.resetQueries({ queryKey: ['search'] });
+}

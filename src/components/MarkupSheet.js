@@ -1,0 +1,83 @@
+import { useState } from 'react';
+
+import { parseRupees } from '../utils/money';
+import Card from './Card';
+import ConfirmSheet from './ConfirmSheet';
+import PriceRow from './PriceRow';
+import SegmentedControl from './SegmentedControl';
+import TextField from './TextField';
+
+const MODES = [
+  { value: 'fixed', label: 'Amount' },
+  { value: 'percent', label: 'Percent of net' },
+];
+const HUNDREDTHS_PER_WHOLE = 10_000;
+
+/** The markup in paise that `text` means, rounded half up, or null if it is invalid. */
+export function parseMarkupPaise(text, mode, netPaise) {
+  if (mode === 'fixed') {
+    return parseRupees(text);
+  }
+  // A percentage has two decimals as an amount does, so this yields hundredths of a percent.
+  const hundredths = parseRupees(text.replace(/%\s*$/, ''));
+  if (hundredths === null || hundredths > HUNDREDTHS_PER_WHOLE) {
+    return null;
+  }
+  return Math.floor((netPaise * hundredths + HUNDREDTHS_PER_WHOLE / 2) / HUNDREDTHS_PER_WHOLE);
+}
+
+/** Edits one booking's markup. `onSave` takes paise; other props go to <ConfirmSheet>. */
+export default function MarkupSheet({ netPaise, markupPaise, onSave, ...sheetProps }) {
+  const [mode, setMode] = useState('fixed');
+  const [text, setText] = useState((markupPaise / 100).toFixed(2).replace(/\.00$/, ''));
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const newMarkupPaise = parseMarkupPaise(text, mode, netPaise);
+  const isFixed = mode === 'fixed';
+  const errorText = isFixed
+    ? 'Enter an amount in rupees, or 0.'
+    : 'Enter a percentage from 0 to 100.';
+
+  function changeMode(newMode) {
+    setMode(newMode);
+    setText('');
+    setIsSubmitted(false);
+  }
+
+  function save() {
+    setIsSubmitted(true);
+    if (newMarkupPaise !== null) {
+      onSave(newMarkupPaise);
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      title="Your markup"
+      subtitle="For this booking only"
+      confirmTitle="Save markup"
+      cancelTitle="Cancel"
+      onConfirm={save}
+      {...sheetProps}
+    >
+      <SegmentedControl label="Markup type" options={MODES} value={mode} onChange={changeMode} />
+      <TextField
+        label={isFixed ? 'Markup amount' : 'Markup percent'}
+        kind="amount"
+        icon={isFixed ? 'currency-inr' : 'percent-outline'}
+        selectTextOnFocus
+        value={text}
+        error={isSubmitted && newMarkupPaise === null && errorText}
+        onChangeText={setText}
+        onSubmitEditing={save}
+      />
+      <Card gap="sm">
+        <PriceRow label="Net" paise={netPaise} isTrade />
+        <PriceRow
+          label="New selling price"
+          variant="total"
+          paise={netPaise + (newMarkupPaise ?? 0)}
+        />
+      </Card>
+    </ConfirmSheet>
+  );
+}

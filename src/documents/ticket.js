@@ -1,0 +1,79 @@
+// The ticket, voucher or policy of any booking. Its product supplies the itinerary section.
+import createQrCode from 'qrcode-generator';
+
+import { getProduct } from '../products';
+import { formatAddOn } from '../utils/addOns';
+import { formatFullDate, formatIndiaTime } from '../utils/dates';
+import { formatPaise } from '../utils/money';
+import { capitalize, formatTitledName } from '../utils/text';
+import html, { Html } from './html';
+import renderPage from './page';
+
+function renderQrCode(text) {
+  const qrCode = createQrCode(0, 'M');
+  qrCode.addData(text);
+  qrCode.make();
+  return new Html(qrCode.createSvgTag({ cellSize: 3, margin: 6 }));
+}
+
+function renderTraveller(booking, traveller) {
+  const isOwn = row => row.travellerIndex === traveller.index;
+  const numbers = [...new Set(booking.tickets.filter(isOwn).map(ticket => ticket.number))];
+  const addOns = booking.addOns.filter(addOn => isOwn(addOn) && !addOn.isFailed);
+  const inclusions = [traveller.label, ...addOns.map(formatAddOn)].filter(Boolean);
+
+  return html`<tr>
+    <td><b>${formatTitledName(traveller)}</b></td>
+    <td class="nowrap">${capitalize(traveller.type)}</td>
+    <td>${numbers.join(', ') || '—'}</td>
+    <td>${inclusions.join(', ') || '—'}</td>
+  </tr>`;
+}
+
+/** In `marked_up` mode the markup is inside the base fare, so the net cannot be worked out. */
+function renderPrice(booking, priceMode) {
+  const taxPaise = booking.priceLines.reduce((sum, line) => sum + line.taxPaise, 0);
+  const farePaise = priceMode === 'net' ? booking.netPaise : booking.sellPaise;
+  const rows = [
+    ['Base fare', farePaise - taxPaise],
+    ['Taxes and fees', taxPaise],
+    ['Extras', booking.addOnsPaise],
+  ].filter(([, paise]) => paise > 0);
+
+  return html`<h2>Price</h2>
+    <table>
+      ${rows.map(([label, paise]) => html`<tr><td>${label}</td><td class="right">${formatPaise(paise)}</td></tr>`)}
+      <tr class="total"><td>Total</td><td class="right">${formatPaise(farePaise + booking.addOnsPaise)}</td></tr>
+    </table>`;
+}
+
+/** `priceMode` is `none`, `net` or `marked_up`. */
+export default function renderTicket({ booking, branding, priceMode }) {
+  const product = getProduct(booking.product);
+
+  const body = html`<div class="banner row">
+      <div class="grow">
+        <p class="label">Confirmed</p>
+        <p class="large">${booking.title}</p>
+        <p>${formatFullDate(booking.travelDate)}</p>
+      </div>
+      ${
+        booking.pnr &&
+        html`<div class="right">
+          <p class="label">${product.referenceLabel}</p>
+          <p class="large">${booking.pnr}</p>
+        </div>
+        ${renderQrCode(booking.pnr)}`
+      }
+    </div>
+    ${product.renderDocumentSection(booking)}
+    <h2>Travellers</h2>
+    <table>
+      <tr><th>Name</th><th>Type</th><th>${product.documentName} no.</th><th>Includes</th></tr>
+      ${booking.travellers.map(traveller => renderTraveller(booking, traveller))}
+    </table>
+    ${priceMode !== 'none' && renderPrice(booking, priceMode)}`;
+
+  const subtitle = `${booking.reference} · booked ${formatIndiaTime(booking.createdAt, 'D MMM YYYY')}`;
+  return renderPage({ branding, title: product.documentName, subtitle, body });
+}

@@ -1,0 +1,42 @@
+import { useBooking } from '../../api/bookings';
+import CustomerViewButton from '../../components/CustomerViewButton';
+import QueryContent from '../../components/QueryContent';
+import Screen from '../../components/Screen';
+import { CardsSkeleton } from '../../components/Skeleton';
+import { getProduct } from '../../products';
+import BookingActions from './BookingActions';
+import PriceCard from './PriceCard';
+import StatusNotice from './StatusNotice';
+import StatusReceipt from './StatusReceipt';
+
+function BookingContent({ booking }) {
+  const { BookingSection } = getProduct(booking.product);
+
+  return (
+    <>
+      <StatusReceipt booking={booking} />
+      <StatusNotice booking={booking} />
+      {BookingSection && <BookingSection booking={booking} />}
+      {booking.status === 'confirmed' && <BookingActions booking={booking} />}
+      <PriceCard booking={booking} />
+    </>
+  );
+}
+
+/** Params: `{bookingId}`. */
+export default function BookingDetailScreen({ route }) {
+  const bookingQuery = useBooking(route.params.bookingId);
+
+  return (
+    <Screen
+      title="Booking"
+      subtitle={bookingQuery.data?.reference}
+      actions={<CustomerViewButton />}
+      onRefresh={bookingQuery.refetch}
+    >
+      <QueryContent query={bookingQuery} skeleton={<CardsSkeleton cardCount={3} />}>
+        {booking => <BookingContent booking={booking} />}
+      </QueryContent>
+    </Screen>
+  );
+}

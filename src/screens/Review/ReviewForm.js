@@ -1,0 +1,187 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useAccount } from '../../api/account';
+import ActionBar from '../../components/ActionBar';
+import AddOnTiles from '../../components/AddOnTiles';
+import CustomerViewButton from '../../components/CustomerViewButton';
+import Form from '../../components/form/Form';
+import useForm from '../../components/form/useForm';
+import { useBookingRestriction } from '../../components/KycNotice';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import { getProduct } from '../../products';
+import { useIsTradePriceHidden } from '../../store/preferences';
+import { useReviewDraftStore } from '../../store/reviewDraft';
+import { sumAddOnsPaise } from '../../utils/addOns';
+import { formatPaise } from '../../utils/money';
+import { formatName } from '../../utils/text';
+import ContactCard from './ContactCard';
+import FundingNotice from './FundingNotice';
+import GstCard from './GstCard';
+import HoldRefusalSheet from './HoldRefusalSheet';
+import PriceCard from './PriceCard';
+import {
+  buildHoldRequest,
+  createInitialValues,
+  createReviewSchema,
+  mapHoldFieldPath,
+  sumField,
+} from './reviewValues';
+import TravellerCard from './TravellerCard';
+import { getSlotName } from './travellerRules';
+import useHoldFlow from './useHoldFlow';
+
+/**
+ * The one review form of every product. `children` describe what is being booked.
+ * @param {{slots, indexesByItem}} props.party See `createSharedParty`.
+ * @param {{paise: number, rule: object | null}} props.defaultMarkup
+ * @param {string} [props.holdUrl] With `extendRequest`, lets a package hold through its own route.
+ * @param {(request: object, markupPaise: number) => object} [props.extendRequest]
+ */
+export default function ReviewForm({
+  subtitle,
+  quotes,
+  party,
+  defaultMarkup,
+  holdUrl,
+  extendRequest = request => request,
+  onReplaceQuote,
+  onRefreshQuotes,
+  onSearchAgain,
+  children,
+}) {
+  const { user } = useAccount().data ?? {};
+  const restriction = useBookingRestriction();
+  const isTradePriceHidden = useIsTradePriceHidden();
+  const holdFlow = useHoldFlow(holdUrl);
+  const [draft, setDraft] = useState(useReviewDraftStore.getState().draft);
+  const [acceptedQuoteId, setAcceptedQuoteId] = useState(null);
+  const isGstRequired = user?.role === 'corporate';
+  const isGstOffered = quotes.some(quote => quote.terms.isGstClaimAllowed);
+
+  const form = useForm({
+    initialValues: createInitialValues({ quotes, party, user, draft }),
+    schema: createReviewSchema({ quotes, party, isGstRequired, isGstOffered }),
+    mapFieldPath: path => mapHoldFieldPath(path, party),
+    onSubmit: values =>
+      holdFlow.placeHold(
+        extendRequest(buildHoldRequest({ quotes, party, values, markupPaise }), markupPaise),
+      ),
+  });
+
+  const { travellers, contact, hasGst, gst, addOns, markupOverridePaise } = form.values;
+  const netPaise = sumField(quotes, 'netPaise');
+  const markupPaise = markupOverridePaise ?? defaultMarkup.paise;
+  const payablePaise = netPaise + sumAddOnsPaise(addOns);
+  const isDefaultPercent = markupOverridePaise === null && defaultMarkup.rule?.type === 'percent';
+
+  useEffect(() => {
+    useReviewDraftStore.getState().saveDraft({ travellers, contact, hasGst, gst });
+  }, [travellers, contact, hasGst, gst]);
+
+  // An accepted fare is booked once its quote has replaced the old one.
+  const isAcceptedQuoteShown = quotes.some(quote => quote.id === acceptedQuoteId);
+  const submitForm = useEffectEvent(form.submitForm);
+  useEffect(() => {
+    if (isAcceptedQuoteShown) {
+      submitForm();
+    }
+  }, [isAcceptedQuoteShown, acceptedQuoteId]);
+
+  function clearTravellers() {
+    setDraft(null);
+    form.resetForm({ values: createInitialValues({ quotes, party, user, draft: null }) });
+  }
+
+  const footer = (
+    <ActionBar
+      title="Book"
+      totalPaise={payablePaise + markupPaise}
+      totalCaption={
+        isTradePriceHidden ? 'Total' : `Customer pays · you pay ${formatPaise(payablePaise)}`
+      }
+      disabledReason={restriction}
+      isLoading={form.isSubmitting}
+      onPress={form.submitForm}
+    />
+  );
+
+  return (
+    <Screen
+      title="Review and book"
+      subtitle={subtitle}
+      actions={<CustomerViewButton />}
+      footer={footer}
+    >
+      <Form form={form}>
+        {children}
+        {draft?.travellers.some(traveller => traveller.firstName) && (
+          <Notice
+            tone="info"
+            icon="account-check-outline"
+            action={{ title: 'Clear', onPress: clearTravellers }}
+          >
+            We kept the travellers that you last typed.
+          </Notice>
+        )}
+        {party.slots.map((slot, index) => (
+          <TravellerCard
+            key={index}
+            name={`travellers.${index}`}
+            title={getSlotName(party.slots, index)}
+            slot={slot}
+          />
+        ))}
+        {quotes.map((quote, index) => {
+          const ExtrasFields = getProduct(quote.product).extras?.Fields;
+          return (
+            ExtrasFields && <ExtrasFields key={index} name={`extras.${index}`} quote={quote} />
+          );
+        })}
+        <AddOnTiles
+          sources={quotes}
+          travellers={party.slots.map(({ type }, index) => ({
+            index,
+            type,
+            name: formatName(travellers[index]) || getSlotName(party.slots, index),
+          }))}
+          selections={addOns}
+          onChange={selections => form.setFieldValue('addOns', selections)}
+        />
+        <PriceCard
+          netPaise={netPaise}
+          commissionPaise={sumField(quotes, 'commissionPaise')}
+          markupPaise={markupPaise}
+          markupPercent={isDefaultPercent && Number(defaultMarkup.rule.value)}
+          addOns={addOns}
+          onChangeMarkup={paise => form.setFieldValue('markupOverridePaise', paise)}
+        />
+        {!restriction && <FundingNotice payablePaise={payablePaise} />}
+        <ContactCard />
+        {(isGstRequired || isGstOffered) && (
+          <GstCard isRequired={isGstRequired} isClaimAllowed={isGstOffered} />
+        )}
+      </Form>
+      {holdFlow.refusal && (
+        <HoldRefusalSheet
+          refusal={holdFlow.refusal}
+          quotes={quotes}
+          onAcceptFare={(itemIndex, quote) => {
+            onReplaceQuote(itemIndex, quote);
+            setAcceptedQuoteId(quote.id);
+          }}
+          onAcceptDuplicate={() => {
+            holdFlow.acceptDuplicate();
+            form.submitForm();
+          }}
+          onRefreshQuotes={() => {
+            form.setFieldValue('addOns', []);
+            onRefreshQuotes();
+          }}
+          onSearchAgain={onSearchAgain}
+          onClose={holdFlow.dismissRefusal}
+        />
+      )}
+    </Screen>
+  );
+}
