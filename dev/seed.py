@@ -9,6 +9,7 @@ from urllib.parse import urlsplit
 from sqlalchemy import select
 
 from dev.agencies import TEST_PASSWORD, SampleAgency, create_agency, create_user
+from dev.seed_departures import seed_departures
 from dev.server import app
 from dev.settings import ADMIN_TOTP_SECRET, API_URL, DEV_HOST, PREVIEW_PORT, SANDBOX_URL
 from safardesk.accounts.models import KycStatus, Role, User
@@ -52,6 +53,7 @@ SEED_STEPS: list[Callable[[], object]] = [
     seed_agencies,
     seed_admin_user,
     sync_airlines,
+    seed_departures,
 ]
 
 

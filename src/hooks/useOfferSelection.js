@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback } from 'react';
 
 /**
  * What a product's last search screen does with the agent's choice: open Review, or hand it back.
@@ -12,14 +13,17 @@ export default function useOfferSelection() {
   const selectFor = useRoute().params?.selectFor;
 
   /** Each of `items`, `{offerIds, options?}`, becomes one quote and one booking. */
-  function selectOffers({ product, criteria, items, offers }) {
-    if (selectFor) {
-      const selection = { key: selectFor.key, product, criteria, items, offers };
-      navigation.popTo(selectFor.routeName, { selection }, { merge: true });
-    } else {
-      navigation.navigate('Review', { product, criteria, items });
-    }
-  }
+  const selectOffers = useCallback(
+    ({ product, criteria, items, offers }) => {
+      if (selectFor) {
+        const selection = { key: selectFor.key, product, criteria, items, offers };
+        navigation.popTo(selectFor.routeName, { selection }, { merge: true });
+      } else {
+        navigation.navigate('Review', { product, criteria, items });
+      }
+    },
+    [navigation, selectFor],
+  );
 
   return { selectFor, selectOffers };
 }

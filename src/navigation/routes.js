@@ -1,5 +1,8 @@
 // Each route maps to a function that returns its screen, so Metro loads a screen on first use.
 import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
+import AirlineContactsScreen from '../screens/Flights/AirlineContactsScreen';
+import FlightResultsScreen from '../screens/Flights/FlightResultsScreen';
+import FlightSearchScreen from '../screens/Flights/FlightSearchScreen';
 import HomeScreen from '../screens/Home/HomeScreen';
 import GroupOutcomeScreen from '../screens/Payment/GroupOutcomeScreen';
 import PaymentScreen from '../screens/Payment/PaymentScreen';
@@ -19,4 +22,7 @@ export const SIGNED_IN_ROUTES = {
   Payment: () => PaymentScreen,
   GroupOutcome: () => GroupOutcomeScreen,
   BookingDetail: () => BookingDetailScreen,
+  FlightSearch: () => FlightSearchScreen,
+  FlightResults: () => FlightResultsScreen,
+  AirlineContacts: () => AirlineContactsScreen,
 };

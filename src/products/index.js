@@ -1,3 +1,5 @@
+import flight from './flight';
+
 /**
  * What a product gives the shared screens: Home, Review, Payment, Booking Detail and the documents.
  * `details` is the product's details object of an offer, quote or booking.
@@ -38,10 +40,14 @@
  */
 
 // Functions, so that Metro loads a product's code on first use.
-const DEFINITIONS = {};
+const DEFINITIONS = {
+  flight: () => flight,
+};
 
 /** The route that each Home tile opens, by product or `forexSim`. */
-export const ENTRY_ROUTES = {};
+export const ENTRY_ROUTES = {
+  flight: 'FlightSearch',
+};
 
 /** @returns {ProductDefinition} */
 export function getProduct(product) {

@@ -38,6 +38,7 @@ export const FIELD_MESSAGES = {
   invalid_amount: 'Enter an amount in rupees, like 5,000 or 1024.10.',
   invalid_date: 'Enter the date as DD/MM/YYYY.',
   invalid_dob: 'Check the date of birth: it must be in the past.',
+  duplicate_passport: 'Another traveller has this passport number. Check it.',
   passport_expires_soon: 'The passport must be valid for at least 6 months after the trip.',
   book_as_infant: 'This traveller is under 2 on the last travel date. Search again with an infant.',
   book_as_child: 'This traveller is 2 to 11 on the last travel date. Search again with a child.',

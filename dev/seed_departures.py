@@ -1,18 +1,15 @@
-"""The airline catalogue, and sample series seats for the coming weeks."""
+"""Sample series seats for the coming weeks."""
 
 from datetime import timedelta
 
 from sqlalchemy import select
 
 from dev.sandbox.products.base import PNR_CHARACTERS, create_random
-from dev.sandbox.products.flights.airlines import list_airline_items
 from safardesk.core.clock import get_india_date
 from safardesk.extensions import db
 from safardesk.inventory.departures.columns import COLUMNS
 from safardesk.inventory.departures.importer import parse_departures, save_departures
 from safardesk.inventory.departures.models import Departure
-from safardesk.products.flights.airlines import save_airlines
-from safardesk.products.flights.schemas import AirlineCatalogItem
 
 SAMPLE_DAY_OFFSETS = range(3, 46)
 SAMPLE_ROWS = [
@@ -23,8 +20,7 @@ SAMPLE_ROWS = [
 ]
 
 
-def seed_flights() -> None:
-    save_airlines(AirlineCatalogItem.model_validate(item) for item in list_airline_items())
+def seed_departures() -> None:
     if db.session.scalar(select(Departure.id).limit(1)):
         return
     lines = [",".join(column.heading for column in COLUMNS)]

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { sendRequest } from './client';
+import { STORED_QUERY } from './queryClient';
+
+const AIRLINES_STALE_TIME_MS = 60 * 60 * 1000;
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<import('./schema').components['schemas']['AirlineList']>} */
+export function useAirlines() {
+  return useQuery({
+    queryKey: ['airlines'],
+    queryFn: () => sendRequest({ url: '/airlines' }),
+    staleTime: AIRLINES_STALE_TIME_MS,
+    ...STORED_QUERY,
+  });
+}
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<import('./schema').components['schemas']['LowestFareList']>} */
+export function useLowestFares({ criteria, legIndex }) {
+  return useQuery({
+    queryKey: ['lowestFares', criteria, legIndex],
+    queryFn: () =>
+      sendRequest({ method: 'POST', url: '/flights/lowest-fares', data: { criteria, legIndex } }),
+    staleTime: 0,
+  });
+}

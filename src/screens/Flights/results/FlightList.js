@@ -1,0 +1,110 @@
+import { useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+
+import Column from '../../../components/Column';
+import Notice from '../../../components/Notice';
+import { useScreenContentStyle } from '../../../components/Screen';
+import SearchStatus, { SearchPlaceholder } from '../../../components/SearchStatus';
+import SegmentedControl from '../../../components/SegmentedControl';
+import useRefreshControl from '../../../hooks/useRefreshControl';
+import { useIsTradePriceHidden } from '../../../store/preferences';
+import { formatCount } from '../../../utils/text';
+import { isPaired } from './combinations';
+import FareRulesSheet from './FareRulesSheet';
+import { filterFlights } from './filters';
+import FlightCard from './FlightCard';
+import { groupFlights, sortFlights, SORTS } from './flights';
+import ResultControls from './ResultControls';
+
+const RETURN_MODES = [
+  { value: true, label: 'Round trip' },
+  { value: false, label: 'Each way' },
+];
+
+/** The open leg's flights. Each leg keeps its own filters. `onContinue` puts a button on the open card. */
+export default function FlightList({ search, trip, emptyState, onContinue }) {
+  const contentStyle = useScreenContentStyle();
+  const refreshControl = useRefreshControl(search.refresh);
+  const isTradePriceHidden = useIsTradePriceHidden();
+  const [chosenSortKey, setSortKey] = useState('price');
+  const [filtersByLeg, setFiltersByLeg] = useState({});
+  const [rulesOffer, setRulesOffer] = useState(null);
+
+  const { legIndex, eligibleOffers } = trip;
+  const sortKey = isTradePriceHidden && SORTS[chosenSortKey].isTrade ? 'price' : chosenSortKey;
+  const filters = filtersByLeg[legIndex];
+  const setFilters = newFilters => setFiltersByLeg({ ...filtersByLeg, [legIndex]: newFilters });
+  const allFlights = useMemo(() => groupFlights(eligibleOffers), [eligibleOffers]);
+  const flights = useMemo(
+    () => sortFlights(filterFlights(allFlights, filters ?? {}), sortKey),
+    [allFlights, filters, sortKey],
+  );
+  const selectedOffer = trip.selection[legIndex];
+  const legSearch = { ...search, offers: eligibleOffers };
+
+  function renderFlight({ item: flight }) {
+    return (
+      <FlightCard
+        flight={flight}
+        sortKey={sortKey}
+        isCheapest={sortKey === 'price' && flight === flights[0]}
+        selectedOffer={flight.offers.includes(selectedOffer) ? selectedOffer : null}
+        onSelect={trip.selectOffer}
+        onShowRules={setRulesOffer}
+        onContinue={onContinue}
+      />
+    );
+  }
+
+  const header = (
+    <Column gap="sm">
+      {trip.hasBothModes && (
+        <SegmentedControl
+          label="Return fares"
+          options={RETURN_MODES}
+          value={trip.isCombined}
+          onChange={trip.setIsCombined}
+        />
+      )}
+      {allFlights.length > 0 && (
+        <ResultControls
+          flights={allFlights}
+          filters={filters ?? {}}
+          sortKey={sortKey}
+          onFilter={setFilters}
+          onSort={setSortKey}
+        />
+      )}
+      <SearchStatus search={legSearch} summary={formatCount(flights.length, 'flight')} />
+      {trip.previousOffer && isPaired(trip.previousOffer) && (
+        <Notice tone="info" icon="link-variant">
+          Your first fare is sold as a return pair, so only its matching fares are shown.
+        </Notice>
+      )}
+    </Column>
+  );
+
+  return (
+    <>
+      <FlatList
+        key={legIndex}
+        data={flights}
+        extraData={selectedOffer}
+        keyExtractor={flight => flight.key}
+        renderItem={renderFlight}
+        initialNumToRender={6}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <SearchPlaceholder
+            search={legSearch}
+            emptyState={emptyState}
+            onClearFilters={() => setFilters({})}
+          />
+        }
+        contentContainerStyle={contentStyle}
+        refreshControl={refreshControl}
+      />
+      {rulesOffer && <FareRulesSheet offer={rulesOffer} onClose={() => setRulesOffer(null)} />}
+    </>
+  );
+}
