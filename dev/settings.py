@@ -72,6 +72,7 @@ def create_settings(
             ifsc="SBOX0000001",
             bank_name="Sandbox Bank, Fort branch",
         ),
+        support_phone="+91 22 5550 0100",
         sms=SmsSettings(
             url=f"{sandbox_url}/cgi-bin/sendsms",
             username="safardesk",

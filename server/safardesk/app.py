@@ -17,6 +17,7 @@ from safardesk.accounts import routes as account_routes
 from safardesk.accounts.registration import delete_expired_credentials
 from safardesk.accounts.sockets import register_socket_handlers
 from safardesk.admin.console import register_admin_console
+from safardesk.bookings import management_routes as booking_management_routes
 from safardesk.bookings import routes as booking_routes
 from safardesk.bookings import webhooks as supplier_webhooks
 from safardesk.bookings.changes import routes as booking_change_routes
@@ -41,13 +42,15 @@ from safardesk.inventory import commands as inventory_commands
 from safardesk.inventory.departures.product import DepartureInventory
 from safardesk.inventory.products import InventoryProduct
 from safardesk.inventory.supplier import InventorySupplier
+from safardesk.invoices import routes as invoice_routes
 from safardesk.messages.service import MESSAGE_JOB
 from safardesk.pricing import routes as pricing_routes
 from safardesk.products.flights import routes as flight_routes
 from safardesk.products.flights.definition import FlightDefinition
-from safardesk.reports import accounting_routes, home
+from safardesk.reports import accounting_routes, alerts, home
 from safardesk.search import routes as search_routes
 from safardesk.search.products import ProductDefinition
+from safardesk.support import routes as support_routes
 from safardesk.wallet import routes as wallet_routes
 from safardesk.wallet.top_ups import create_top_up_job
 
@@ -74,6 +77,10 @@ BLUEPRINTS: list[Blueprint] = [
     search_routes.blueprint,
     booking_routes.blueprint,
     booking_change_routes.blueprint,
+    booking_management_routes.blueprint,
+    alerts.blueprint,
+    invoice_routes.blueprint,
+    support_routes.blueprint,
     supplier_webhooks.blueprint,
     flight_routes.blueprint,
     inventory_commands.blueprint,

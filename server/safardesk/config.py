@@ -61,6 +61,7 @@ class Settings(BaseSettings):
 
     sms: SmsSettings
     mail: MailSettings
+    support_phone: str = Field(description="The number that agents call for help with a booking")
 
     trusted_proxy_count: int = Field(0, ge=0, description="Proxies that append to X-Forwarded-For")
     auth_address_limit: str = "30/minute;300/hour"

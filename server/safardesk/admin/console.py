@@ -23,6 +23,7 @@ from safardesk.admin.views.departures import DepartureView
 from safardesk.admin.views.deposits import DepositClaimView
 from safardesk.admin.views.kyc import KycView
 from safardesk.admin.views.ledger import LedgerView
+from safardesk.admin.views.support import SupportRequestView
 from safardesk.config import Settings
 
 IDLE_TIMEOUT = timedelta(hours=2)
@@ -33,6 +34,7 @@ VIEW_CLASSES: list[type[ConsoleView]] = [
     KycView,
     DepositClaimView,
     CaseView,
+    SupportRequestView,
     DeletionView,
     AgencyView,
     BookingView,

@@ -5,6 +5,7 @@ from enum import StrEnum
 from sqlalchemy import Exists, and_, exists, or_, select
 
 from safardesk.accounts.models import Agency
+from safardesk.bookings.changes.models import BookingChange
 from safardesk.bookings.models import Booking, BookingStatus
 from safardesk.core.clock import get_india_date
 from safardesk.deletion.models import DeletionRequest, DeletionScope
@@ -33,8 +34,10 @@ def _build_conditions(request: DeletionRequest) -> dict[Blocker, Exists]:
     is_upcoming = and_(
         Booking.status == BookingStatus.CONFIRMED, Booking.last_travel_date >= get_india_date()
     )
+    has_unfinished_change = Booking.changes.any(BookingChange.finished_at.is_(None))
     has_open_trip = exists().where(
-        Booking.agency_id == agency_id, or_(is_upcoming, Booking.status.in_(UNFINISHED_STATUSES))
+        Booking.agency_id == agency_id,
+        or_(is_upcoming, Booking.status.in_(UNFINISHED_STATUSES), has_unfinished_change),
     )
     if request.scope is DeletionScope.USER:
         return {Blocker.OPEN_TRIPS: has_open_trip.where(Booking.user_id == request.user_id)}

@@ -6,9 +6,11 @@ from sqlalchemy import Delete, Update, delete, select, update
 
 from safardesk.accounts.models import Agency, KycStatus, KycSubmission, User
 from safardesk.accounts.team import deactivate_user
-from safardesk.bookings.models import Booking, Traveller
+from safardesk.bookings.changes.models import BookingChange
+from safardesk.bookings.models import Booking, BookingSearchTerm, Traveller
 from safardesk.customers.models import GstProfile, SavedTraveller
 from safardesk.extensions import db
+from safardesk.support.models import SupportRequest
 from safardesk.uploads.models import Upload
 from safardesk.uploads.service import erase_upload_content
 
@@ -35,6 +37,11 @@ def _build_erasure_statements(agency_id: UUID) -> list[Update | Delete]:
             nationality=None,
             pan=None,
         ),
+        delete(BookingSearchTerm).filter_by(agency_id=agency_id),
+        update(BookingChange)
+        .filter_by(agency_id=agency_id)
+        .values(request=BookingChange.request.concat({"nameCorrections": [], "contact": None})),
+        delete(SupportRequest).filter_by(agency_id=agency_id),
         delete(SavedTraveller).filter_by(agency_id=agency_id),
         delete(GstProfile).filter_by(agency_id=agency_id),
     ]

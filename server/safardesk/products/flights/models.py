@@ -28,6 +28,8 @@ class FlightSegment(Entity):
     cabin_bag_kg: Mapped[int | None]
     checkin_bag_kg: Mapped[int | None]
     add_ons: Mapped[list[JsonObject]]
+    # When a user followed the airline's check-in link.
+    check_in_opened_at: Mapped[datetime | None]
 
 
 class Airline(Entity):
