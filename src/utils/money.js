@@ -39,3 +39,8 @@ export function parseRupees(text) {
     Number(rupees.replace(/\D/g, '')) * PAISE_PER_RUPEE + Number(fraction.padEnd(2, '0'));
   return Number.isSafeInteger(paise) ? paise : null;
 }
+
+/** The text of an amount field that `parseRupees` reads back as `paise`. */
+export function formatAmountInput(paise) {
+  return formatPaise(paise).replace(/[₹,]/g, '');
+}

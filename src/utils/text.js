@@ -36,3 +36,8 @@ export function formatParty(travellers) {
 export function capitalize(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** `+91 98765 43210` for an Indian number in E.164. Any other text is unchanged. */
+export function formatMobile(mobile) {
+  return mobile.replace(/^\+91(\d{5})(\d{5})$/, '+91 $1 $2');
+}

@@ -77,3 +77,16 @@ export const amountSchema = createParsedSchema(parseRupees, FIELD_MESSAGES.inval
 
 /** Outputs `YYYY-MM-DD`. */
 export const typedDateSchema = createParsedSchema(parseTypedDate, FIELD_MESSAGES.invalid_date);
+
+/** Outputs paise, and refuses zero and anything above `maxPaise`. */
+export function createPositiveAmountSchema(maxPaise) {
+  return v.pipe(
+    amountSchema,
+    v.check(paise => paise !== 0, 'Enter more than ₹0.'),
+    v.check(paise => paise <= maxPaise, `Enter at most ${formatPaise(maxPaise)}.`),
+  );
+}
+
+export const passwordSchema = v.pipe(v.string(), v.nonEmpty('Enter your password.'));
+
+export const newPasswordSchema = v.pipe(v.string(), v.minLength(8, 'Use at least 8 characters.'));

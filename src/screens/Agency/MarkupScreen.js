@@ -1,0 +1,79 @@
+const TYPES = [
+  { value: 'percent', label: 'Percent' },
+  { value: 'fixed', label: 'Fixed amount' },
+];
+const BASES = [
+  { value: 'per_booking', label: 'Per booking' },
+  { value: 'per_pax', label: 'Per traveller' },
+];
+const EXAMPLE = { netPaise: 400_000, travellerCount: 2 };
+
+// Both kinds of value are parsed in hundredths: paise, or hundredths of a percent.
+const HUNDRED_PERCENT = 10_000;
+const MAX_FIXED_PAISE = 100_000_000;
+const parseHundredths = text => parseRupees(text.replace('%', ''));
+
+const VALUE_SCHEMAS = {
+  percent: v.pipe(
+    createParsedSchema(parseHundredths, 'Enter a percentage, like 5 or 7.5.'),
+    v.check(hundredths => hundredths <= HUNDRED_PERCENT, 'Enter at most 100.'),
+    v.transform(hundredths => (hundredths / 100).toFixed(2)),
+  ),
+  fixed: v.pipe(amountSchema, v.check(paise => paise <= MAX_FIXED_PAISE, `Enter at most ${formatPaise(MAX_FIXED_PAISE)}.`)),
+};
+
+const SCHEMA = v.lazy(({ type }) => v.object({ type: v.string(), appliesTo: v.string(), value: VALUE_SCHEMAS[type] }));
+
+function getInitialValues(rule) {
+  if (!rule) {
+    return { type: 'percent', appliesTo: 'per_booking', value: '' };
+  }
+  const value = Number(rule.value);
+  return { type: rule.type, appliesTo: rule.appliesTo, value: rule.type === 'fixed' ? formatAmountInput(value) : String(value) };
+}
+
+function calculateExampleMarkupPaise({ type, appliesTo, value }) {
+  const hundredths = parseHundredths(value) ?? 0;
+  if (type === 'percent') {
+    return Math.round((EXAMPLE.netPaise * hundredths) / HUNDRED_PERCENT);
+  }
+  return hundredths * (appliesTo === 'per_pax' ? EXAMPLE.travellerCount : 1);
+}
+
+export default function MarkupScreen({ navigation, route }) {
+  const { product, rule } = route.params;
+  const saveRule = useSaveMarkupRule(product);
+  const form = useForm({
+    initialValues: getInitialValues(rule),
+    schema: SCHEMA,
+    async onSubmit(values) {
+      await saveRule.mutateAsync(values);
+      navigation.goBack();
+    },
+  });
+  const markupPaise = calculateExampleMarkupPaise(form.values);
+
+  return (
+    <Screen title={PRODUCTS[product].label} subtitle="Default markup" footer={<ActionBar title="Save markup" isLoading={form.isSubmitting} onPress={form.submitForm} />}>
+      <Form form={form}>
+        <SegmentedControl label="Markup type" options={TYPES} value={form.values.type} onChange={type => form.setFieldValue('type', type)} />
+        <Card>
+          {form.values.type === 'percent' ? (
+            <FormTextField name="value" label="Percent of net" kind="amount" icon="percent-outline" hint="Enter 0 for no markup." />
+          ) : (
+            <>
+              <FormTextField name="value" label="Amount" kind="amount" />
+              <FormChipField name="appliesTo" label="Add it" options={BASES} hint="Infants are not counted." />
+            </>
+          )}
+        </Card>
+      </Form>
+      <FormCard title="Example" icon="calculator-variant-outline" note={`${EXAMPLE.travellerCount} travellers`}>
+        <PriceRow label="Net price" paise={EXAMPLE.netPaise} />
+        <PriceRow label="Your markup" paise={markupPaise} isSigned color="success" />
+        <Divider />
+        <PriceRow label="Customer pays" variant="total" paise={EXAMPLE.netPaise + markupPaise} />
+      </FormCard>
+    </Screen>
+  );
+}

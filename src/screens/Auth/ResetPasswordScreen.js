@@ -1,0 +1,23 @@
+const SCHEMA = v.object({ code: codeSchema, password: newPasswordSchema });
+
+export default function ResetPasswordScreen({ route }) {
+  const { identifier } = route.params;
+  const startSession = useStartSession();
+  const form = useForm({
+    initialValues: { code: '', password: '' },
+    schema: SCHEMA,
+    messages: AUTH_MESSAGES,
+    onSubmit: async values => startSession(await resetPassword({ identifier, ...values })),
+  });
+
+  return (
+    <Screen title="Set a new password" footer={<ActionBar title="Save and sign in" isLoading={form.isSubmitting} onPress={form.submitForm} />}>
+      <Form form={form}>
+        <CodeCard message={`If ${identifier} has an account, we sent a code to its mobile number.`} onResend={() => requestResetCode({ identifier })} />
+        <Card>
+          <FormTextField name="password" label="New password" kind="password" autoComplete="new-password" hint="At least 8 characters." />
+        </Card>
+      </Form>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+/** How far the form card overlaps the hero's lower edge. */
+export const CARD_OVERLAP = 52;
+
+export default function SignInHero() {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.hero, { paddingTop: insets.top + 64 }]}>
+      <View aria-hidden style={styles.glow} />
+      <View aria-hidden style={[styles.flight, { top: insets.top + 36 }]}>
+        <Svg width={180} height={88}>
+          <Path d="M2 86 C 60 86 120 66 156 28" fill="none" stroke={colors.accent} strokeWidth={1.5} strokeDasharray="4 6" />
+        </Svg>
+        <Icon name="airplane" size={26} color="accent" style={styles.airplane} />
+      </View>
+      <Row>
+        <View style={styles.logo}>
+          <Icon name="ticket-confirmation" size={24} />
+        </View>
+        <Text variant="title" color="textInverse">Safardesk</Text>
+      </Row>
+      <View>
+        <Text variant="display" color="textInverse">Trade fares.</Text>
+        <Text variant="display" color="accent">Your name on the ticket.</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: 32, paddingHorizontal: spacing.xl, paddingBottom: CARD_OVERLAP + 48, borderBottomLeftRadius: radius.hero, borderBottomRightRadius: radius.hero, backgroundColor: colors.primary, overflow: 'hidden' },
+  glow: { position: 'absolute', top: -70, right: -80, width: 240, height: 240, borderRadius: 120, backgroundColor: colors.accentGlow },
+  flight: { position: 'absolute', right: 20 },
+  airplane: { position: 'absolute', top: 0, right: 0 },
+  logo: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control, backgroundColor: colors.accent },
+});

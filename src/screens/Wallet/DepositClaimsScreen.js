@@ -1,0 +1,31 @@
+function ClaimRow({ claim }) {
+  const method = DEPOSIT_METHODS.find(({ value }) => value === claim.method);
+  const amount = (
+    <Column gap="xs" align="flex-end">
+      <Price paise={claim.amountPaise} isTrade />
+      <Pill {...STATE_PILLS[claim.state]} />
+    </Column>
+  );
+  return (
+    <>
+      <ListRow icon="bank-transfer-in" title={claim.bankReference} subtitle={joinParts(method.label, formatIndiaTime(claim.createdAt))} trailing={amount} />
+      {Boolean(claim.rejectionReason) && <Notice tone="error" style={styles.reason}>{claim.rejectionReason}</Notice>}
+    </>
+  );
+}
+
+export default function DepositClaimsScreen({ navigation }) {
+  const claimsQuery = useDepositClaims();
+  const action = { title: 'Claim a deposit', onPress: () => navigation.popTo('DepositClaim') };
+  return (
+    <Screen title="Deposit claims" isScrollable={false}>
+      <PagedList
+        query={claimsQuery}
+        renderRow={claim => <ClaimRow claim={claim} />}
+        emptyState={<EmptyState icon="bank-transfer-in" title="No claims yet" message="Claim a cash, IMPS or NEFT payment to add it to your balance." action={action} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ reason: { marginBottom: spacing.md } });

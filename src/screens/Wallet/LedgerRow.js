@@ -1,0 +1,34 @@
+const PENDING_NOTES = { topup: 'Waiting for the bank', cash_deposit: 'Waiting for approval' };
+
+function getDestination({ type, bookingId, sourceId }) {
+  if (bookingId) {
+    return ['BookingDetail', { bookingId }];
+  }
+  return { topup: ['TopUpResult', { topUpId: sourceId }], cash_deposit: ['DepositClaims'] }[type];
+}
+
+function EntryAmount({ entry }) {
+  const isSettled = entry.state === 'settled';
+  return (
+    <Column gap="xs" align="flex-end">
+      <Price paise={entry.amountPaise} isTrade isSigned={isSettled} color={isSettled && entry.amountPaise > 0 ? 'success' : 'text'} />
+      {isSettled ? <Price paise={entry.balanceAfterPaise} isTrade variant="caption" color="textMuted" /> : <Pill {...STATE_PILLS[entry.state]} />}
+    </Column>
+  );
+}
+
+export default function LedgerRow({ entry }) {
+  const navigation = useNavigation();
+  const { icon, title } = ENTRY_TYPES[entry.type];
+  const isPending = entry.state === 'pending';
+  const destination = getDestination(entry);
+  return (
+    <ListRow
+      icon={isPending ? 'clock-outline' : icon}
+      title={title ?? entry.description}
+      subtitle={joinParts(formatIndiaTime(entry.createdAt, 'HH:mm'), title && entry.description, isPending && PENDING_NOTES[entry.type])}
+      trailing={<EntryAmount entry={entry} />}
+      onPress={destination && (() => navigation.navigate(...destination))}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+const QUICK_AMOUNTS_PAISE = [500_000, 1_000_000, 2_500_000, 5_000_000];
+
+const SCHEMA = v.object({ amountPaise: createPositiveAmountSchema(MAX_TOP_UP_PAISE), method: v.string() });
+
+const MESSAGES = { integration_unavailable: 'The payment gateway is not answering. Nothing was charged. Try again.' };
+
+/** Its params, all optional, are the fields of a TopUpRequest. */
+export default function TopUpScreen({ navigation, route }) {
+  const { amountPaise, method = 'upi', bookingGroupId, expectedPayablePaise } = route.params ?? {};
+  const balance = useBalance().data;
+  const formatTradePrice = useTradePriceFormatter();
+  const createTopUp = useCreateTopUp();
+  const form = useForm({
+    initialValues: { amountPaise: amountPaise ? formatAmountInput(amountPaise) : '', method },
+    schema: SCHEMA,
+    messages: MESSAGES,
+    async onSubmit(values) {
+      const topUp = await createTopUp.mutateAsync({ ...values, bookingGroupId, expectedPayablePaise });
+      navigation.replace('TopUpResult', { topUpId: topUp.id });
+      openCheckout(topUp);
+    },
+  });
+  const typedPaise = parseRupees(form.values.amountPaise);
+
+  return (
+    <Screen
+      title="Top up"
+      subtitle={balance && `Balance ${formatTradePrice(balance.balancePaise)}`}
+      footer={<ActionBar title={typedPaise ? `Pay ${formatPaise(typedPaise)}` : 'Pay'} icon="lock-outline" note="No fee. You pay on the gateway’s secure page." isLoading={form.isSubmitting} onPress={form.submitForm} />}
+    >
+      <Form form={form}>
+        <FormCard title="Add money" icon="wallet-plus-outline">
+          <FormTextField name="amountPaise" label="Amount" kind="amount" />
+          <ChipGroup
+            label="Quick amounts"
+            options={QUICK_AMOUNTS_PAISE.map(value => ({ value, label: formatPaise(value) }))}
+            value={typedPaise}
+            onChange={paise => form.setFieldValue('amountPaise', formatAmountInput(paise))}
+          />
+        </FormCard>
+        <SectionHeader title="Pay with" />
+        <ListCard role="radiogroup" aria-label="Pay with">
+          {Object.entries(PAYMENT_METHODS).map(([value, { label, icon }]) => (
+            <ChoiceRow key={value} label={label} title={label} icon={icon} isSelected={value === form.values.method} onPress={() => form.setFieldValue('method', value)} />
+          ))}
+        </ListCard>
+        <ListCard>
+          <ListRow icon="bank-transfer-in" title="Cash, IMPS or NEFT" subtitle="Pay into our bank account, then claim it" onPress={() => navigation.navigate('DepositClaim')} />
+        </ListCard>
+      </Form>
+    </Screen>
+  );
+}
