@@ -134,7 +134,12 @@ export default function createMemoryDevice(initialState = {}) {
     async shareText(text) {
       state.sharedTexts.push(text);
     },
-    pickers: { takePhoto: takePickResult, pickPhoto: takePickResult, pickFile: takePickResult },
+    pickers: {
+      takePhoto: takePickResult,
+      pickPhoto: takePickResult,
+      pickFile: takePickResult,
+      openSettings: async () => {},
+    },
     files: createFiles(state),
     reminders: {
       requestPermission: async () => state.hasReminderPermission,

@@ -1,3 +1,9 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { BRANDING_QUERY } from './account';
+import { sendRequest } from './client';
+import useRefreshingMutation from './useRefreshingMutation';
+
 const TEAM_KEY = ['account', 'team'];
 const DELETION_KEY = ['account', 'deletion'];
 
@@ -6,12 +12,20 @@ export function useSubmitKyc() {
 }
 
 export function useSaveBranding() {
-  return useRefreshingMutation(BRANDING_QUERY.queryKey, data => ({ method: 'PUT', url: '/agency/branding', data }));
+  return useRefreshingMutation(BRANDING_QUERY.queryKey, data => ({
+    method: 'PUT',
+    url: '/agency/branding',
+    data,
+  }));
 }
 
 /** Takes `{uploadId}`, where null removes the logo. */
 export function useSaveLogo() {
-  return useRefreshingMutation(BRANDING_QUERY.queryKey, data => ({ method: 'PUT', url: '/agency/logo', data }));
+  return useRefreshingMutation(BRANDING_QUERY.queryKey, data => ({
+    method: 'PUT',
+    url: '/agency/logo',
+    data,
+  }));
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<import('./schema').components['schemas']['TeamResponse']>} */
@@ -24,11 +38,18 @@ export function useInviteUser() {
 }
 
 export function useChangeUser(userId) {
-  return useRefreshingMutation(TEAM_KEY, data => ({ method: 'PUT', url: `/agency/users/${userId}`, data }));
+  return useRefreshingMutation(TEAM_KEY, data => ({
+    method: 'PUT',
+    url: `/agency/users/${userId}`,
+    data,
+  }));
 }
 
 export function useRemoveUser(userId) {
-  return useRefreshingMutation(TEAM_KEY, () => ({ method: 'DELETE', url: `/agency/users/${userId}` }));
+  return useRefreshingMutation(TEAM_KEY, () => ({
+    method: 'DELETE',
+    url: `/agency/users/${userId}`,
+  }));
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<import('./schema').components['schemas']['DeletionResponse']>} */
@@ -38,12 +59,17 @@ export function useDeletion() {
     queryFn: () => sendRequest({ url: '/me/deletion' }),
     staleTime: 0,
     // Once the deletion has run, the next request gets a 401, which signs the user out.
-    refetchInterval: ({ state: { data } }) => (data?.requestedAt && data.blockers.length === 0 ? 1000 : false),
+    refetchInterval: ({ state: { data } }) =>
+      data?.requestedAt && data.blockers.length === 0 ? 1000 : false,
   });
 }
 
 export function useRequestDeletion() {
-  return useRefreshingMutation(DELETION_KEY, data => ({ method: 'PUT', url: '/me/deletion', data }));
+  return useRefreshingMutation(DELETION_KEY, data => ({
+    method: 'PUT',
+    url: '/me/deletion',
+    data,
+  }));
 }
 
 export function useWithdrawDeletion() {

@@ -1,3 +1,8 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useSessionStore } from '../store/session';
+import { sendRequest } from './client';
+
 /** @typedef {import('./schema').components['schemas']['SessionResponse']} Session */
 
 function postAuthRequest(path, data, registrationToken) {

@@ -1,3 +1,8 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { sendRequest } from './client';
+import useRefreshingMutation from './useRefreshingMutation';
+
 // Never stored on the phone, because travellers have passport numbers.
 function useSavedItems(url, params) {
   return useQuery({
@@ -18,9 +23,15 @@ export function useGstProfiles({ text, limit }) {
 }
 
 export function useDeleteSavedTraveller() {
-  return useRefreshingMutation(['customers'], id => ({ method: 'DELETE', url: `/saved-travellers/${id}` }));
+  return useRefreshingMutation(['customers'], id => ({
+    method: 'DELETE',
+    url: `/saved-travellers/${id}`,
+  }));
 }
 
 export function useDeleteGstProfile() {
-  return useRefreshingMutation(['customers'], id => ({ method: 'DELETE', url: `/gst-profiles/${id}` }));
+  return useRefreshingMutation(['customers'], id => ({
+    method: 'DELETE',
+    url: `/gst-profiles/${id}`,
+  }));
 }

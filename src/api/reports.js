@@ -1,3 +1,7 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { sendRequest } from './client';
+
 /**
  * @param {string} [month] `YYYY-MM`, by default this month.
  * @returns {import('@tanstack/react-query').UseQueryResult<import('./schema').components['schemas']['EarningsResponse']>}

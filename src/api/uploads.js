@@ -1,3 +1,6 @@
+import ApiError from './ApiError';
+import { sendUpload } from './client';
+
 export const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
 
 /** @returns {Promise<import('./schema').components['schemas']['UploadResponse']>} */

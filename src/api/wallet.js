@@ -1,3 +1,10 @@
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { sendRequest } from './client';
+import { PAGED_QUERY } from './queryClient';
+import useIdempotentMutation from './useIdempotentMutation';
+
 const POLL_INTERVAL_MS = 2000;
 
 function usePagedItems(url, params) {
@@ -52,7 +59,10 @@ export function useTopUp(topUpId) {
 
 /** The platform's account, into which agencies deposit. */
 export function useBankAccount() {
-  return useQuery({ queryKey: ['bankAccount'], queryFn: () => sendRequest({ url: '/bank-account' }) });
+  return useQuery({
+    queryKey: ['bankAccount'],
+    queryFn: () => sendRequest({ url: '/bank-account' }),
+  });
 }
 
 export function useDepositClaims() {

@@ -1,3 +1,16 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import colors from '../constants/colors';
+import spacing, { radius } from '../constants/spacing';
+import { useDevice } from '../device/DeviceContext';
+import IconTile from './IconTile';
+import Notice from './Notice';
+import Row from './Row';
+import Sheet from './Sheet';
+import Text from './Text';
+import Touchable from './Touchable';
+
 const SOURCES = [
   { title: 'Camera', icon: 'camera-outline', pickerName: 'takePhoto' },
   { title: 'Gallery', icon: 'image-outline', pickerName: 'pickPhoto' },
@@ -24,19 +37,32 @@ export default function UploadSourceSheet({ title, onPick, onClose }) {
     }
   }
 
+  function openSettings() {
+    setIsCameraDenied(false);
+    pickers.openSettings();
+  }
+
   return (
     <Sheet title={title} onClose={onClose}>
       {isCameraDenied && (
-        <Notice icon="camera-off-outline" action={{ title: 'Settings', onPress: pickers.openSettings }}>
+        <Notice icon="camera-off-outline" action={{ title: 'Settings', onPress: openSettings }}>
           Camera access is off. Choose a file instead, or allow it in Settings.
         </Notice>
       )}
-      {failedSource && <Notice tone="error">{failedSource.title} didn’t open. Try another way.</Notice>}
+      {failedSource && (
+        <Notice tone="error">{failedSource.title} didn’t open. Try another way.</Notice>
+      )}
       <Row>
         {SOURCES.map(source => {
           const isDisabled = isCameraDenied && source.title === 'Camera';
           return (
-            <Touchable key={source.title} label={source.title} isDisabled={isDisabled} onPress={() => pickFrom(source)} style={[styles.source, isDisabled && styles.disabled]}>
+            <Touchable
+              key={source.title}
+              label={source.title}
+              isDisabled={isDisabled}
+              onPress={() => pickFrom(source)}
+              style={[styles.source, isDisabled && styles.disabled]}
+            >
               <IconTile icon={source.icon} />
               <Text variant="strong">{source.title}</Text>
             </Touchable>
@@ -48,6 +74,15 @@ export default function UploadSourceSheet({ title, onPick, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  source: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg, borderWidth: 1, borderColor: colors.border, borderRadius: radius.card, backgroundColor: colors.surface },
+  source: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
   disabled: { opacity: 0.45 },
 });

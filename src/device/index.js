@@ -16,7 +16,7 @@ import * as reminders from './reminders';
  *   Calls `listener` with the current state and on each change; returns the unsubscribe function.
  * @property {{setText: (text: string) => void}} clipboard
  * @property {(text: string) => Promise<void>} shareText
- * @property {Record<'takePhoto' | 'pickPhoto' | 'pickFile', () => Promise<PickResult>>} pickers
+ * @property {Record<'takePhoto' | 'pickPhoto' | 'pickFile', () => Promise<PickResult>> & {openSettings: () => Promise<void>}} pickers
  * @property {Files} files
  * @property {Reminders} reminders
  * @property {import('react').ComponentType<MapProps>} Map

@@ -1,5 +1,5 @@
 import { errorCodes, pick } from '@react-native-documents/picker';
-import { NativeModules, PermissionsAndroid, Platform } from 'react-native';
+import { Linking, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
 import { DEFAULT_MIME_TYPE } from './filePaths';
@@ -55,4 +55,9 @@ export async function pickFile() {
     }
     throw error;
   }
+}
+
+/** Opens the system settings, where a denied camera can be allowed. */
+export function openSettings() {
+  return Linking.openSettings();
 }

@@ -1,23 +1,70 @@
 // Each route maps to a function that returns its screen, so Metro loads a screen on first use.
+import AboutScreen from '../screens/Agency/AboutScreen';
+import AgencyScreen from '../screens/Agency/AgencyScreen';
+import BrandingScreen from '../screens/Agency/BrandingScreen';
+import ChangePasswordScreen from '../screens/Agency/ChangePasswordScreen';
+import DeletionScreen from '../screens/Agency/DeletionScreen';
+import EarningsScreen from '../screens/Agency/EarningsScreen';
+import MarkupScreen from '../screens/Agency/MarkupScreen';
+import MarkupsScreen from '../screens/Agency/MarkupsScreen';
+import SavedCustomersScreen from '../screens/Agency/SavedCustomersScreen';
+import TeamScreen from '../screens/Agency/TeamScreen';
+import TeamUserScreen from '../screens/Agency/TeamUserScreen';
+import ForgotPasswordScreen from '../screens/Auth/ForgotPasswordScreen';
+import RegisterScreen from '../screens/Auth/RegisterScreen';
+import ResetPasswordScreen from '../screens/Auth/ResetPasswordScreen';
+import SignInScreen from '../screens/Auth/SignInScreen';
+import VerifyCodeScreen from '../screens/Auth/VerifyCodeScreen';
 import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
 import AirlineContactsScreen from '../screens/Flights/AirlineContactsScreen';
 import FlightResultsScreen from '../screens/Flights/FlightResultsScreen';
 import FlightSearchScreen from '../screens/Flights/FlightSearchScreen';
 import HomeScreen from '../screens/Home/HomeScreen';
+import KycScreen from '../screens/Kyc/KycScreen';
 import GroupOutcomeScreen from '../screens/Payment/GroupOutcomeScreen';
 import PaymentScreen from '../screens/Payment/PaymentScreen';
 import ReviewScreen from '../screens/Review/ReviewScreen';
+import DepositClaimScreen from '../screens/Wallet/DepositClaimScreen';
+import DepositClaimsScreen from '../screens/Wallet/DepositClaimsScreen';
+import ExportScreen from '../screens/Wallet/ExportScreen';
+import TopUpResultScreen from '../screens/Wallet/TopUpResultScreen';
+import TopUpScreen from '../screens/Wallet/TopUpScreen';
+import WalletScreen from '../screens/Wallet/WalletScreen';
 
 /** The first is where a signed-out user starts. */
-export const SIGNED_OUT_ROUTES = {};
+export const SIGNED_OUT_ROUTES = {
+  SignIn: () => SignInScreen,
+  Register: () => RegisterScreen,
+  VerifyCode: () => VerifyCodeScreen,
+  ForgotPassword: () => ForgotPasswordScreen,
+  ResetPassword: () => ResetPasswordScreen,
+};
 
 /** Home, Bookings, Wallet and Agency, in the tab bar's order. */
 export const TAB_ROUTES = {
   Home: () => HomeScreen,
+  Wallet: () => WalletScreen,
+  Agency: () => AgencyScreen,
 };
 
 /** Screens that open over the tabs. */
 export const SIGNED_IN_ROUTES = {
+  Kyc: () => KycScreen,
+  TopUp: () => TopUpScreen,
+  TopUpResult: () => TopUpResultScreen,
+  DepositClaim: () => DepositClaimScreen,
+  DepositClaims: () => DepositClaimsScreen,
+  Export: () => ExportScreen,
+  Branding: () => BrandingScreen,
+  Markups: () => MarkupsScreen,
+  Markup: () => MarkupScreen,
+  Team: () => TeamScreen,
+  TeamUser: () => TeamUserScreen,
+  ChangePassword: () => ChangePasswordScreen,
+  Earnings: () => EarningsScreen,
+  SavedCustomers: () => SavedCustomersScreen,
+  Deletion: () => DeletionScreen,
+  About: () => AboutScreen,
   Review: () => ReviewScreen,
   Payment: () => PaymentScreen,
   GroupOutcome: () => GroupOutcomeScreen,

@@ -35,6 +35,8 @@ export const FIELD_MESSAGES = {
   invalid_gstin: 'Enter the 15-character GSTIN, like 27AAPFU0939F1ZV.',
   invalid_pan: 'Enter the 10-character PAN, like AAPFU0939F.',
   invalid_passport: 'Enter the passport number, with letters and digits only.',
+  state_gstin_mismatch: 'Choose the state in which the GSTIN is registered.',
+  wrong_password: 'That password is not right.',
   invalid_amount: 'Enter an amount in rupees, like 5,000 or 1024.10.',
   invalid_date: 'Enter the date as DD/MM/YYYY.',
   invalid_dob: 'Check the date of birth: it must be in the past.',

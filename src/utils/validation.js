@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { parseTypedDate } from './dates';
 import { FIELD_MESSAGES } from './errorMessages';
-import { parseRupees } from './money';
+import { formatPaise, parseRupees } from './money';
 import { isValidGstin, isValidPan, normalizeTaxId } from './taxIds';
 import { collapseWhitespace } from './text';
 

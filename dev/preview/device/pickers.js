@@ -27,3 +27,8 @@ export function pickPhoto() {
 export function pickFile() {
   return chooseFile('');
 }
+
+/** Stands for a user who allows the camera in the phone's settings. */
+export async function openSettings() {
+  localStorage.removeItem('preview.camera');
+}

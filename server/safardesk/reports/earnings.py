@@ -6,7 +6,7 @@ from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
 from pydantic import Field
-from sqlalchemy import SQLColumnExpression, case, func, select
+from sqlalchemy import SQLColumnExpression, Text, case, cast, func, select
 
 from safardesk.accounts.models import User
 from safardesk.bookings.models import Booking, BookingGroup, BookingStatus
@@ -46,7 +46,7 @@ def _sum_earnings(
     group_markup_paise = case((Booking.item_index == 0, BookingGroup.markup_paise), else_=0)
     statement = (
         select(
-            key.label("key"),
+            cast(key, Text).label("key"),
             func.count().label("booking_count"),
             func.sum(Booking.markup_paise + group_markup_paise).label("markup_paise"),
             func.sum(Booking.commission_paise).label("commission_paise"),

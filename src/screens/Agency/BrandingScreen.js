@@ -1,3 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import * as v from 'valibot';
+
+import { useBranding } from '../../api/account';
+import { useSaveBranding } from '../../api/agency';
+import ActionBar from '../../components/ActionBar';
+import Form from '../../components/form/Form';
+import FormAddressFields, { ADDRESS_SCHEMAS } from '../../components/form/FormAddressFields';
+import FormTextField from '../../components/form/FormTextField';
+import useForm from '../../components/form/useForm';
+import FormCard from '../../components/FormCard';
+import { QueryPlaceholder } from '../../components/QueryContent';
+import Screen from '../../components/Screen';
+import { CardsSkeleton } from '../../components/Skeleton';
+import { formatMobile } from '../../utils/text';
+import { showToast } from '../../utils/toast';
+import { createRequiredSchema, emailSchema } from '../../utils/validation';
+import HeaderPreview from './HeaderPreview';
+import LogoCard from './LogoCard';
+
 const TITLE = 'Logo and invoice header';
 const MAX_HEADER_LENGTH = 300;
 
@@ -5,7 +25,10 @@ const SCHEMA = v.object({
   ...ADDRESS_SCHEMAS,
   phone: createRequiredSchema('Enter the number that customers should call.'),
   email: emailSchema,
-  invoiceHeader: v.pipe(v.string(), v.maxLength(MAX_HEADER_LENGTH, `Use at most ${MAX_HEADER_LENGTH} characters.`)),
+  invoiceHeader: v.pipe(
+    v.string(),
+    v.maxLength(MAX_HEADER_LENGTH, `Use at most ${MAX_HEADER_LENGTH} characters.`),
+  ),
 });
 
 function BrandingForm({ branding }) {
@@ -28,7 +51,12 @@ function BrandingForm({ branding }) {
   });
 
   return (
-    <Screen title={TITLE} footer={<ActionBar title="Save header" isLoading={form.isSubmitting} onPress={form.submitForm} />}>
+    <Screen
+      title={TITLE}
+      footer={
+        <ActionBar title="Save header" isLoading={form.isSubmitting} onPress={form.submitForm} />
+      }
+    >
       <HeaderPreview branding={{ ...branding, ...form.values }} />
       <LogoCard hasLogo={Boolean(branding.logoDataUrl)} />
       <Form form={form}>
@@ -36,7 +64,12 @@ function BrandingForm({ branding }) {
           <FormAddressFields />
           <FormTextField name="phone" label="Phone" kind="mobile" />
           <FormTextField name="email" label="E-mail" kind="email" />
-          <FormTextField name="invoiceHeader" label="Extra line" hint="Optional: a tagline, website or IATA number." multiline />
+          <FormTextField
+            name="invoiceHeader"
+            label="Extra line"
+            hint="Optional: a tagline, website or IATA number."
+            multiline
+          />
         </FormCard>
       </Form>
     </Screen>

@@ -1,3 +1,15 @@
+import * as v from 'valibot';
+
+import { changePassword } from '../../api/auth';
+import ActionBar from '../../components/ActionBar';
+import Form from '../../components/form/Form';
+import FormTextField from '../../components/form/FormTextField';
+import useForm from '../../components/form/useForm';
+import FormCard from '../../components/FormCard';
+import Screen from '../../components/Screen';
+import { showToast } from '../../utils/toast';
+import { newPasswordSchema, passwordSchema } from '../../utils/validation';
+
 const SCHEMA = v.object({ currentPassword: passwordSchema, newPassword: newPasswordSchema });
 
 export default function ChangePasswordScreen({ navigation }) {
@@ -12,11 +24,27 @@ export default function ChangePasswordScreen({ navigation }) {
   });
 
   return (
-    <Screen title="Change password" footer={<ActionBar title="Save password" note="This signs you out on your other phones." isLoading={form.isSubmitting} onPress={form.submitForm} />}>
+    <Screen
+      title="Change password"
+      footer={
+        <ActionBar
+          title="Save password"
+          note="This signs you out on your other phones."
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }
+    >
       <Form form={form}>
         <FormCard title="Password" icon="lock-outline">
           <FormTextField name="currentPassword" label="Current password" kind="password" />
-          <FormTextField name="newPassword" label="New password" kind="password" autoComplete="new-password" hint="At least 8 characters." />
+          <FormTextField
+            name="newPassword"
+            label="New password"
+            kind="password"
+            autoComplete="new-password"
+            hint="At least 8 characters."
+          />
         </FormCard>
       </Form>
     </Screen>

@@ -1,3 +1,13 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import colors from '../../constants/colors';
+import spacing, { radius } from '../../constants/spacing';
+import { formatDate } from '../../utils/dates';
+import { formatPaise } from '../../utils/money';
+
 const PLOT_HEIGHT = 128;
 
 export const getEarnedPaise = row => row.markupPaise + row.commissionPaise;
@@ -11,7 +21,14 @@ export default function EarningsChart({ months, selectedMonth, onSelect }) {
   const getHeight = paise => (paise / maxPaise) * PLOT_HEIGHT;
 
   return (
-    <ScrollView ref={scrollRef} horizontal role="radiogroup" aria-label="Month" showsHorizontalScrollIndicator={false} onContentSizeChange={() => scrollRef.current.scrollToEnd({ animated: false })}>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      role="radiogroup"
+      aria-label="Month"
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scrollRef.current.scrollToEnd({ animated: false })}
+    >
       {months.map(row => {
         const isSelected = row.key === selectedMonth;
         return (
@@ -27,7 +44,12 @@ export default function EarningsChart({ months, selectedMonth, onSelect }) {
               <View style={[styles.markup, { height: getHeight(row.markupPaise) }]} />
               <View style={[styles.commission, { height: getHeight(row.commissionPaise) }]} />
             </View>
-            <Text variant={isSelected ? 'captionStrong' : 'caption'} color={isSelected ? 'text' : 'textMuted'}>{formatMonth(row.key, 'MMM')}</Text>
+            <Text
+              variant={isSelected ? 'captionStrong' : 'caption'}
+              color={isSelected ? 'text' : 'textMuted'}
+            >
+              {formatMonth(row.key, 'MMM')}
+            </Text>
           </Touchable>
         );
       })}
@@ -36,9 +58,23 @@ export default function EarningsChart({ months, selectedMonth, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  month: { width: 50, minHeight: PLOT_HEIGHT + 40, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm, paddingVertical: spacing.sm, borderRadius: radius.chip },
+  month: {
+    width: 50,
+    minHeight: PLOT_HEIGHT + 40,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.chip,
+  },
   selected: { backgroundColor: colors.background },
-  bar: { width: 24, minHeight: 3, borderRadius: 5, backgroundColor: colors.border, overflow: 'hidden' },
+  bar: {
+    width: 24,
+    minHeight: 3,
+    borderRadius: 5,
+    backgroundColor: colors.border,
+    overflow: 'hidden',
+  },
   markup: { backgroundColor: colors.accent },
   commission: { backgroundColor: colors.primary },
 });

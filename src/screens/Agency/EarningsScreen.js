@@ -1,3 +1,25 @@
+import { useState } from 'react';
+
+import { useEarnings } from '../../api/reports';
+import Card from '../../components/Card';
+import Column from '../../components/Column';
+import Divider from '../../components/Divider';
+import EmptyState from '../../components/EmptyState';
+import Icon from '../../components/Icon';
+import ListCard from '../../components/ListCard';
+import ListRow from '../../components/ListRow';
+import Price from '../../components/Price';
+import PriceRow from '../../components/PriceRow';
+import QueryContent from '../../components/QueryContent';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
+import { CardsSkeleton } from '../../components/Skeleton';
+import Text from '../../components/Text';
+import PRODUCTS from '../../constants/products';
+import { formatCount } from '../../utils/text';
+import EarningsChart, { formatMonth, getEarnedPaise } from './EarningsChart';
+
 function LegendRow({ color, ...priceProps }) {
   return (
     <Row>
@@ -15,7 +37,12 @@ function Breakdown({ title, rows, describeKey }) {
       <SectionHeader title={title} />
       <ListCard role="group" aria-label={title}>
         {rows.map((row, index) => (
-          <ListRow key={index} {...describeKey(row.key)} subtitle={formatCount(row.bookingCount, 'booking')} trailing={<Price paise={getEarnedPaise(row)} isTrade />} />
+          <ListRow
+            key={index}
+            {...describeKey(row.key)}
+            subtitle={formatCount(row.bookingCount, 'booking')}
+            trailing={<Price paise={getEarnedPaise(row)} isTrade />}
+          />
         ))}
       </ListCard>
     </>
@@ -28,20 +55,41 @@ function EarningsReport({ report, onSelectMonth }) {
     <>
       <Card>
         <Column>
-          <Text variant="overline" color="textMuted">{formatMonth(report.month)}</Text>
+          <Text variant="overline" color="textMuted">
+            {formatMonth(report.month)}
+          </Text>
           <Price paise={getEarnedPaise(total)} isTrade variant="display" />
         </Column>
-        <EarningsChart months={report.months} selectedMonth={report.month} onSelect={onSelectMonth} />
+        <EarningsChart
+          months={report.months}
+          selectedMonth={report.month}
+          onSelect={onSelectMonth}
+        />
         <Divider />
         <LegendRow color="accent" label="Markup" paise={total.markupPaise} />
         <LegendRow color="primary" label="Commission" paise={total.commissionPaise} />
       </Card>
       {total.bookingCount === 0 ? (
-        <EmptyState icon="chart-bar" title="No earnings in this month" message="Markup and commission show here once a booking is confirmed." />
+        <EmptyState
+          icon="chart-bar"
+          title="No earnings in this month"
+          message="Markup and commission show here once a booking is confirmed."
+        />
       ) : (
         <>
-          <Breakdown title="By product" rows={report.products} describeKey={product => ({ title: PRODUCTS[product].label, icon: PRODUCTS[product].icon })} />
-          <Breakdown title="By user" rows={report.users} describeKey={name => ({ title: name, icon: 'account-outline' })} />
+          <Breakdown
+            title="By product"
+            rows={report.products}
+            describeKey={product => ({
+              title: PRODUCTS[product].label,
+              icon: PRODUCTS[product].icon,
+            })}
+          />
+          <Breakdown
+            title="By user"
+            rows={report.users}
+            describeKey={name => ({ title: name, icon: 'account-outline' })}
+          />
         </>
       )}
     </>

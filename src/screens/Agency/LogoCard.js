@@ -1,8 +1,22 @@
+import { useSaveLogo } from '../../api/agency';
+import FormCard from '../../components/FormCard';
+import UploadBox from '../../components/UploadBox';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { showToast } from '../../utils/toast';
+
 /** Saves the logo as soon as it is uploaded. */
 export default function LogoCard({ hasLogo }) {
   const saveLogo = useSaveLogo();
-  const removeAction = { title: 'Remove', label: 'Remove logo', onPress: () => saveLogo.mutate({ uploadId: null }) };
-  const error = saveLogo.error && (saveLogo.error.fieldCodes.uploadId ? 'Choose a JPEG, PNG or HEIC picture, not a PDF.' : getErrorMessage(saveLogo.error));
+  const removeAction = {
+    title: 'Remove',
+    label: 'Remove logo',
+    onPress: () => saveLogo.mutate({ uploadId: null }),
+  };
+  const error =
+    saveLogo.error &&
+    (saveLogo.error.fieldCodes.uploadId
+      ? 'Choose a JPEG, PNG or HEIC picture, not a PDF.'
+      : getErrorMessage(saveLogo.error));
 
   return (
     <FormCard title="Logo" icon="image-outline" action={hasLogo ? removeAction : undefined}>
@@ -13,7 +27,9 @@ export default function LogoCard({ hasLogo }) {
         icon="image-plus-outline"
         value={null}
         error={error}
-        onChange={upload => saveLogo.mutate({ uploadId: upload.id }, { onSuccess: () => showToast('Logo saved') })}
+        onChange={upload =>
+          saveLogo.mutate({ uploadId: upload.id }, { onSuccess: () => showToast('Logo saved') })
+        }
       />
     </FormCard>
   );

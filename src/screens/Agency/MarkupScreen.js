@@ -1,3 +1,21 @@
+import * as v from 'valibot';
+
+import { useSaveMarkupRule } from '../../api/markupRules';
+import ActionBar from '../../components/ActionBar';
+import Card from '../../components/Card';
+import Divider from '../../components/Divider';
+import Form from '../../components/form/Form';
+import FormChipField from '../../components/form/FormChipField';
+import FormTextField from '../../components/form/FormTextField';
+import useForm from '../../components/form/useForm';
+import FormCard from '../../components/FormCard';
+import PriceRow from '../../components/PriceRow';
+import Screen from '../../components/Screen';
+import SegmentedControl from '../../components/SegmentedControl';
+import PRODUCTS from '../../constants/products';
+import { formatAmountInput, formatPaise, parseRupees } from '../../utils/money';
+import { amountSchema, createParsedSchema } from '../../utils/validation';
+
 const TYPES = [
   { value: 'percent', label: 'Percent' },
   { value: 'fixed', label: 'Fixed amount' },
@@ -19,17 +37,26 @@ const VALUE_SCHEMAS = {
     v.check(hundredths => hundredths <= HUNDRED_PERCENT, 'Enter at most 100.'),
     v.transform(hundredths => (hundredths / 100).toFixed(2)),
   ),
-  fixed: v.pipe(amountSchema, v.check(paise => paise <= MAX_FIXED_PAISE, `Enter at most ${formatPaise(MAX_FIXED_PAISE)}.`)),
+  fixed: v.pipe(
+    amountSchema,
+    v.check(paise => paise <= MAX_FIXED_PAISE, `Enter at most ${formatPaise(MAX_FIXED_PAISE)}.`),
+  ),
 };
 
-const SCHEMA = v.lazy(({ type }) => v.object({ type: v.string(), appliesTo: v.string(), value: VALUE_SCHEMAS[type] }));
+const SCHEMA = v.lazy(({ type }) =>
+  v.object({ type: v.string(), appliesTo: v.string(), value: VALUE_SCHEMAS[type] }),
+);
 
 function getInitialValues(rule) {
   if (!rule) {
     return { type: 'percent', appliesTo: 'per_booking', value: '' };
   }
   const value = Number(rule.value);
-  return { type: rule.type, appliesTo: rule.appliesTo, value: rule.type === 'fixed' ? formatAmountInput(value) : String(value) };
+  return {
+    type: rule.type,
+    appliesTo: rule.appliesTo,
+    value: rule.type === 'fixed' ? formatAmountInput(value) : String(value),
+  };
 }
 
 function calculateExampleMarkupPaise({ type, appliesTo, value }) {
@@ -54,21 +81,47 @@ export default function MarkupScreen({ navigation, route }) {
   const markupPaise = calculateExampleMarkupPaise(form.values);
 
   return (
-    <Screen title={PRODUCTS[product].label} subtitle="Default markup" footer={<ActionBar title="Save markup" isLoading={form.isSubmitting} onPress={form.submitForm} />}>
+    <Screen
+      title={PRODUCTS[product].label}
+      subtitle="Default markup"
+      footer={
+        <ActionBar title="Save markup" isLoading={form.isSubmitting} onPress={form.submitForm} />
+      }
+    >
       <Form form={form}>
-        <SegmentedControl label="Markup type" options={TYPES} value={form.values.type} onChange={type => form.setFieldValue('type', type)} />
+        <SegmentedControl
+          label="Markup type"
+          options={TYPES}
+          value={form.values.type}
+          onChange={type => form.setFieldValue('type', type)}
+        />
         <Card>
           {form.values.type === 'percent' ? (
-            <FormTextField name="value" label="Percent of net" kind="amount" icon="percent-outline" hint="Enter 0 for no markup." />
+            <FormTextField
+              name="value"
+              label="Percent of net"
+              kind="amount"
+              icon="percent-outline"
+              hint="Enter 0 for no markup."
+            />
           ) : (
             <>
               <FormTextField name="value" label="Amount" kind="amount" />
-              <FormChipField name="appliesTo" label="Add it" options={BASES} hint="Infants are not counted." />
+              <FormChipField
+                name="appliesTo"
+                label="Add it"
+                options={BASES}
+                hint="Infants are not counted."
+              />
             </>
           )}
         </Card>
       </Form>
-      <FormCard title="Example" icon="calculator-variant-outline" note={`${EXAMPLE.travellerCount} travellers`}>
+      <FormCard
+        title="Example"
+        icon="calculator-variant-outline"
+        note={`${EXAMPLE.travellerCount} travellers`}
+      >
         <PriceRow label="Net price" paise={EXAMPLE.netPaise} />
         <PriceRow label="Your markup" paise={markupPaise} isSigned color="success" />
         <Divider />

@@ -1,3 +1,24 @@
+import { useState } from 'react';
+
+import {
+  useDeleteGstProfile,
+  useDeleteSavedTraveller,
+  useGstProfiles,
+  useSavedTravellers,
+} from '../../api/customers';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
+import ListCard from '../../components/ListCard';
+import ListRow from '../../components/ListRow';
+import QueryContent from '../../components/QueryContent';
+import Screen from '../../components/Screen';
+import SegmentedControl from '../../components/SegmentedControl';
+import Text from '../../components/Text';
+import TextField from '../../components/TextField';
+import useDebouncedValue from '../../hooks/useDebouncedValue';
+import { formatMobile, formatTitledName, joinParts } from '../../utils/text';
+
 const LIST_LIMIT = 50;
 
 const KINDS = [
@@ -9,20 +30,49 @@ function SavedList({ query, deletion, describeItem, isSearching }) {
   const [removedItem, setRemovedItem] = useState(null);
   const closeSheet = () => setRemovedItem(null);
   const emptyState = isSearching ? (
-    <EmptyState icon="account-search-outline" title="Nobody matches" message="Check the spelling." />
+    <EmptyState
+      icon="account-search-outline"
+      title="Nobody matches"
+      message="Check the spelling."
+    />
   ) : (
-    <EmptyState icon="account-star-outline" title="Nothing saved yet" message="We save these from each booking, and suggest them the next time you book." />
+    <EmptyState
+      icon="account-star-outline"
+      title="Nothing saved yet"
+      message="We save these from each booking, and suggest them the next time you book."
+    />
   );
 
   function renderRow(item) {
     const rowProps = describeItem(item);
-    return <ListRow key={item.id} {...rowProps} trailing={<IconButton icon="delete-outline" label={`Remove ${rowProps.title}`} color="textMuted" onPress={() => setRemovedItem(item)} />} />;
+    return (
+      <ListRow
+        key={item.id}
+        {...rowProps}
+        trailing={
+          <IconButton
+            icon="delete-outline"
+            label={`Remove ${rowProps.title}`}
+            color="textMuted"
+            onPress={() => setRemovedItem(item)}
+          />
+        }
+      />
+    );
   }
 
   return (
     <>
-      <QueryContent query={query}>{({ items }) => (items.length > 0 ? <ListCard>{items.map(renderRow)}</ListCard> : emptyState)}</QueryContent>
-      {query.data?.items.length === LIST_LIMIT && <Text color="textMuted" align="center">These are the latest {LIST_LIMIT}. Search to find others.</Text>}
+      <QueryContent query={query}>
+        {({ items }) =>
+          items.length > 0 ? <ListCard>{items.map(renderRow)}</ListCard> : emptyState
+        }
+      </QueryContent>
+      {query.data?.items.length === LIST_LIMIT && (
+        <Text color="textMuted" align="center">
+          These are the latest {LIST_LIMIT}. Search to find others.
+        </Text>
+      )}
       {removedItem && (
         <ConfirmSheet
           title={`Remove ${describeItem(removedItem).title}?`}
@@ -45,7 +95,14 @@ function TravellerList({ text }) {
       query={useSavedTravellers({ text, limit: LIST_LIMIT })}
       deletion={useDeleteSavedTraveller()}
       isSearching={Boolean(text)}
-      describeItem={traveller => ({ icon: 'account-outline', title: formatTitledName(traveller), subtitle: joinParts(formatMobile(traveller.mobile), traveller.passportNo && 'Passport saved') })}
+      describeItem={traveller => ({
+        icon: 'account-outline',
+        title: formatTitledName(traveller),
+        subtitle: joinParts(
+          formatMobile(traveller.mobile),
+          traveller.passportNo && 'Passport saved',
+        ),
+      })}
     />
   );
 }
@@ -56,7 +113,11 @@ function GstProfileList({ text }) {
       query={useGstProfiles({ text, limit: LIST_LIMIT })}
       deletion={useDeleteGstProfile()}
       isSearching={Boolean(text)}
-      describeItem={profile => ({ icon: 'domain', title: profile.companyName, subtitle: profile.gstin })}
+      describeItem={profile => ({
+        icon: 'domain',
+        title: profile.companyName,
+        subtitle: profile.gstin,
+      })}
     />
   );
 }
@@ -68,8 +129,20 @@ export default function SavedCustomersScreen() {
   return (
     <Screen title="Saved customers">
       <SegmentedControl label="Show" options={KINDS} value={kind} onChange={setKind} />
-      <TextField aria-label="Search by name" placeholder="Search by name" icon="magnify" autoCorrect={false} maxLength={100} value={text} onChangeText={setText} />
-      {kind === 'travellers' ? <TravellerList text={searchText} /> : <GstProfileList text={searchText} />}
+      <TextField
+        aria-label="Search by name"
+        placeholder="Search by name"
+        icon="magnify"
+        autoCorrect={false}
+        maxLength={100}
+        value={text}
+        onChangeText={setText}
+      />
+      {kind === 'travellers' ? (
+        <TravellerList text={searchText} />
+      ) : (
+        <GstProfileList text={searchText} />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,30 @@
-const SCHEMA = v.object({ name: createRequiredSchema('Enter their name.'), mobile: mobileSchema, email: emailSchema, role: v.string() });
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import * as v from 'valibot';
+
+import { useChangeUser, useInviteUser, useRemoveUser } from '../../api/agency';
+import ActionBar from '../../components/ActionBar';
+import Button from '../../components/Button';
+import ChoiceRow from '../../components/ChoiceRow';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import DetailRow from '../../components/DetailRow';
+import Form from '../../components/form/Form';
+import FormTextField from '../../components/form/FormTextField';
+import useForm from '../../components/form/useForm';
+import FormCard from '../../components/FormCard';
+import ListCard from '../../components/ListCard';
+import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
+import { formatMobile } from '../../utils/text';
+import { createRequiredSchema, emailSchema, mobileSchema } from '../../utils/validation';
+import { ROLES } from './roles';
+
+const SCHEMA = v.object({
+  name: createRequiredSchema('Enter their name.'),
+  mobile: mobileSchema,
+  email: emailSchema,
+  role: v.string(),
+});
 
 const MESSAGES = {
   mobile_taken: 'This mobile number already has a Safardesk account.',
@@ -12,7 +38,12 @@ function RemoveUserButton({ user }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button title="Remove user" icon="account-remove-outline" variant="secondary" onPress={() => setIsConfirming(true)} />
+      <Button
+        title="Remove user"
+        icon="account-remove-outline"
+        variant="secondary"
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmSheet
           title={`Remove ${user.name}?`}
@@ -47,7 +78,14 @@ export default function TeamUserScreen({ navigation, route }) {
   return (
     <Screen
       title={user ? 'Edit user' : 'Add a user'}
-      footer={<ActionBar title={user ? 'Save' : 'Send invitation'} note={!user && 'They set their own password with an SMS code.'} isLoading={form.isSubmitting} onPress={form.submitForm} />}
+      footer={
+        <ActionBar
+          title={user ? 'Save' : 'Send invitation'}
+          note={!user && 'They set their own password with an SMS code.'}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }
     >
       <Form form={form}>
         <FormCard title="Details" icon="account-outline">
@@ -67,7 +105,13 @@ export default function TeamUserScreen({ navigation, route }) {
         <SectionHeader title="Role" />
         <ListCard role="radiogroup" aria-label="Role">
           {['staff', 'corporate'].map(role => (
-            <ChoiceRow key={role} title={ROLES[role].label} subtitle={ROLES[role].description} isSelected={role === form.values.role} onPress={() => form.setFieldValue('role', role)} />
+            <ChoiceRow
+              key={role}
+              title={ROLES[role].label}
+              subtitle={ROLES[role].description}
+              isSelected={role === form.values.role}
+              onPress={() => form.setFieldValue('role', role)}
+            />
           ))}
         </ListCard>
       </Form>

@@ -1,3 +1,24 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OtpInput } from 'react-native-otp-entry';
+
+import Card from '../../components/Card';
+import Column from '../../components/Column';
+import FieldFrame from '../../components/FieldFrame';
+import { useFormField } from '../../components/form/Form';
+import IconTile from '../../components/IconTile';
+import LinkButton from '../../components/LinkButton';
+import Text from '../../components/Text';
+import colors from '../../constants/colors';
+import spacing, { radius } from '../../constants/spacing';
+import { textVariants } from '../../constants/typography';
+import useSecondsUntil from '../../hooks/useSecondsUntil';
+import { getNow } from '../../utils/clock';
+import { formatCountdown } from '../../utils/dates';
+import { showErrorToast, showToast } from '../../utils/toast';
+import { AUTH_MESSAGES, CODE_LENGTH } from './schemas';
+
 const RESEND_DELAY_MS = 30_000;
 
 const getResendTime = () => new Date(getNow() + RESEND_DELAY_MS).toISOString();
@@ -27,8 +48,12 @@ export default function CodeCard({ message, onResend }) {
     <Card gap="lg" style={styles.card}>
       <IconTile icon="message-text-lock-outline" size={56} />
       <Column gap="xs">
-        <Text role="heading" variant="title" align="center">Enter the 6-digit code</Text>
-        <Text color="textMuted" align="center">{message}</Text>
+        <Text role="heading" variant="title" align="center">
+          Enter the 6-digit code
+        </Text>
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
       </Column>
       <View style={styles.boxes}>
         <FieldFrame error={error} frameRef={frameRef}>

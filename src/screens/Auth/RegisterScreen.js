@@ -1,3 +1,19 @@
+import * as v from 'valibot';
+
+import { registerAgency } from '../../api/auth';
+import ActionBar from '../../components/ActionBar';
+import Form from '../../components/form/Form';
+import FormTextField from '../../components/form/FormTextField';
+import useForm from '../../components/form/useForm';
+import FormCard from '../../components/FormCard';
+import Screen from '../../components/Screen';
+import {
+  createRequiredSchema,
+  emailSchema,
+  mobileSchema,
+  newPasswordSchema,
+} from '../../utils/validation';
+
 const SCHEMA = v.object({
   agencyName: createRequiredSchema('Enter your agency’s name.'),
   name: createRequiredSchema('Enter your name.'),
@@ -19,17 +35,36 @@ export default function RegisterScreen({ navigation }) {
   return (
     <Screen
       title="Register your agency"
-      footer={<ActionBar title="Send code" note="We’ll text a code to your mobile number." isLoading={form.isSubmitting} onPress={form.submitForm} />}
+      footer={
+        <ActionBar
+          title="Send code"
+          note="We’ll text a code to your mobile number."
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }
     >
       <Form form={form}>
         <FormCard title="Agency" icon="storefront-outline">
-          <FormTextField name="agencyName" label="Agency name" kind="name" autoComplete="organization" hint="As it should appear on tickets and invoices." />
+          <FormTextField
+            name="agencyName"
+            label="Agency name"
+            kind="name"
+            autoComplete="organization"
+            hint="As it should appear on tickets and invoices."
+          />
         </FormCard>
         <FormCard title="Owner" icon="account-outline">
           <FormTextField name="name" label="Your name" kind="name" autoComplete="name" />
           <FormTextField name="mobile" label="Mobile number" kind="mobile" />
           <FormTextField name="email" label="E-mail" kind="email" />
-          <FormTextField name="password" label="Password" kind="password" autoComplete="new-password" hint="At least 8 characters." />
+          <FormTextField
+            name="password"
+            label="Password"
+            kind="password"
+            autoComplete="new-password"
+            hint="At least 8 characters."
+          />
         </FormCard>
       </Form>
     </Screen>

@@ -1,3 +1,16 @@
+import * as v from 'valibot';
+
+import { requestResetCode, resetPassword, useStartSession } from '../../api/auth';
+import ActionBar from '../../components/ActionBar';
+import Card from '../../components/Card';
+import Form from '../../components/form/Form';
+import FormTextField from '../../components/form/FormTextField';
+import useForm from '../../components/form/useForm';
+import Screen from '../../components/Screen';
+import { newPasswordSchema } from '../../utils/validation';
+import CodeCard from './CodeCard';
+import { AUTH_MESSAGES, codeSchema } from './schemas';
+
 const SCHEMA = v.object({ code: codeSchema, password: newPasswordSchema });
 
 export default function ResetPasswordScreen({ route }) {
@@ -11,11 +24,29 @@ export default function ResetPasswordScreen({ route }) {
   });
 
   return (
-    <Screen title="Set a new password" footer={<ActionBar title="Save and sign in" isLoading={form.isSubmitting} onPress={form.submitForm} />}>
+    <Screen
+      title="Set a new password"
+      footer={
+        <ActionBar
+          title="Save and sign in"
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }
+    >
       <Form form={form}>
-        <CodeCard message={`If ${identifier} has an account, we sent a code to its mobile number.`} onResend={() => requestResetCode({ identifier })} />
+        <CodeCard
+          message={`If ${identifier} has an account, we sent a code to its mobile number.`}
+          onResend={() => requestResetCode({ identifier })}
+        />
         <Card>
-          <FormTextField name="password" label="New password" kind="password" autoComplete="new-password" hint="At least 8 characters." />
+          <FormTextField
+            name="password"
+            label="New password"
+            kind="password"
+            autoComplete="new-password"
+            hint="At least 8 characters."
+          />
         </Card>
       </Form>
     </Screen>

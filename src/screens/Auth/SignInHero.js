@@ -1,3 +1,13 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Path } from 'react-native-svg';
+
+import Icon from '../../components/Icon';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import colors from '../../constants/colors';
+import spacing, { radius } from '../../constants/spacing';
+
 /** How far the form card overlaps the hero's lower edge. */
 export const CARD_OVERLAP = 52;
 
@@ -8,7 +18,13 @@ export default function SignInHero() {
       <View aria-hidden style={styles.glow} />
       <View aria-hidden style={[styles.flight, { top: insets.top + 36 }]}>
         <Svg width={180} height={88}>
-          <Path d="M2 86 C 60 86 120 66 156 28" fill="none" stroke={colors.accent} strokeWidth={1.5} strokeDasharray="4 6" />
+          <Path
+            d="M2 86 C 60 86 120 66 156 28"
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={1.5}
+            strokeDasharray="4 6"
+          />
         </Svg>
         <Icon name="airplane" size={26} color="accent" style={styles.airplane} />
       </View>
@@ -16,20 +32,49 @@ export default function SignInHero() {
         <View style={styles.logo}>
           <Icon name="ticket-confirmation" size={24} />
         </View>
-        <Text variant="title" color="textInverse">Safardesk</Text>
+        <Text variant="title" color="textInverse">
+          Safardesk
+        </Text>
       </Row>
       <View>
-        <Text variant="display" color="textInverse">Trade fares.</Text>
-        <Text variant="display" color="accent">Your name on the ticket.</Text>
+        <Text variant="display" color="textInverse">
+          Trade fares.
+        </Text>
+        <Text variant="display" color="accent">
+          Your name on the ticket.
+        </Text>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: 32, paddingHorizontal: spacing.xl, paddingBottom: CARD_OVERLAP + 48, borderBottomLeftRadius: radius.hero, borderBottomRightRadius: radius.hero, backgroundColor: colors.primary, overflow: 'hidden' },
-  glow: { position: 'absolute', top: -70, right: -80, width: 240, height: 240, borderRadius: 120, backgroundColor: colors.accentGlow },
+  hero: {
+    gap: 32,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: CARD_OVERLAP + 48,
+    borderBottomLeftRadius: radius.hero,
+    borderBottomRightRadius: radius.hero,
+    backgroundColor: colors.primary,
+    overflow: 'hidden',
+  },
+  glow: {
+    position: 'absolute',
+    top: -70,
+    right: -80,
+    width: 240,
+    height: 240,
+    borderRadius: 120,
+    backgroundColor: colors.accentGlow,
+  },
   flight: { position: 'absolute', right: 20 },
   airplane: { position: 'absolute', top: 0, right: 0 },
-  logo: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control, backgroundColor: colors.accent },
+  logo: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.accent,
+  },
 });

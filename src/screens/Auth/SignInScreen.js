@@ -1,3 +1,27 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import * as v from 'valibot';
+
+import { signIn, useStartSession } from '../../api/auth';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Form from '../../components/form/Form';
+import FormTextField from '../../components/form/FormTextField';
+import useForm from '../../components/form/useForm';
+import LinkButton from '../../components/LinkButton';
+import Notice from '../../components/Notice';
+import Row from '../../components/Row';
+import ScrollArea from '../../components/ScrollArea';
+import Text from '../../components/Text';
+import colors from '../../constants/colors';
+import spacing from '../../constants/spacing';
+import useIsOnline from '../../hooks/useIsOnline';
+import { OFFLINE_REASON } from '../../utils/errorMessages';
+import { passwordSchema } from '../../utils/validation';
+import IdentifierField from './IdentifierField';
+import { AUTH_MESSAGES, identifierSchema } from './schemas';
+import SignInHero, { CARD_OVERLAP } from './SignInHero';
+
 const SCHEMA = v.object({ identifier: identifierSchema, password: passwordSchema });
 
 export default function SignInScreen({ navigation }) {
@@ -16,18 +40,42 @@ export default function SignInScreen({ navigation }) {
       <ScrollArea contentStyle={{ paddingBottom: insets.bottom + spacing.xl }}>
         <SignInHero />
         <Card gap="lg" style={styles.card}>
-          <Text role="heading" variant="title">Sign in</Text>
+          <Text role="heading" variant="title">
+            Sign in
+          </Text>
           {!isOnline && <Notice icon="wifi-off">{OFFLINE_REASON}</Notice>}
           <Form form={form}>
             <IdentifierField />
-            <FormTextField name="password" label="Password" kind="password" icon="lock-outline" returnKeyType="go" onSubmitEditing={() => form.submitForm()} />
+            <FormTextField
+              name="password"
+              label="Password"
+              kind="password"
+              icon="lock-outline"
+              returnKeyType="go"
+              onSubmitEditing={() => form.submitForm()}
+            />
           </Form>
-          <LinkButton title="Forgot password?" style={styles.forgotLink} onPress={() => navigation.navigate('ForgotPassword', { identifier: form.values.identifier })} />
-          <Button title="Sign in" isRound isDisabled={!isOnline} isLoading={form.isSubmitting} onPress={form.submitForm} />
+          <LinkButton
+            title="Forgot password?"
+            style={styles.forgotLink}
+            onPress={() =>
+              navigation.navigate('ForgotPassword', { identifier: form.values.identifier })
+            }
+          />
+          <Button
+            title="Sign in"
+            isRound
+            isDisabled={!isOnline}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
         </Card>
         <Row gap="xs" justify="center" isWrapping>
           <Text color="textMuted">New here?</Text>
-          <LinkButton title="Register your agency" onPress={() => navigation.navigate('Register')} />
+          <LinkButton
+            title="Register your agency"
+            onPress={() => navigation.navigate('Register')}
+          />
         </Row>
       </ScrollArea>
       <View style={[styles.statusBarFill, { height: insets.top }]} />
@@ -37,7 +85,18 @@ export default function SignInScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  card: { marginTop: -CARD_OVERLAP, marginHorizontal: spacing.lg, marginBottom: spacing.xl, padding: 20 },
+  card: {
+    marginTop: -CARD_OVERLAP,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.xl,
+    padding: 20,
+  },
   forgotLink: { alignSelf: 'flex-end' },
-  statusBarFill: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.primary },
+  statusBarFill: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.primary,
+  },
 });

@@ -1,3 +1,14 @@
+import * as v from 'valibot';
+
+import { resendRegistrationCode, useStartSession, verifyRegistration } from '../../api/auth';
+import ActionBar from '../../components/ActionBar';
+import Form from '../../components/form/Form';
+import useForm from '../../components/form/useForm';
+import Screen from '../../components/Screen';
+import { formatMobile } from '../../utils/text';
+import CodeCard from './CodeCard';
+import { AUTH_MESSAGES, codeSchema } from './schemas';
+
 const SCHEMA = v.object({ code: codeSchema });
 
 const MESSAGES = {
@@ -20,9 +31,15 @@ export default function VerifyCodeScreen({ route }) {
   });
 
   return (
-    <Screen title="Verify your mobile" footer={<ActionBar title="Verify" isLoading={form.isSubmitting} onPress={form.submitForm} />}>
+    <Screen
+      title="Verify your mobile"
+      footer={<ActionBar title="Verify" isLoading={form.isSubmitting} onPress={form.submitForm} />}
+    >
       <Form form={form}>
-        <CodeCard message={`We sent it to ${formatMobile(mobile)}. It is valid for 5 minutes.`} onResend={() => resendRegistrationCode({ token })} />
+        <CodeCard
+          message={`We sent it to ${formatMobile(mobile)}. It is valid for 5 minutes.`}
+          onResend={() => resendRegistrationCode({ token })}
+        />
       </Form>
     </Screen>
   );

@@ -1,3 +1,7 @@
+import * as v from 'valibot';
+
+import { emailSchema, mobileSchema } from '../../utils/validation';
+
 const IDENTIFIER_MESSAGE = 'Enter your 10-digit mobile number or your e-mail address.';
 
 export const CODE_LENGTH = 6;

@@ -1,16 +1,14 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { useAccount, useBranding } from '../../api/account';
+import { useAccount } from '../../api/account';
+import AgencyAvatar from '../../components/AgencyAvatar';
 import BalanceCard from '../../components/BalanceCard';
 import Column from '../../components/Column';
 import { HeaderFrame } from '../../components/Header';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import colors from '../../constants/colors';
-import { MIN_TOUCH_SIZE, radius } from '../../constants/spacing';
 import { toIndiaTime } from '../../utils/dates';
-import { getInitials } from '../../utils/text';
 
 function getGreeting() {
   const hour = toIndiaTime().hour();
@@ -22,18 +20,11 @@ function getGreeting() {
 
 export default function HomeHeader() {
   const { user, agency } = useAccount().data ?? {};
-  const logoDataUrl = useBranding().data?.logoDataUrl;
 
   return (
     <HeaderFrame isHero>
       <Row gap="md">
-        <View aria-hidden style={styles.avatar}>
-          {logoDataUrl ? (
-            <Image source={{ uri: logoDataUrl }} resizeMode="contain" style={styles.logo} />
-          ) : (
-            <Text variant="strong">{agency && getInitials(agency.name)}</Text>
-          )}
-        </View>
+        <AgencyAvatar />
         <Column isFlexible>
           <Text variant="caption" color="textMutedInverse" numberOfLines={1}>
             {user ? `${getGreeting()}, ${user.name.split(' ')[0]}` : getGreeting()}
@@ -60,15 +51,5 @@ export default function HomeHeader() {
 }
 
 const styles = StyleSheet.create({
-  avatar: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    overflow: 'hidden',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.accent,
-  },
-  logo: { width: '100%', height: '100%', backgroundColor: colors.surface },
   name: { flexShrink: 1 },
 });

@@ -1,3 +1,12 @@
+import { useState } from 'react';
+
+import { useAccount } from '../../api/account';
+import ActionBar from '../../components/ActionBar';
+import QueryContent from '../../components/QueryContent';
+import Screen from '../../components/Screen';
+import KycForm from './KycForm';
+import KycReceipt from './KycReceipt';
+
 /** Shows where the review stands. The owner opens the form from here, or at once if it is new. */
 export default function KycScreen() {
   const accountQuery = useAccount();
@@ -12,9 +21,19 @@ export default function KycScreen() {
     <Screen
       title="KYC"
       onRefresh={accountQuery.refetch}
-      footer={editTitle && <ActionBar title={editTitle} variant={reviewState === 'rejected' ? 'primary' : 'secondary'} onPress={() => setIsEditing(true)} />}
+      footer={
+        editTitle && (
+          <ActionBar
+            title={editTitle}
+            variant={reviewState === 'rejected' ? 'primary' : 'secondary'}
+            onPress={() => setIsEditing(true)}
+          />
+        )
+      }
     >
-      <QueryContent query={accountQuery}>{({ agency }) => <KycReceipt agency={agency} />}</QueryContent>
+      <QueryContent query={accountQuery}>
+        {({ agency }) => <KycReceipt agency={agency} />}
+      </QueryContent>
     </Screen>
   );
 }

@@ -1,3 +1,14 @@
+import { useBankAccount } from '../../api/wallet';
+import Column from '../../components/Column';
+import FormCard from '../../components/FormCard';
+import IconButton from '../../components/IconButton';
+import QueryContent from '../../components/QueryContent';
+import Row from '../../components/Row';
+import { CardsSkeleton } from '../../components/Skeleton';
+import Text from '../../components/Text';
+import { useDevice } from '../../device/DeviceContext';
+import { showToast } from '../../utils/toast';
+
 function CopyableRow({ label, value }) {
   const { clipboard } = useDevice();
 
@@ -9,10 +20,19 @@ function CopyableRow({ label, value }) {
   return (
     <Row>
       <Column isFlexible>
-        <Text variant="caption" color="textMuted">{label}</Text>
-        <Text variant="heading" selectable>{value}</Text>
+        <Text variant="caption" color="textMuted">
+          {label}
+        </Text>
+        <Text variant="heading" selectable>
+          {value}
+        </Text>
       </Column>
-      <IconButton icon="content-copy" label={`Copy ${label}`} color="accentText" onPress={copyValue} />
+      <IconButton
+        icon="content-copy"
+        label={`Copy ${label}`}
+        color="accentText"
+        onPress={copyValue}
+      />
     </Row>
   );
 }

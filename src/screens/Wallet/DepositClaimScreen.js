@@ -1,3 +1,19 @@
+import * as v from 'valibot';
+
+import { useCreateDepositClaim } from '../../api/wallet';
+import ActionBar from '../../components/ActionBar';
+import Form from '../../components/form/Form';
+import FormTextField from '../../components/form/FormTextField';
+import FormUploadField, { createUploadSchema } from '../../components/form/FormUploadField';
+import useForm from '../../components/form/useForm';
+import FormCard from '../../components/FormCard';
+import IconButton from '../../components/IconButton';
+import Screen from '../../components/Screen';
+import SegmentedControl from '../../components/SegmentedControl';
+import { createPositiveAmountSchema, createRequiredSchema } from '../../utils/validation';
+import BankAccountCard from './BankAccountCard';
+import { DEPOSIT_METHODS, MAX_TOP_UP_PAISE } from './ledgerLabels';
+
 const SCHEMA = v.object({
   method: v.string(),
   amountPaise: createPositiveAmountSchema(MAX_TOP_UP_PAISE),
@@ -22,15 +38,43 @@ export default function DepositClaimScreen({ navigation }) {
   return (
     <Screen
       title="Claim a deposit"
-      actions={<IconButton icon="history" label="Your claims" variant="onPrimary" onPress={() => navigation.navigate('DepositClaims')} />}
-      footer={<ActionBar title="Send claim" note="We credit it once we see it at the bank." isLoading={form.isSubmitting} onPress={form.submitForm} />}
+      actions={
+        <IconButton
+          icon="history"
+          label="Your claims"
+          variant="onPrimary"
+          onPress={() => navigation.navigate('DepositClaims')}
+        />
+      }
+      footer={
+        <ActionBar
+          title="Send claim"
+          note="We credit it once we see it at the bank."
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }
     >
       <BankAccountCard />
       <Form form={form}>
         <FormCard title="Your payment" icon="receipt-text-outline">
-          <SegmentedControl label="Paid by" options={DEPOSIT_METHODS} value={form.values.method} onChange={method => form.setFieldValue('method', method)} />
+          <SegmentedControl
+            label="Paid by"
+            options={DEPOSIT_METHODS}
+            value={form.values.method}
+            onChange={method => form.setFieldValue('method', method)}
+          />
           <FormTextField name="amountPaise" label="Amount" kind="amount" />
-          <FormTextField name="bankReference" label="Bank reference" kind="identifier" hint={form.values.method === 'cash' ? 'The transaction number on the deposit slip.' : 'The UTR of the transfer.'} />
+          <FormTextField
+            name="bankReference"
+            label="Bank reference"
+            kind="identifier"
+            hint={
+              form.values.method === 'cash'
+                ? 'The transaction number on the deposit slip.'
+                : 'The UTR of the transfer.'
+            }
+          />
           <FormUploadField name="slipUploadId" label="Deposit slip" title="Add the slip" />
         </FormCard>
       </Form>

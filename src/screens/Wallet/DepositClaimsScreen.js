@@ -1,3 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+import { useDepositClaims } from '../../api/wallet';
+import Column from '../../components/Column';
+import EmptyState from '../../components/EmptyState';
+import ListRow from '../../components/ListRow';
+import Notice from '../../components/Notice';
+import PagedList from '../../components/PagedList';
+import Pill from '../../components/Pill';
+import Price from '../../components/Price';
+import Screen from '../../components/Screen';
+import spacing from '../../constants/spacing';
+import { formatIndiaTime } from '../../utils/dates';
+import { joinParts } from '../../utils/text';
+import { DEPOSIT_METHODS, STATE_PILLS } from './ledgerLabels';
+
 function ClaimRow({ claim }) {
   const method = DEPOSIT_METHODS.find(({ value }) => value === claim.method);
   const amount = (
@@ -8,8 +24,17 @@ function ClaimRow({ claim }) {
   );
   return (
     <>
-      <ListRow icon="bank-transfer-in" title={claim.bankReference} subtitle={joinParts(method.label, formatIndiaTime(claim.createdAt))} trailing={amount} />
-      {Boolean(claim.rejectionReason) && <Notice tone="error" style={styles.reason}>{claim.rejectionReason}</Notice>}
+      <ListRow
+        icon="bank-transfer-in"
+        title={claim.bankReference}
+        subtitle={joinParts(method.label, formatIndiaTime(claim.createdAt))}
+        trailing={amount}
+      />
+      {Boolean(claim.rejectionReason) && (
+        <Notice tone="error" style={styles.reason}>
+          {claim.rejectionReason}
+        </Notice>
+      )}
     </>
   );
 }
@@ -22,7 +47,14 @@ export default function DepositClaimsScreen({ navigation }) {
       <PagedList
         query={claimsQuery}
         renderRow={claim => <ClaimRow claim={claim} />}
-        emptyState={<EmptyState icon="bank-transfer-in" title="No claims yet" message="Claim a cash, IMPS or NEFT payment to add it to your balance." action={action} />}
+        emptyState={
+          <EmptyState
+            icon="bank-transfer-in"
+            title="No claims yet"
+            message="Claim a cash, IMPS or NEFT payment to add it to your balance."
+            action={action}
+          />
+        }
       />
     </Screen>
   );

@@ -1,3 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+
+import Column from '../../components/Column';
+import ListRow from '../../components/ListRow';
+import Pill from '../../components/Pill';
+import Price from '../../components/Price';
+import { formatIndiaTime } from '../../utils/dates';
+import { joinParts } from '../../utils/text';
+import { ENTRY_TYPES, STATE_PILLS } from './ledgerLabels';
+
 const PENDING_NOTES = { topup: 'Waiting for the bank', cash_deposit: 'Waiting for approval' };
 
 function getDestination({ type, bookingId, sourceId }) {
@@ -11,8 +21,17 @@ function EntryAmount({ entry }) {
   const isSettled = entry.state === 'settled';
   return (
     <Column gap="xs" align="flex-end">
-      <Price paise={entry.amountPaise} isTrade isSigned={isSettled} color={isSettled && entry.amountPaise > 0 ? 'success' : 'text'} />
-      {isSettled ? <Price paise={entry.balanceAfterPaise} isTrade variant="caption" color="textMuted" /> : <Pill {...STATE_PILLS[entry.state]} />}
+      <Price
+        paise={entry.amountPaise}
+        isTrade
+        isSigned={isSettled}
+        color={isSettled && entry.amountPaise > 0 ? 'success' : 'text'}
+      />
+      {isSettled ? (
+        <Price paise={entry.balanceAfterPaise} isTrade variant="caption" color="textMuted" />
+      ) : (
+        <Pill {...STATE_PILLS[entry.state]} />
+      )}
     </Column>
   );
 }
@@ -26,7 +45,11 @@ export default function LedgerRow({ entry }) {
     <ListRow
       icon={isPending ? 'clock-outline' : icon}
       title={title ?? entry.description}
-      subtitle={joinParts(formatIndiaTime(entry.createdAt, 'HH:mm'), title && entry.description, isPending && PENDING_NOTES[entry.type])}
+      subtitle={joinParts(
+        formatIndiaTime(entry.createdAt, 'HH:mm'),
+        title && entry.description,
+        isPending && PENDING_NOTES[entry.type],
+      )}
       trailing={<EntryAmount entry={entry} />}
       onPress={destination && (() => navigation.navigate(...destination))}
     />

@@ -1,8 +1,35 @@
+import { useBalance } from '../../api/balance';
+import { useTopUp } from '../../api/wallet';
+import ActionBar from '../../components/ActionBar';
+import Button from '../../components/Button';
+import DetailRow from '../../components/DetailRow';
+import Divider from '../../components/Divider';
+import Notice from '../../components/Notice';
+import Price from '../../components/Price';
+import PriceRow from '../../components/PriceRow';
+import QueryContent from '../../components/QueryContent';
+import Receipt from '../../components/Receipt';
+import Screen from '../../components/Screen';
+import { CardsSkeleton } from '../../components/Skeleton';
+import Text from '../../components/Text';
+import PAYMENT_METHODS from '../../constants/paymentMethods';
+import { formatIndiaTime } from '../../utils/dates';
+import openCheckout from './openCheckout';
+
 const BANNERS = {
-  pending: { tone: 'warning', isPending: true, title: 'Waiting for the bank', subtitle: 'This updates by itself' },
+  pending: {
+    tone: 'warning',
+    isPending: true,
+    title: 'Waiting for the bank',
+    subtitle: 'This updates by itself',
+  },
   settled: { tone: 'success', title: 'Top-up successful', subtitle: 'Added to your balance' },
   failed: { tone: 'error', title: 'Payment failed', subtitle: 'Your balance has not changed' },
-  abandoned: { tone: 'neutral', title: 'Payment not completed', subtitle: 'The payment page has expired' },
+  abandoned: {
+    tone: 'neutral',
+    title: 'Payment not completed',
+    subtitle: 'The payment page has expired',
+  },
 };
 
 function TopUpReceipt({ topUp }) {
@@ -10,12 +37,23 @@ function TopUpReceipt({ topUp }) {
   return (
     <Receipt {...BANNERS[topUp.state]}>
       <Price paise={topUp.amountPaise} isTrade variant="display" align="center" />
-      {Boolean(topUp.failureReason) && <Text color="error" align="center">{topUp.failureReason}</Text>}
+      {Boolean(topUp.failureReason) && (
+        <Text color="error" align="center">
+          {topUp.failureReason}
+        </Text>
+      )}
       <Divider isDashed />
-      <DetailRow label="Method" value={PAYMENT_METHODS[topUp.method].label} />
+      <DetailRow
+        label="Method"
+        value={PAYMENT_METHODS.find(({ value }) => value === topUp.method).label}
+      />
       <DetailRow label="Started" value={formatIndiaTime(topUp.createdAt)} />
-      {Boolean(topUp.gatewayPaymentId) && <DetailRow label="Payment reference" value={topUp.gatewayPaymentId} />}
-      {topUp.state === 'settled' && balance && <PriceRow label="Balance now" paise={balance.balancePaise} isTrade />}
+      {Boolean(topUp.gatewayPaymentId) && (
+        <DetailRow label="Payment reference" value={topUp.gatewayPaymentId} />
+      )}
+      {topUp.state === 'settled' && balance && (
+        <PriceRow label="Balance now" paise={balance.balancePaise} isTrade />
+      )}
     </Receipt>
   );
 }
@@ -26,7 +64,12 @@ export default function TopUpResultScreen({ navigation, route }) {
   const isUnpaid = ['failed', 'abandoned'].includes(topUp?.state);
 
   const footer = isUnpaid ? (
-    <ActionBar title="Try again" onPress={() => navigation.replace('TopUp', { amountPaise: topUp.amountPaise, method: topUp.method })} />
+    <ActionBar
+      title="Try again"
+      onPress={() =>
+        navigation.replace('TopUp', { amountPaise: topUp.amountPaise, method: topUp.method })
+      }
+    />
   ) : (
     <ActionBar title="Done" isAvailableOffline onPress={navigation.goBack} />
   );
@@ -38,11 +81,23 @@ export default function TopUpResultScreen({ navigation, route }) {
       </QueryContent>
       {topUp?.state === 'pending' && (
         <>
-          <Notice tone="info">If you have paid, you can leave this screen. The money is added as soon as the bank confirms.</Notice>
-          <Button title="Open the payment page" icon="open-in-new" variant="secondary" onPress={() => openCheckout(topUp)} />
+          <Notice tone="info">
+            If you have paid, you can leave this screen. The money is added as soon as the bank
+            confirms.
+          </Notice>
+          <Button
+            title="Open the payment page"
+            icon="open-in-new"
+            variant="secondary"
+            onPress={() => openCheckout(topUp)}
+          />
         </>
       )}
-      {isUnpaid && <Notice tone="info">If your bank did take the money, we add it to your balance once the bank confirms.</Notice>}
+      {isUnpaid && (
+        <Notice tone="info">
+          If your bank did take the money, we add it to your balance once the bank confirms.
+        </Notice>
+      )}
     </Screen>
   );
 }

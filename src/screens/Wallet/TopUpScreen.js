@@ -1,8 +1,35 @@
+import * as v from 'valibot';
+
+import { useBalance } from '../../api/balance';
+import { useCreateTopUp } from '../../api/wallet';
+import ActionBar from '../../components/ActionBar';
+import ChipGroup from '../../components/ChipGroup';
+import ChoiceRow from '../../components/ChoiceRow';
+import Form from '../../components/form/Form';
+import FormTextField from '../../components/form/FormTextField';
+import useForm from '../../components/form/useForm';
+import FormCard from '../../components/FormCard';
+import ListCard from '../../components/ListCard';
+import ListRow from '../../components/ListRow';
+import { useTradePriceFormatter } from '../../components/Price';
+import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
+import PAYMENT_METHODS from '../../constants/paymentMethods';
+import { formatAmountInput, formatPaise, parseRupees } from '../../utils/money';
+import { createPositiveAmountSchema } from '../../utils/validation';
+import { MAX_TOP_UP_PAISE } from './ledgerLabels';
+import openCheckout from './openCheckout';
+
 const QUICK_AMOUNTS_PAISE = [500_000, 1_000_000, 2_500_000, 5_000_000];
 
-const SCHEMA = v.object({ amountPaise: createPositiveAmountSchema(MAX_TOP_UP_PAISE), method: v.string() });
+const SCHEMA = v.object({
+  amountPaise: createPositiveAmountSchema(MAX_TOP_UP_PAISE),
+  method: v.string(),
+});
 
-const MESSAGES = { integration_unavailable: 'The payment gateway is not answering. Nothing was charged. Try again.' };
+const MESSAGES = {
+  integration_unavailable: 'The payment gateway is not answering. Nothing was charged. Try again.',
+};
 
 /** Its params, all optional, are the fields of a TopUpRequest. */
 export default function TopUpScreen({ navigation, route }) {
@@ -15,7 +42,11 @@ export default function TopUpScreen({ navigation, route }) {
     schema: SCHEMA,
     messages: MESSAGES,
     async onSubmit(values) {
-      const topUp = await createTopUp.mutateAsync({ ...values, bookingGroupId, expectedPayablePaise });
+      const topUp = await createTopUp.mutateAsync({
+        ...values,
+        bookingGroupId,
+        expectedPayablePaise,
+      });
       navigation.replace('TopUpResult', { topUpId: topUp.id });
       openCheckout(topUp);
     },
@@ -26,7 +57,15 @@ export default function TopUpScreen({ navigation, route }) {
     <Screen
       title="Top up"
       subtitle={balance && `Balance ${formatTradePrice(balance.balancePaise)}`}
-      footer={<ActionBar title={typedPaise ? `Pay ${formatPaise(typedPaise)}` : 'Pay'} icon="lock-outline" note="No fee. You pay on the gateway’s secure page." isLoading={form.isSubmitting} onPress={form.submitForm} />}
+      footer={
+        <ActionBar
+          title={typedPaise ? `Pay ${formatPaise(typedPaise)}` : 'Pay'}
+          icon="lock-outline"
+          note="No fee. You pay on the gateway’s secure page."
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }
     >
       <Form form={form}>
         <FormCard title="Add money" icon="wallet-plus-outline">
@@ -40,12 +79,25 @@ export default function TopUpScreen({ navigation, route }) {
         </FormCard>
         <SectionHeader title="Pay with" />
         <ListCard role="radiogroup" aria-label="Pay with">
-          {Object.entries(PAYMENT_METHODS).map(([value, { label, icon }]) => (
-            <ChoiceRow key={value} label={label} title={label} icon={icon} isSelected={value === form.values.method} onPress={() => form.setFieldValue('method', value)} />
+          {PAYMENT_METHODS.map(({ value, label, description, icon }) => (
+            <ChoiceRow
+              key={value}
+              label={label}
+              title={label}
+              subtitle={description}
+              icon={icon}
+              isSelected={value === form.values.method}
+              onPress={() => form.setFieldValue('method', value)}
+            />
           ))}
         </ListCard>
         <ListCard>
-          <ListRow icon="bank-transfer-in" title="Cash, IMPS or NEFT" subtitle="Pay into our bank account, then claim it" onPress={() => navigation.navigate('DepositClaim')} />
+          <ListRow
+            icon="bank-transfer-in"
+            title="Cash, IMPS or NEFT"
+            subtitle="Pay into our bank account, then claim it"
+            onPress={() => navigation.navigate('DepositClaim')}
+          />
         </ListCard>
       </Form>
     </Screen>

@@ -1,3 +1,5 @@
+import { addToDate, formatDate, getToday } from '../../utils/dates';
+
 // India's financial year starts on 1 April.
 const FINANCIAL_YEAR_OFFSET_MONTHS = 3;
 
@@ -5,7 +7,10 @@ const FINANCIAL_YEAR_OFFSET_MONTHS = 3;
 export function listPeriods() {
   const today = getToday();
   const monthStart = formatDate(today, 'YYYY-MM-01');
-  const yearStart = formatDate(addToDate(today, -FINANCIAL_YEAR_OFFSET_MONTHS, 'months'), 'YYYY-04-01');
+  const yearStart = formatDate(
+    addToDate(today, -FINANCIAL_YEAR_OFFSET_MONTHS, 'months'),
+    'YYYY-04-01',
+  );
   return [
     ['This month', monthStart, today],
     ['Last month', addToDate(monthStart, -1, 'months'), addToDate(monthStart, -1)],
