@@ -8,6 +8,8 @@ function useSavedItems(url, params) {
   return useQuery({
     queryKey: ['customers', url, params],
     queryFn: () => sendRequest({ url, params }),
+    // Each hold saves new ones.
+    staleTime: 0,
     placeholderData: keepPreviousData,
   });
 }

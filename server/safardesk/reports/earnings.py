@@ -40,7 +40,7 @@ class EarningsResponse(Schema):
 
 
 def _sum_earnings(
-    agency_id: UUID, first_month: date, month_count: int, key: SQLColumnExpression[str], *group_columns: Any
+    agency_id: UUID, first_month: date, month_count: int, key: SQLColumnExpression[Any], *group_columns: Any
 ) -> list[EarningsRow]:
     # A package's markup is on its group, and counts once.
     group_markup_paise = case((Booking.item_index == 0, BookingGroup.markup_paise), else_=0)
@@ -71,6 +71,11 @@ def _list_monthly_earnings(agency_id: UUID, last_month: date) -> list[EarningsRo
     month_key = func.to_char(func.timezone(INDIA_ZONE.key, Booking.confirmed_at), "YYYY-MM")
     rows = {row.key: row for row in _sum_earnings(agency_id, months[0], CHART_MONTH_COUNT, month_key)}
     return [rows.get(key, EarningsRow(key=key)) for key in (f"{month:%Y-%m}" for month in months)]
+
+
+def sum_month_earnings_paise(agency_id: UUID) -> int:
+    rows = _sum_earnings(agency_id, get_india_date().replace(day=1), 1, Booking.product)
+    return sum(row.markup_paise + row.commission_paise for row in rows)
 
 
 def build_earnings_report(agency_id: UUID, query: EarningsQuery) -> EarningsResponse:

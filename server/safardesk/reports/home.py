@@ -1,11 +1,10 @@
 """What the app's Home screen shows about bookings."""
 
 from collections.abc import Sequence
-from datetime import datetime, time
 
 from flask import Blueprint
 from pydantic import Field
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import selectinload
 
 from safardesk.accounts.models import Role, User
@@ -13,9 +12,10 @@ from safardesk.accounts.sessions import get_current_user, require_user
 from safardesk.bookings.models import Booking, BookingStatus
 from safardesk.bookings.schemas import BookingSummary
 from safardesk.core.api import validate_endpoint
-from safardesk.core.clock import INDIA_ZONE, get_india_date, get_now
+from safardesk.core.clock import get_india_date, get_now
 from safardesk.core.schema import Schema
 from safardesk.extensions import db
+from safardesk.reports.earnings import sum_month_earnings_paise
 
 UPCOMING_BOOKING_COUNT = 5
 HELD_BOOKING_COUNT = 3
@@ -33,16 +33,6 @@ def _fetch_summaries(statement: Select[Booking]) -> Sequence[Booking]:
     return db.session.scalars(statement.options(selectinload(Booking.travellers))).all()
 
 
-def _sum_month_earnings_paise(user: User) -> int:
-    month_start = datetime.combine(get_india_date().replace(day=1), time.min, INDIA_ZONE)
-    statement = select(func.sum(Booking.markup_paise + Booking.commission_paise)).where(
-        Booking.agency_id == user.agency_id,
-        Booking.confirmed_at >= month_start,
-        Booking.status == BookingStatus.CONFIRMED,
-    )
-    return int(db.session.scalar(statement) or 0)
-
-
 def build_home(user: User) -> HomeResponse:
     bookings = select(Booking).where(Booking.agency_id == user.agency_id)
     upcoming_bookings = bookings.where(
@@ -57,7 +47,7 @@ def build_home(user: User) -> HomeResponse:
     return HomeResponse(
         upcoming_bookings=_fetch_summaries(upcoming_bookings.limit(UPCOMING_BOOKING_COUNT)),
         held_bookings=_fetch_summaries(held_bookings.limit(HELD_BOOKING_COUNT)),
-        earned_paise=_sum_month_earnings_paise(user) if user.role is Role.OWNER else None,
+        earned_paise=sum_month_earnings_paise(user.agency_id) if user.role is Role.OWNER else None,
     )
 
 

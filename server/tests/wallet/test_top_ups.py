@@ -7,11 +7,12 @@ from sqlalchemy import func, select
 from safardesk.core.clock import get_now
 from safardesk.core.concurrency import map_concurrently
 from safardesk.extensions import db
-from safardesk.reconciliation.models import ReconciliationCase
 from safardesk.wallet.models import GatewayWebhook, TopUp
 from safardesk.wallet.settlement import settle_from_gateway
 from tests.support.api import ApiClient, get_json
+from tests.support.changes import list_open_case_kinds, read_booking
 from tests.support.factories import create_agency, create_user, get_balance_paise
+from tests.support.flights import hold_flight, list_flight_offers, quote_offers
 from tests.support.jobs import run_due_jobs
 from tests.support.wallet import list_entry_states, pay_at_gateway, set_webhook_rule, start_top_up
 
@@ -28,10 +29,6 @@ def run_jobs_after(time_machine):
         run_due_jobs()
 
     return run_jobs
-
-
-def list_open_case_kinds():
-    return db.session.scalars(select(ReconciliationCase.kind).filter_by(resolved_at=None)).all()
 
 
 def test_capture_stays_pending_until_its_webhook(client, agency, sandbox, top_up_id, run_jobs_after):
@@ -157,3 +154,33 @@ def test_unpaid_top_up_is_polled_for_three_days(top_up_id, run_jobs_after, hour_
 
 def test_another_agency_top_up_is_not_found(top_up_id):
     assert ApiClient(create_user(create_agency())).get(f"/top-ups/{top_up_id}").status_code == 404
+
+
+@pytest.fixture
+def group(client, sandbox):
+    """A held ₹5,000 flight whose shortfall has been captured, with the webhook still to come."""
+    sandbox.set_fare(500_000)
+    group = get_json(hold_flight(client, quote_offers(client, list_flight_offers(client)[0])))
+    pay_at_gateway(
+        sandbox, start_top_up(client, 500_000, bookingGroupId=group["id"], expectedPayablePaise=500_000)
+    )
+    return group
+
+
+def get_booking_status(client, group):
+    return read_booking(client, group["bookings"][0])["status"]
+
+
+def test_settled_top_up_pays_its_group(client, agency, sandbox, group):
+    sandbox.deliver_webhooks()
+
+    assert (get_booking_status(client, group), get_balance_paise(agency)) == ("confirmed", 0)
+
+
+def test_top_up_settled_after_the_hold_expired_stays_in_the_balance(
+    client, agency, sandbox, group, run_jobs_after
+):
+    run_jobs_after(minutes=16)
+    sandbox.deliver_webhooks()
+
+    assert (get_booking_status(client, group), get_balance_paise(agency)) == ("failed", 500_000)

@@ -4,6 +4,7 @@ import FormGstinField from '../../components/form/FormGstinField';
 import FormTextField from '../../components/form/FormTextField';
 import FormCard from '../../components/FormCard';
 import Text from '../../components/Text';
+import { GstSuggestions } from './Suggestions';
 
 /** GST details for the traveller's input credit. A corporate booker always gives them. */
 export default function GstCard({ isRequired, isClaimAllowed }) {
@@ -29,6 +30,7 @@ export default function GstCard({ isRequired, isClaimAllowed }) {
       )}
       {(isRequired || hasGstField.value) && (
         <>
+          <GstSuggestions />
           <FormGstinField name="gst.gstin" />
           <FormTextField name="gst.companyName" label="Company name" autoCapitalize="words" />
           <FormTextField name="gst.address" label="Company address" autoComplete="street-address" />

@@ -8,6 +8,7 @@ import FormCard from '../../components/FormCard';
 import Row from '../../components/Row';
 import { COUNTRY_OPTIONS } from '../../utils/countries';
 import { joinParts } from '../../utils/text';
+import { TravellerSuggestions } from './Suggestions';
 import { listTitles } from './travellerRules';
 
 /** One traveller's fields under `name`. The slot's `requiredFields` decide which appear. */
@@ -26,6 +27,7 @@ export default function TravellerCard({ name, title, slot }) {
       icon={slot.type === 'infant' ? 'baby-face-outline' : 'account-outline'}
       note={note}
     >
+      <TravellerSuggestions name={name} slot={slot} />
       <FormChipField
         name={`${name}.title`}
         label="Title"
