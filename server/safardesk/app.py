@@ -4,6 +4,7 @@ from datetime import timedelta
 from pathlib import Path
 from typing import Any
 
+from celery.schedules import crontab
 from flask import Blueprint, Flask
 from flask_compress import Compress
 from flask_mail import Mail
@@ -47,7 +48,7 @@ from safardesk.messages.service import MESSAGE_JOB
 from safardesk.pricing import routes as pricing_routes
 from safardesk.products.flights import routes as flight_routes
 from safardesk.products.flights.definition import FlightDefinition
-from safardesk.reports import accounting_routes, alerts, home
+from safardesk.reports import accounting_routes, alerts, home, invariants
 from safardesk.search import routes as search_routes
 from safardesk.search.products import ProductDefinition
 from safardesk.support import routes as support_routes
@@ -85,6 +86,7 @@ BLUEPRINTS: list[Blueprint] = [
     flight_routes.blueprint,
     inventory_commands.blueprint,
     home.blueprint,
+    invariants.blueprint,
 ]
 
 SUPPLIER_EVENT_HANDLERS: dict[str, supplier_webhooks.SupplierEventHandler] = {
@@ -102,6 +104,7 @@ JOBS: list[Job] = [
 ]
 
 SCHEDULES: Schedules = {
+    invariants.verify_ledger: crontab(hour=3, minute=0),
     delete_expired_credentials: timedelta(hours=1),
 }
 
