@@ -35,6 +35,9 @@ const DEFAULT_REPLIES = {
     email: 'desk@example.com',
   },
   'GET /wallet': { balancePaise: 1_000_000, creditLimitPaise: 0 },
+  'GET /airlines': { items: [] },
+  'GET /bookings/upcoming': { items: [] },
+  'GET /booking-alerts': { items: [] },
   'GET /home': { upcomingBookings: [], heldBookings: [], earnedPaise: 0 },
 };
 

@@ -6,8 +6,11 @@ export const STORED_QUERY = { meta: { isStored: true }, gcTime: Infinity };
 /** Spread into the options of an infinite query whose pages are `{items, nextCursor}`. */
 export const PAGED_QUERY = { initialPageParam: null, getNextPageParam: page => page.nextCursor };
 
+/** The prefix of each whole booking's key. These are stored, however they were fetched. */
+export const BOOKING_KEY = ['bookings', 'detail'];
+
 export function createQueryClient() {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: 5_000,
@@ -19,4 +22,6 @@ export function createQueryClient() {
       mutations: { networkMode: 'always', retry: false },
     },
   });
+  queryClient.setQueryDefaults(BOOKING_KEY, STORED_QUERY);
+  return queryClient;
 }

@@ -23,12 +23,13 @@ function combineSources(results) {
 /**
  * Searches every supplier of `product` in parallel. `offers` grows as each one answers, and a
  * supplier that fails hides no other's offers. Draw its states with <SearchStatus> and
- * <SearchPlaceholder>.
+ * <SearchPlaceholder>. With `reissuedBookingId`, only that booking's supplier is searched.
  */
-export function useOffers(product, criteria) {
+export function useOffers(product, criteria, reissuedBookingId) {
+  const url = reissuedBookingId ? `/bookings/${reissuedBookingId}/searches` : '/searches';
   const searchQuery = useQuery({
-    queryKey: ['search', product, criteria],
-    queryFn: () => sendRequest({ method: 'POST', url: '/searches', data: { product, criteria } }),
+    queryKey: ['search', product, criteria, url],
+    queryFn: () => sendRequest({ method: 'POST', url, data: { product, criteria } }),
     ...SEARCH_QUERY,
   });
   const sources = useQueries({

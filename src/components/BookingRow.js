@@ -27,7 +27,9 @@ export default function BookingRow({ booking, subtitle, hasPrice }) {
       }
       trailing={
         <Column align="flex-end" gap="xs">
-          {hasPrice && <Price paise={booking.customerTotalPaise} />}
+          {hasPrice && (
+            <Price paise={booking.customerTotalPaise} isTrade={Boolean(booking.packageId)} />
+          )}
           <Pill {...describeStatus(booking)} />
         </Column>
       }

@@ -21,6 +21,11 @@ const STYLES = new Html(`
   .logo { max-width: 170px; max-height: 68px; }
   .row { display: flex; align-items: center; }
   .row > * + * { margin-left: 16px; }
+  .top { align-items: flex-start; }
+  .section { margin-top: 14px; }
+  .inset { padding: 4px 10px; }
+  .signature { margin-top: 28px; break-inside: avoid; }
+  .signature .muted { margin-top: 36px; }
   .grow { flex: 1; }
   .right { text-align: right; }
   .center { text-align: center; }

@@ -2,10 +2,11 @@
 import createQrCode from 'qrcode-generator';
 
 import { getProduct } from '../products';
-import { formatAddOn } from '../utils/addOns';
+import { listActiveTravellers } from '../utils/bookings';
 import { formatFullDate, formatIndiaTime } from '../utils/dates';
 import { formatPaise } from '../utils/money';
 import { capitalize, formatTitledName } from '../utils/text';
+import { listInclusions, listTicketNumbers } from '../utils/travellers';
 import html, { Html } from './html';
 import renderPage from './page';
 
@@ -17,16 +18,11 @@ function renderQrCode(text) {
 }
 
 function renderTraveller(booking, traveller) {
-  const isOwn = row => row.travellerIndex === traveller.index;
-  const numbers = [...new Set(booking.tickets.filter(isOwn).map(ticket => ticket.number))];
-  const addOns = booking.addOns.filter(addOn => isOwn(addOn) && !addOn.isFailed);
-  const inclusions = [traveller.label, ...addOns.map(formatAddOn)].filter(Boolean);
-
   return html`<tr>
     <td><b>${formatTitledName(traveller)}</b></td>
     <td class="nowrap">${capitalize(traveller.type)}</td>
-    <td>${numbers.join(', ') || '—'}</td>
-    <td>${inclusions.join(', ') || '—'}</td>
+    <td>${listTicketNumbers(booking, traveller).join(', ') || '—'}</td>
+    <td>${listInclusions(booking, traveller).join(', ') || '—'}</td>
   </tr>`;
 }
 
@@ -38,12 +34,13 @@ function renderPrice(booking, priceMode) {
     ['Base fare', farePaise - taxPaise],
     ['Taxes and fees', taxPaise],
     ['Extras', booking.addOnsPaise],
+    ['Change and cancellation charges', booking.penaltyPaise],
   ].filter(([, paise]) => paise > 0);
 
   return html`<h2>Price</h2>
     <table>
       ${rows.map(([label, paise]) => html`<tr><td>${label}</td><td class="right">${formatPaise(paise)}</td></tr>`)}
-      <tr class="total"><td>Total</td><td class="right">${formatPaise(farePaise + booking.addOnsPaise)}</td></tr>
+      <tr class="total"><td>Total</td><td class="right">${formatPaise(farePaise + booking.addOnsPaise + booking.penaltyPaise)}</td></tr>
     </table>`;
 }
 
@@ -70,7 +67,7 @@ export default function renderTicket({ booking, branding, priceMode }) {
     <h2>Travellers</h2>
     <table>
       <tr><th>Name</th><th>Type</th><th>${product.documentName} no.</th><th>Includes</th></tr>
-      ${booking.travellers.map(traveller => renderTraveller(booking, traveller))}
+      ${listActiveTravellers(booking).map(traveller => renderTraveller(booking, traveller))}
     </table>
     ${priceMode !== 'none' && renderPrice(booking, priceMode)}`;
 

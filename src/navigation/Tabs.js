@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import useOfflineBookings from '../offline/useOfflineBookings';
 import { TAB_ROUTES } from './routes';
 import TabBar from './TabBar';
 import useDeepLinks from './useDeepLinks';
@@ -11,6 +12,7 @@ const renderTabBar = props => <TabBar {...props} />;
 /** Mounted for the whole signed-in session, so session-wide hooks run here. */
 export default function Tabs() {
   useDeepLinks();
+  useOfflineBookings();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>

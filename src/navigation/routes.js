@@ -10,16 +10,24 @@ import MarkupsScreen from '../screens/Agency/MarkupsScreen';
 import SavedCustomersScreen from '../screens/Agency/SavedCustomersScreen';
 import TeamScreen from '../screens/Agency/TeamScreen';
 import TeamUserScreen from '../screens/Agency/TeamUserScreen';
+import AlertsScreen from '../screens/Alerts/AlertsScreen';
 import ForgotPasswordScreen from '../screens/Auth/ForgotPasswordScreen';
 import RegisterScreen from '../screens/Auth/RegisterScreen';
 import ResetPasswordScreen from '../screens/Auth/ResetPasswordScreen';
 import SignInScreen from '../screens/Auth/SignInScreen';
 import VerifyCodeScreen from '../screens/Auth/VerifyCodeScreen';
+import ModifyScreen from '../screens/BookingChanges/ModifyScreen';
+import ReissueScreen from '../screens/BookingChanges/ReissueScreen';
 import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
+import BookingSearchScreen from '../screens/Bookings/BookingSearchScreen';
+import BookingsScreen from '../screens/Bookings/BookingsScreen';
 import AirlineContactsScreen from '../screens/Flights/AirlineContactsScreen';
 import FlightResultsScreen from '../screens/Flights/FlightResultsScreen';
 import FlightSearchScreen from '../screens/Flights/FlightSearchScreen';
+import HelpScreen from '../screens/Help/HelpScreen';
 import HomeScreen from '../screens/Home/HomeScreen';
+import InvoicesScreen from '../screens/Invoices/InvoicesScreen';
+import NewInvoiceScreen from '../screens/Invoices/NewInvoiceScreen';
 import KycScreen from '../screens/Kyc/KycScreen';
 import GroupOutcomeScreen from '../screens/Payment/GroupOutcomeScreen';
 import PaymentScreen from '../screens/Payment/PaymentScreen';
@@ -43,6 +51,7 @@ export const SIGNED_OUT_ROUTES = {
 /** Home, Bookings, Wallet and Agency, in the tab bar's order. */
 export const TAB_ROUTES = {
   Home: () => HomeScreen,
+  Bookings: () => BookingsScreen,
   Wallet: () => WalletScreen,
   Agency: () => AgencyScreen,
 };
@@ -69,6 +78,13 @@ export const SIGNED_IN_ROUTES = {
   Payment: () => PaymentScreen,
   GroupOutcome: () => GroupOutcomeScreen,
   BookingDetail: () => BookingDetailScreen,
+  BookingSearch: () => BookingSearchScreen,
+  Alerts: () => AlertsScreen,
+  Reissue: () => ReissueScreen,
+  ModifyBooking: () => ModifyScreen,
+  Invoices: () => InvoicesScreen,
+  NewInvoice: () => NewInvoiceScreen,
+  Help: () => HelpScreen,
   FlightSearch: () => FlightSearchScreen,
   FlightResults: () => FlightResultsScreen,
   AirlineContacts: () => AirlineContactsScreen,

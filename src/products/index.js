@@ -21,6 +21,18 @@ import flight from './flight';
  * @property {import('react').ComponentType<SeatPickerProps>} [SeatPicker]
  * @property {ProductExtras} [extras] The product's own fields in Review.
  * @property {import('react').ComponentType<{booking}>} [BookingSection] Its own cards in Booking Detail.
+ * @property {(booking) => Array<{title, icon, Sheet?, routeName?}>} [listActions] Its own actions on a
+ *   booking that was confirmed. A `Sheet` gets `{booking, title, onClose}`, and a route `{bookingId}`.
+ * @property {(booking, context: {airlines}) => Array<{name, title, text, at}>} [listReminders]
+ *   Replaces the reminder that comes a day before the booking starts.
+ * @property {ProductReissue} [reissue]
+ */
+
+/**
+ * The results screen passes `selectFor.bookingId` to `useOffers`, which searches that booking's supplier.
+ * @typedef {object} ProductReissue
+ * @property {(booking, partIndex: number) => string} getPartDate
+ * @property {(booking, partIndex: number, date: string) => object} buildCriteria
  */
 
 /**

@@ -1,4 +1,4 @@
-const STATUSES = {
+export const STATUSES = {
   held: { title: 'Awaiting payment', tone: 'warning' },
   pending_payment: { title: 'Confirming', tone: 'warning' },
   confirmed: { title: 'Confirmed', tone: 'success' },

@@ -103,7 +103,14 @@ def list_upcoming_bookings(agency_id: UUID) -> Sequence[Booking]:
         .order_by(BookingDate.travel_date)
         .limit(MAX_UPCOMING_COUNT)
     )
-    collections = (Booking.travellers, Booking.price_lines, Booking.add_ons, Booking.events, Booking.changes)
+    collections = (
+        Booking.travellers,
+        Booking.price_lines,
+        Booking.add_ons,
+        Booking.dates,
+        Booking.events,
+        Booking.changes,
+    )
     statement = select(Booking).where(Booking.id.in_(nearest_ids)).order_by(Booking.starts_at)
     return db.session.scalars(
         statement.options(joinedload(Booking.group), *map(selectinload, collections))

@@ -153,6 +153,10 @@ class Booking(JobEntity):
         return str(self.id)
 
     @property
+    def travel_dates(self) -> list[date]:
+        return sorted(row.travel_date for row in self.dates)
+
+    @property
     def sell_paise(self) -> int:
         return self.net_paise + self.markup_paise
 

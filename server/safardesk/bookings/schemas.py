@@ -78,6 +78,7 @@ class BookingResponse(BookingSummary):
     tickets: list[Ticket]
     events: list[BookingEventResponse]
     changes: list[BookingChangeResponse]
+    travel_dates: list[date]
     cancelled_part_indexes: list[int]
     free_cancel_until: datetime | None
     schedule_changed_at: datetime | None

@@ -5,7 +5,11 @@ import Screen from '../../components/Screen';
 import { CardsSkeleton } from '../../components/Skeleton';
 import { getProduct } from '../../products';
 import BookingActions from './BookingActions';
+import ChangeNotices from './ChangeNotices';
+import ContactDetailsCard from './ContactDetailsCard';
+import HistoryCard from './HistoryCard';
 import PriceCard from './PriceCard';
+import RefundTrackers from './RefundTrackers';
 import StatusNotice from './StatusNotice';
 import StatusReceipt from './StatusReceipt';
 
@@ -16,9 +20,13 @@ function BookingContent({ booking }) {
     <>
       <StatusReceipt booking={booking} />
       <StatusNotice booking={booking} />
+      <ChangeNotices booking={booking} />
       {BookingSection && <BookingSection booking={booking} />}
-      {booking.status === 'confirmed' && <BookingActions booking={booking} />}
+      <RefundTrackers booking={booking} />
+      <BookingActions booking={booking} />
       <PriceCard booking={booking} />
+      <ContactDetailsCard booking={booking} />
+      <HistoryCard booking={booking} />
     </>
   );
 }

@@ -7,11 +7,11 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useDevice } from '../../device/DeviceContext';
 import { getProduct } from '../../products';
-import { formatAddOn } from '../../utils/addOns';
 import { describeStatus } from '../../utils/bookingStatus';
 import { formatFullDate } from '../../utils/dates';
 import { capitalize, formatTitledName } from '../../utils/text';
 import { showToast } from '../../utils/toast';
+import { listInclusions, listTicketNumbers } from '../../utils/travellers';
 
 function Reference({ label, pnr }) {
   const device = useDevice();
@@ -45,12 +45,8 @@ function Reference({ label, pnr }) {
 const COPY_BUTTON_STYLE = { marginRight: -12 };
 
 function TravellerLine({ booking, traveller }) {
-  const isOwn = row => row.travellerIndex === traveller.index;
-  const ticketNumbers = [...new Set(booking.tickets.filter(isOwn).map(ticket => ticket.number))];
-  const tags = [
-    traveller.label,
-    ...booking.addOns.filter(addOn => isOwn(addOn) && !addOn.isFailed).map(formatAddOn),
-  ].filter(Boolean);
+  const ticketNumbers = listTicketNumbers(booking, traveller);
+  const tags = traveller.isCancelled ? ['Cancelled'] : listInclusions(booking, traveller);
 
   return (
     <Column gap="xs">
@@ -68,7 +64,7 @@ function TravellerLine({ booking, traveller }) {
       {tags.length > 0 && (
         <Row gap="xs" isWrapping>
           {tags.map((tag, index) => (
-            <Pill key={index} title={tag} />
+            <Pill key={index} title={tag} tone={traveller.isCancelled ? 'error' : 'accent'} />
           ))}
         </Row>
       )}

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { FlatList, Linking, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { useAirlines } from '../../api/flights';
 import Divider from '../../components/Divider';
@@ -9,25 +9,15 @@ import ListRow from '../../components/ListRow';
 import { QueryPlaceholder, RetryBanner } from '../../components/QueryContent';
 import Screen, { useScreenContentStyle } from '../../components/Screen';
 import TextField from '../../components/TextField';
-import { useDevice } from '../../device/DeviceContext';
+import useCallPhone from '../../hooks/useCallPhone';
 import useRefreshControl from '../../hooks/useRefreshControl';
 import { joinParts } from '../../utils/text';
-import { showToast } from '../../utils/toast';
 import AirlineBadge from './AirlineBadge';
 import searchAirlines from './searchAirlines';
 
 function AirlineRow({ airline }) {
-  const { clipboard } = useDevice();
+  const callPhone = useCallPhone();
   const { code, name, countryName, phone } = airline;
-
-  async function callAirline() {
-    try {
-      await Linking.openURL(`tel:${phone.replace(/[^+\d]/g, '')}`);
-    } catch {
-      clipboard.setText(phone);
-      showToast('This device can’t make calls, so the number was copied.');
-    }
-  }
 
   return (
     <ListRow
@@ -36,7 +26,7 @@ function AirlineRow({ airline }) {
       subtitle={joinParts(phone ?? 'No number listed', countryName)}
       label={`Call ${name}, ${phone}`}
       trailing={Boolean(phone) && <IconTile icon="phone-outline" />}
-      onPress={phone ? callAirline : undefined}
+      onPress={phone ? () => callPhone(phone) : undefined}
     />
   );
 }

@@ -1,5 +1,6 @@
 import Column from '../../components/Column';
 import Divider from '../../components/Divider';
+import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { formatDate } from '../../utils/dates';
@@ -10,10 +11,15 @@ import JourneySummary from './JourneySummary';
 import { CABIN_LABELS, formatFareType } from './labels';
 
 /** Every journey of a quote or booking. */
-export default function FlightItinerary({ details, action }) {
+export default function FlightItinerary({ details, booking, action }) {
   return details.journeys.map((journey, index) => (
     <Column key={index} gap="sm">
       {index > 0 && <Divider isDashed />}
+      {booking?.cancelledPartIndexes.includes(index) && (
+        <Row>
+          <Pill title="This flight is cancelled" icon="close" tone="error" />
+        </Row>
+      )}
       <JourneySummary
         journey={journey}
         note={formatFareType(journey)}

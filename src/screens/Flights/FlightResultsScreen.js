@@ -57,9 +57,9 @@ function NoFlights({ criteria, trip, navigation }) {
 
 function Results({ criteria, navigation }) {
   const { legs } = criteria;
-  const search = useOffers('flight', criteria);
+  const { selectFor, selectOffers } = useOfferSelection();
+  const search = useOffers('flight', criteria, selectFor?.bookingId);
   const trip = useTripSelection(legs, search);
-  const { selectOffers } = useOfferSelection();
   const hasSteps = trip.selection.length > 1;
   const lowestPaise = useMemo(() => getLowestPaise(trip.eligibleOffers), [trip.eligibleOffers]);
 

@@ -9,6 +9,7 @@ import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { toIndiaTime } from '../../utils/dates';
+import HeaderActions from './HeaderActions';
 
 function getGreeting() {
   const hour = toIndiaTime().hour();
@@ -44,6 +45,7 @@ export default function HomeHeader() {
             )}
           </Row>
         </Column>
+        <HeaderActions />
       </Row>
       <BalanceCard />
     </HeaderFrame>

@@ -22,7 +22,7 @@ export default function HomeScreen({ navigation }) {
   const homeQuery = useHome();
   const refreshQueries = () =>
     Promise.all(
-      [['account'], ['wallet', 'balance'], ['bookings', 'home']].map(queryKey =>
+      [['account'], ['wallet', 'balance'], ['bookings']].map(queryKey =>
         queryClient.invalidateQueries({ queryKey }),
       ),
     );

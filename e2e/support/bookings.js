@@ -1,0 +1,98 @@
+import { execFileSync } from 'node:child_process';
+
+import { expect, getButton, getField, sendApiRequest } from './app';
+
+export const TRAVELLERS = [
+  ['Mr', 'Rohan', 'Iyer'],
+  ['Ms', 'Meera', 'Nair'],
+  ['Mr', 'Venkata Satya Surya Narayana Murthy Raju', 'Chandrasekharan'],
+  ['Mrs', 'Lakshmi', 'Iyer'],
+  ['Mr', 'Imran', 'Shaikh'],
+  ['Ms', 'Simran', 'Kaur'],
+  ['Mr', 'Joseph', 'Fernandes'],
+  ['Ms', 'Ananya', 'Banerjee'],
+  ['Mr', 'Tenzin', 'Dorjee'],
+].map(([title, firstName, lastName]) => ({
+  title,
+  firstName,
+  lastName,
+  gender: title === 'Mr' ? 'male' : 'female',
+}));
+
+async function listOffers(agency, criteria) {
+  const { sourceIds } = await sendApiRequest(agency, 'POST', '/searches', {
+    product: 'flight',
+    criteria,
+  });
+  let result;
+  do {
+    result = await sendApiRequest(agency, 'GET', `/searches/${sourceIds[0]}/offers`);
+  } while (!result.isComplete);
+  return result.offers;
+}
+
+/** Holds a non-stop Regular fare for each of `legs` through the API, and returns its group. */
+export async function holdFlight(
+  agency,
+  legs,
+  { travellerCount = 1, markupPaise = 0, hasSeat = false } = {},
+) {
+  const offers = await listOffers(agency, {
+    legs,
+    adultCount: travellerCount,
+    fareTypes: ['regular'],
+  });
+  const findOffer = (_, legIndex) =>
+    offers.find(
+      ({ details: { journeys } }) =>
+        journeys[0].legIndex === legIndex && journeys[0].segments.length === 1,
+    );
+  const quote = await sendApiRequest(agency, 'POST', '/quotes', {
+    offerIds: legs.map(findOffer).map(offer => offer.id),
+  });
+  const seat = quote.addOns.find(addOn => addOn.kind === 'seat');
+  const item = {
+    quoteId: quote.id,
+    expectedNetPaise: quote.netPaise,
+    travellers: TRAVELLERS.slice(0, travellerCount),
+    addOns: hasSeat ? [{ travellerIndex: 0, code: seat.code }] : [],
+    markupPaise,
+  };
+  return sendApiRequest(agency, 'POST', '/booking-groups', {
+    items: [item],
+    contact: { mobile: '9876543210', email: agency.email },
+    isDuplicateAccepted: true,
+  });
+}
+
+/** Holds and pays through the API, and returns the confirmed booking. */
+export async function bookFlight(agency, legs, options) {
+  const group = await holdFlight(agency, legs, options);
+  await sendApiRequest(agency, 'POST', `/booking-groups/${group.id}/pay`, {
+    expectedPayablePaise: group.payablePaise,
+  });
+  const readBooking = () => sendApiRequest(agency, 'GET', `/bookings/${group.bookings[0].id}`);
+  await expect.poll(async () => (await readBooking()).status).toBe('confirmed');
+  return readBooking();
+}
+
+/** Opens Booking Detail from Home, by its PNR. */
+export async function openBooking(page, booking) {
+  await getButton(page, 'Search bookings').click();
+  await getField(page, 'PNR, reference, traveller or phone').fill(booking.pnr);
+  await getButton(page, new RegExp(booking.title)).click();
+  await expect(getButton(page, 'Copy PNR')).toBeVisible();
+}
+
+export const getSheet = page => page.getByRole('dialog');
+
+/** Presses Open PDF, and returns the download. The preview downloads what a phone would open. */
+export async function downloadPdf(page) {
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Open PDF').click();
+  return download;
+}
+
+export async function readPdfText(download) {
+  return execFileSync('pdftotext', ['-layout', await download.path(), '-'], { encoding: 'utf8' });
+}

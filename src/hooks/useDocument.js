@@ -1,0 +1,29 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { BRANDING_QUERY } from '../api/account';
+import { useDevice } from '../device/DeviceContext';
+
+/**
+ * Returns a function that saves a PDF with the agency's stored branding, and resolves to its path.
+ * @param {(options: {files, branding}) => Promise<string>} saveDocument Also gets that function's options.
+ */
+export function useSaveDocument(saveDocument) {
+  const { files } = useDevice();
+  const queryClient = useQueryClient();
+  return async options => {
+    const branding = await queryClient.ensureQueryData({
+      ...BRANDING_QUERY,
+      networkMode: 'always',
+    });
+    return saveDocument({ files, branding, ...options });
+  };
+}
+
+/** A mutation that saves a PDF and runs `fileAction`, `open` or `share`, on it. */
+export default function useDocument(saveDocument) {
+  const { files } = useDevice();
+  const save = useSaveDocument(saveDocument);
+  return useMutation({
+    mutationFn: async ({ fileAction, ...options }) => files[fileAction](await save(options)),
+  });
+}

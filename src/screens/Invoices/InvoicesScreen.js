@@ -1,0 +1,128 @@
+import { useState } from 'react';
+
+import { useInvoices } from '../../api/invoices';
+import ActionBar from '../../components/ActionBar';
+import Column from '../../components/Column';
+import EmptyState from '../../components/EmptyState';
+import ListCard from '../../components/ListCard';
+import ListRow from '../../components/ListRow';
+import Notice from '../../components/Notice';
+import Pill from '../../components/Pill';
+import Price, { useTradePriceFormatter } from '../../components/Price';
+import QueryContent from '../../components/QueryContent';
+import Screen from '../../components/Screen';
+import { INVOICE_TITLES } from '../../documents/invoice';
+import { formatDate } from '../../utils/dates';
+import { joinParts } from '../../utils/text';
+import CreditNoteSheet from './CreditNoteSheet';
+import InvoiceSheet from './InvoiceSheet';
+
+function InvoiceRow({ invoice, onPress }) {
+  const isInvoice = ['invoice', 'tax_invoice'].includes(invoice.kind);
+  const isCredited = isInvoice && invoice.creditablePaise < invoice.totalPaise;
+
+  return (
+    <ListRow
+      icon={invoice.original ? 'receipt-text-minus-outline' : 'receipt-text-outline'}
+      title={invoice.number}
+      subtitle={joinParts(
+        INVOICE_TITLES[invoice.kind],
+        formatDate(invoice.issueDate, 'D MMM'),
+        invoice.customer.name,
+      )}
+      trailing={
+        invoice.priceMode === 'none' ? undefined : (
+          <Column align="flex-end" gap="xs">
+            <Price
+              paise={invoice.original ? -invoice.totalPaise : invoice.totalPaise}
+              isTrade={invoice.priceMode === 'net'}
+            />
+            {isCredited && (
+              <Pill
+                title={invoice.creditablePaise > 0 ? 'Part credited' : 'Credited'}
+                tone="neutral"
+              />
+            )}
+          </Column>
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+/** Params: `{bookingId, openInvoiceId?}`. For a package, `bookingId` is any of its bookings. */
+export default function InvoicesScreen({ navigation, route }) {
+  const { bookingId, openInvoiceId } = route.params;
+  const formatTradePrice = useTradePriceFormatter();
+  const invoicesQuery = useInvoices(bookingId);
+  const [isCrediting, setIsCrediting] = useState(false);
+  const { items = [], suggestedCreditPaise = 0 } = invoicesQuery.data ?? {};
+  const currentInvoice = items.find(invoice => invoice.creditablePaise > 0);
+  const openInvoice = items.find(invoice => invoice.id === openInvoiceId);
+  const showInvoice = invoice => navigation.setParams({ openInvoiceId: invoice?.id });
+
+  return (
+    <Screen
+      title="Invoices"
+      onRefresh={invoicesQuery.refetch}
+      footer={
+        invoicesQuery.data && (
+          <ActionBar
+            title="New invoice"
+            icon="plus"
+            onPress={() => navigation.navigate('NewInvoice', { bookingId })}
+          />
+        )
+      }
+    >
+      <QueryContent query={invoicesQuery}>
+        {() =>
+          items.length === 0 ? (
+            <EmptyState
+              icon="receipt-text-outline"
+              title="No invoice yet"
+              message="Issue one with your logo. Your customer sees a single total."
+            />
+          ) : (
+            <>
+              {suggestedCreditPaise > 0 && (
+                <Notice tone="info">
+                  A cancellation refunded {formatTradePrice(suggestedCreditPaise)}. Pass it on with
+                  a credit note.
+                </Notice>
+              )}
+              <ListCard>
+                {items.map(invoice => (
+                  <InvoiceRow
+                    key={invoice.id}
+                    invoice={invoice}
+                    onPress={() => showInvoice(invoice)}
+                  />
+                ))}
+              </ListCard>
+              {currentInvoice && (
+                <ListCard>
+                  <ListRow
+                    icon="cash-refund"
+                    title="Issue a credit note"
+                    subtitle={`Against ${currentInvoice.number}`}
+                    onPress={() => setIsCrediting(true)}
+                  />
+                </ListCard>
+              )}
+            </>
+          )
+        }
+      </QueryContent>
+      {openInvoice && <InvoiceSheet invoice={openInvoice} onClose={() => showInvoice(null)} />}
+      {isCrediting && currentInvoice && (
+        <CreditNoteSheet
+          invoice={currentInvoice}
+          suggestedPaise={suggestedCreditPaise}
+          onClose={() => setIsCrediting(false)}
+        />
+      )}
+    </Screen>
+  );
+}
