@@ -4,6 +4,7 @@ import Column from '../../components/Column';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import colors from '../../constants/colors';
+import spacing from '../../constants/spacing';
 import { formatDuration, formatLocalTime } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 import AirlineBadge from './AirlineBadge';
@@ -34,10 +35,12 @@ export default function JourneySummary({ journey, note, trailing }) {
     <Column gap="sm">
       <Row>
         <AirlineBadge code={segments[0].airlineCode} />
-        <Text variant="caption" color="textMuted" isFlexible>
-          <Text variant="strong">{`${airlineNames.join(' + ')} `}</Text>
-          {joinParts(segments.map(formatFlightNumber).join(', '), note)}
-        </Text>
+        <Row isFlexible isWrapping align="baseline" style={styles.names}>
+          <Text variant="strong">{airlineNames.join(' + ')}</Text>
+          <Text variant="caption" color="textMuted" style={styles.numbers}>
+            {joinParts(segments.map(formatFlightNumber).join(', '), note)}
+          </Text>
+        </Row>
         {trailing}
       </Row>
       <Row gap="md">
@@ -67,6 +70,8 @@ export default function JourneySummary({ journey, note, trailing }) {
 }
 
 const styles = StyleSheet.create({
+  names: { columnGap: spacing.xs, rowGap: 0 },
+  numbers: { flexShrink: 1 },
   endpoint: { minWidth: 56 },
   time: { fontVariant: ['tabular-nums'] },
   line: { position: 'absolute', left: 0, right: 0, height: 1.5, backgroundColor: colors.accent },

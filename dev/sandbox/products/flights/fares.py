@@ -50,10 +50,19 @@ FARE_RULES = {
     FareType.PRE_PURCHASED: FareRules(90, 9, None, None, is_block_fare=True),
     FareType.OTHER: FareRules(104, 3, extra_weight_kg=10),
 }
-# A supplier sells its first type on every flight, and the others in rotation.
-SUPPLIER_FARE_TYPES = {
-    "swift": ["regular", "saver", "flexi", "hand_baggage", "sme", "special", "corporate", "family", "sale"],
-    "atlas": ["retail", "tactical", "coupon", "series", "deal", "group", "other", "pre_purchased"],
+# A supplier sells its base fare on every flight, and its pairs of other fares in rotation.
+BASE_FARE_TYPES = {"swift": "regular", "atlas": "retail"}
+ROTATING_FARE_TYPES = {
+    "swift": [("saver", "flexi"), ("hand_baggage", "sme"), ("special", "corporate"), ("family", "sale")],
+    "atlas": [
+        ("tactical", "coupon"),
+        ("deal", "other"),
+        ("series", "group"),
+        ("coupon", "deal"),
+        ("tactical", "other"),
+        ("deal", "tactical"),
+        ("pre_purchased", "coupon"),
+    ],
 }
 CABIN_PRICE_PERCENT = {
     CabinClass.ECONOMY: 100,
@@ -69,10 +78,12 @@ LATE_FEE_RUPEES = 500
 
 
 def list_fare_types(supplier_id: str, criteria: FlightCriteria, flight_index: int) -> list[FareType]:
-    default_type, *other_types = fare_types = [FareType(name) for name in SUPPLIER_FARE_TYPES[supplier_id]]
+    """A search for some fare types finds them on every flight."""
+    pairs = ROTATING_FARE_TYPES[supplier_id]
     if criteria.fare_types:
-        return [fare_type for fare_type in fare_types if fare_type in criteria.fare_types]
-    return [default_type, *(other_types[(2 * flight_index + offset) % len(other_types)] for offset in (0, 1))]
+        sold_names = {BASE_FARE_TYPES[supplier_id], *(name for pair in pairs for name in pair)}
+        return [fare_type for fare_type in FareType if fare_type in sold_names & set(criteria.fare_types)]
+    return [FareType(name) for name in (BASE_FARE_TYPES[supplier_id], *pairs[flight_index % len(pairs)])]
 
 
 def create_offer(

@@ -1,14 +1,9 @@
-import { useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-
 import { useLowestFares } from '../../../api/flights';
-import spacing from '../../../constants/spacing';
 import { addToDate, formatDate, getToday } from '../../../utils/dates';
 import { formatPaise } from '../../../utils/money';
-import HeaderTile from './HeaderTile';
+import HeaderStrip from './HeaderStrip';
 
 const NEARBY_DAY_COUNT = 7;
-const TILE_WIDTH = 84;
 
 function listNearbyDates(legs, legIndex) {
   const minDate = legs[legIndex - 1]?.date ?? getToday();
@@ -20,8 +15,6 @@ function listNearbyDates(legs, legIndex) {
 
 /** Days around a leg's date, with the lowest fare already seen. `currentPaise` is the open day's. */
 export default function DateStrip({ criteria, legIndex, currentPaise, onSelect }) {
-  const scrollRef = useRef(null);
-  const tileWidth = TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
   const { data } = useLowestFares({ criteria, legIndex });
   const selectedDate = criteria.legs[legIndex].date;
   const dates = listNearbyDates(criteria.legs, legIndex);
@@ -30,45 +23,25 @@ export default function DateStrip({ criteria, legIndex, currentPaise, onSelect }
   paiseByDate.set(selectedDate, currentPaise);
   const lowestPaise = Math.min(...dates.map(date => paiseByDate.get(date) ?? Infinity));
 
-  function scrollToSelectedDate() {
-    const x = Math.max(0, dates.indexOf(selectedDate) - 1) * (tileWidth + spacing.sm);
-    scrollRef.current.scrollTo({ x, animated: false });
-  }
+  const tiles = dates.map(date => {
+    const paise = paiseByDate.get(date);
+    // A tile has no room for paise, and rounding up never understates the fare.
+    const price = paise && formatPaise(Math.ceil(paise / 100) * 100);
+    return {
+      label: price ? `${formatDate(date)}, from ${price}` : formatDate(date),
+      caption: formatDate(date, 'ddd D'),
+      value: price ?? '—',
+      isHighlighted: paise === lowestPaise,
+    };
+  });
 
   return (
-    <ScrollView
-      key={`${legIndex}:${selectedDate}`}
-      ref={scrollRef}
-      horizontal
-      role="radiogroup"
-      aria-label="Date"
-      showsHorizontalScrollIndicator={false}
-      onContentSizeChange={scrollToSelectedDate}
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
-      {dates.map(date => {
-        const paise = paiseByDate.get(date);
-        // A tile has no room for paise, and rounding up never understates the fare.
-        const price = paise && formatPaise(Math.ceil(paise / 100) * 100);
-        return (
-          <HeaderTile
-            key={date}
-            label={price ? `${formatDate(date)}, from ${price}` : formatDate(date)}
-            caption={formatDate(date, 'ddd D')}
-            value={price ?? '—'}
-            valueColor={paise === lowestPaise ? 'successInverse' : 'textInverse'}
-            isSelected={date === selectedDate}
-            onPress={() => onSelect(date)}
-            style={{ width: tileWidth }}
-          />
-        );
-      })}
-    </ScrollView>
+    <HeaderStrip
+      label="Date"
+      tiles={tiles}
+      selectedIndex={dates.indexOf(selectedDate)}
+      minTileWidth={78}
+      onSelect={index => onSelect(dates[index])}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

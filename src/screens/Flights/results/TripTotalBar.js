@@ -5,19 +5,20 @@ import { groupIntoItems } from './combinations';
 export default function TripTotalBar({ legs, trip, onContinue }) {
   const { selection, legIndex } = trip;
   const offers = selection.filter(Boolean);
-  const missingIndex = selection.indexOf(null);
-  const isComplete = missingIndex === -1;
+  const hasOtherMissingLeg = selection.some((offer, index) => !offer && index !== legIndex);
   const { origin, destination } = legs[legIndex];
   const bookingCount = groupIntoItems(offers).length;
 
   return (
     <ActionBar
-      title={isComplete ? 'Continue' : 'Next flight'}
+      title={hasOtherMissingLeg ? 'Next flight' : 'Continue'}
       totalPaise={offers.reduce((total, offer) => total + offer.sellPaise, 0)}
       totalCaption={`${offers.length} of ${legs.length} flights chosen`}
       note={bookingCount > 1 && `These make ${bookingCount} separate bookings, paid together.`}
       disabledReason={!selection[legIndex] && `Choose a flight from ${origin} to ${destination}.`}
-      onPress={() => (isComplete ? onContinue(offers) : trip.setLegIndex(missingIndex))}
+      onPress={() =>
+        hasOtherMissingLeg ? trip.setLegIndex(selection.indexOf(null)) : onContinue(offers)
+      }
     />
   );
 }
