@@ -53,15 +53,11 @@ function renderJourney(booking, journey, partIndex) {
     </p>`;
 }
 
-/** A direction that was cancelled for every traveller has no ticket left. */
-function isPartLive({ tickets }, partIndex) {
-  return tickets.length === 0 || tickets.some(ticket => ticket.partIndex === partIndex);
-}
-
 export default function renderFlightSection(booking) {
   return html`${booking.details.journeys.map(
     (journey, partIndex) =>
-      isPartLive(booking, partIndex) && renderJourney(booking, journey, partIndex),
+      !booking.cancelledPartIndexes.includes(partIndex) &&
+      renderJourney(booking, journey, partIndex),
   )}
     <p class="muted">
       Times are local. Carry a government photo ID, and a passport and any visa to fly abroad.

@@ -23,7 +23,13 @@ export default function FlightItinerary({ details, booking, action }) {
       <JourneySummary
         journey={journey}
         note={formatFareType(journey)}
-        trailing={index === 0 && action}
+        trailing={
+          booking?.cancelledPartIndexes.includes(index) ? (
+            <Pill tone="neutral" title="Cancelled" />
+          ) : (
+            index === 0 && action
+          )
+        }
       />
       <Connections segments={journey.segments} />
       <Row justify="space-between" isWrapping>

@@ -17,6 +17,8 @@ from safardesk.inventory.departures.updates import MAX_FLIGHT_DURATION
 from safardesk.inventory.tables import TableError, TableRow, read_table
 from safardesk.products.flights.models import Airline
 
+INSERT_BATCH_SIZE = 250
+
 DepartureKey = tuple[str, str, datetime, str]
 
 
@@ -54,8 +56,11 @@ def parse_departures(data: bytes) -> list[Departure]:
 
 
 def save_departures(departures: list[Departure]) -> None:
-    db.session.add_all(departures)
+    """Insert in batches. Other requests of a gevent worker run between them, unlike in one large flush."""
     try:
+        for start_index in range(0, len(departures), INSERT_BATCH_SIZE):
+            db.session.add_all(departures[start_index : start_index + INSERT_BATCH_SIZE])
+            db.session.flush()
         db.session.commit()
     except IntegrityError as error:
         db.session.rollback()
