@@ -35,8 +35,10 @@ export default function JourneySummary({ journey, note, trailing }) {
     <Column gap="sm">
       <Row>
         <AirlineBadge code={segments[0].airlineCode} />
-        <Row isFlexible isWrapping align="baseline" style={styles.names}>
-          <Text variant="strong">{airlineNames.join(' + ')}</Text>
+        <Row isFlexible isWrapping gap="none" align="baseline">
+          <Text variant="strong" style={styles.name}>
+            {airlineNames.join(' + ')}
+          </Text>
           <Text variant="caption" color="textMuted" style={styles.numbers}>
             {joinParts(segments.map(formatFlightNumber).join(', '), note)}
           </Text>
@@ -70,7 +72,7 @@ export default function JourneySummary({ journey, note, trailing }) {
 }
 
 const styles = StyleSheet.create({
-  names: { columnGap: spacing.xs, rowGap: 0 },
+  name: { flexShrink: 1, marginRight: spacing.xs },
   numbers: { flexShrink: 1 },
   endpoint: { minWidth: 56 },
   time: { fontVariant: ['tabular-nums'] },
