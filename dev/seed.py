@@ -17,6 +17,9 @@ from safardesk.admin.users import find_admin_user, save_admin_user
 from safardesk.core.product import Product
 from safardesk.extensions import db
 from safardesk.pricing.models import MarkupBasis, MarkupRule, MarkupType
+from safardesk.products.buses.models import BusRoute
+from safardesk.products.catalog import CatalogCursor, sync_catalog
+from safardesk.products.catalog_commands import iterate_sources
 from safardesk.products.flights.airlines import sync_airlines
 
 START_TIMEOUT_SECONDS = 120
@@ -48,11 +51,20 @@ def seed_admin_user() -> None:
         save_admin_user("admin@example.com", TEST_PASSWORD, ADMIN_TOTP_SECRET)
 
 
+def seed_catalogs() -> None:
+    # Routes are synced last, so a sync that stored some and left no cursor has finished.
+    if db.session.scalar(select(BusRoute).limit(1)) and not db.session.scalar(select(CatalogCursor).limit(1)):
+        return
+    for supplier, catalog in iterate_sources():
+        list(sync_catalog(supplier, catalog))
+
+
 # Each step is safe to repeat.
 SEED_STEPS: list[Callable[[], object]] = [
     seed_agencies,
     seed_admin_user,
     sync_airlines,
+    seed_catalogs,
     seed_departures,
 ]
 

@@ -10,6 +10,7 @@ from dev.sandbox.gateway import checkout
 from dev.sandbox.gateway import routes as gateway_routes
 from dev.sandbox.inbox import routes as inbox_routes
 from dev.sandbox.outbox import Outbox
+from dev.sandbox.products.buses.tracking import report_bus_positions
 from dev.sandbox.state import SandboxState
 from dev.sandbox.store import Store
 from dev.sandbox.supplier import control as supplier_control
@@ -24,7 +25,7 @@ BLUEPRINTS: list[Blueprint] = [
 ]
 
 # Called in an app context several times a second by `python -m dev.sandbox`, and never in pytest.
-PERIODIC_TASKS: list[Callable[[], None]] = []
+PERIODIC_TASKS: list[Callable[[], None]] = [report_bus_positions]
 
 
 def create_sandbox(*, data_directory: Path, public_url: str, has_latency: bool = True) -> Flask:

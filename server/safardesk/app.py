@@ -46,8 +46,14 @@ from safardesk.inventory.supplier import InventorySupplier
 from safardesk.invoices import routes as invoice_routes
 from safardesk.messages.service import MESSAGE_JOB
 from safardesk.pricing import routes as pricing_routes
+from safardesk.products import catalog_commands
+from safardesk.products.buses import routes as bus_routes
+from safardesk.products.buses.definition import BusDefinition
+from safardesk.products.buses.tracking import handle_bus_position, register_tracking_handlers
 from safardesk.products.flights import routes as flight_routes
 from safardesk.products.flights.definition import FlightDefinition
+from safardesk.products.hotels import routes as hotel_routes
+from safardesk.products.hotels.definition import HotelDefinition
 from safardesk.reports import accounting_routes, alerts, home, invariants
 from safardesk.search import routes as search_routes
 from safardesk.search.products import ProductDefinition
@@ -60,6 +66,8 @@ MAX_BODY_BYTES = 1024 * 1024
 
 PRODUCTS: list[ProductDefinition[Any, Any]] = [
     FlightDefinition(),
+    HotelDefinition(),
+    BusDefinition(),
 ]
 
 # What the platform sells from its own tables.
@@ -84,6 +92,9 @@ BLUEPRINTS: list[Blueprint] = [
     support_routes.blueprint,
     supplier_webhooks.blueprint,
     flight_routes.blueprint,
+    hotel_routes.blueprint,
+    bus_routes.blueprint,
+    catalog_commands.blueprint,
     inventory_commands.blueprint,
     home.blueprint,
     invariants.blueprint,
@@ -91,6 +102,7 @@ BLUEPRINTS: list[Blueprint] = [
 
 SUPPLIER_EVENT_HANDLERS: dict[str, supplier_webhooks.SupplierEventHandler] = {
     "order.updated": supplier_webhooks.handle_order_updated,
+    "bus.position": handle_bus_position,
 }
 
 HOLD_LISTENERS: list[HoldListener] = [save_group_customers]
@@ -159,6 +171,7 @@ def create_app(settings: Settings) -> Flask:
 
     register_error_handlers(app)
     register_socket_handlers(socketio)
+    register_tracking_handlers(socketio)
     register_admin_console(app, settings)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)

@@ -13,6 +13,8 @@ from tests.support.changes import MONDAY
 from tests.support.factories import create_agency, create_user, credit_agency
 from tests.support.sandbox import Sandbox
 
+pytest_plugins = ["tests.support.sockets"]
+
 
 @pytest.fixture(scope="session")
 def sandbox(tmp_path_factory):

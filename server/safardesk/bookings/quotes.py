@@ -101,9 +101,12 @@ def save_quote(quote: Quote) -> QuoteResponse:
         trip = quote.summarize_trip()
     except ValidationError as error:
         raise IntegrationError(f"supplier {quote.supplier_id} sent a quote with invalid details") from error
+    supplier_quote, details = quote.supplier_quote, quote.parse_details()
+    supplier_quote.cancellation_policy = get_product_definition(quote.product).localize_policy(
+        supplier_quote.cancellation_policy, details
+    )
     get_redis().set(f"quote:{quote.agency_id}:{quote.id}", quote.model_dump_json(), ex=SEARCH_LIFETIME)
 
-    supplier_quote = quote.supplier_quote
     price_lines = cap_line_commissions(supplier_quote.price_lines)
     markup_rule = find_markup_rule(quote.agency_id, quote.product)
     markup_paise = quote.calculate_markup_paise(markup_rule)
@@ -115,7 +118,7 @@ def save_quote(quote: Quote) -> QuoteResponse:
         caption=trip.caption,
         travel_date=trip.travel_dates[0],
         last_travel_date=trip.last_travel_date,
-        details=quote.parse_details().to_json_object(),
+        details=details.to_json_object(),
         terms=BookingTerms.model_validate(supplier_quote),
         traveller_slots=quote.list_travellers(),
         price_lines=price_lines,

@@ -44,12 +44,15 @@ INVARIANT_QUERIES = {
         SELECT id, agency_id FROM ({BOOKING_TOTALS}) b WHERE net_refund_paise > 0
     """,
     "a paid booking has exactly one debit": f"""
-        SELECT id, agency_id FROM ({BOOKING_TOTALS}) b WHERE status NOT IN ('failed', 'held') AND debit_count <> 1
+        SELECT id, agency_id FROM ({BOOKING_TOTALS}) b
+        WHERE status NOT IN ('failed', 'held') AND debit_count <> 1
     """,
     "a captured payment is credited or has a case": """
         SELECT w.id, NULL FROM gateway_webhooks w
         WHERE w.type = 'payment.captured'
-        AND NOT EXISTS (SELECT FROM ledger_entries WHERE gateway_payment_id = w.payment_id AND state = 'settled')
+        AND NOT EXISTS (
+            SELECT FROM ledger_entries WHERE gateway_payment_id = w.payment_id AND state = 'settled'
+        )
         AND NOT EXISTS (
             SELECT FROM reconciliation_cases WHERE subject_reference = w.body->'data'->>'orderReference'
         )
@@ -63,7 +66,8 @@ INVARIANT_QUERIES = {
             UNION ALL
             SELECT id, agency_id, next_attempt_at FROM top_ups WHERE state = 'pending'
         ) unfinished WHERE next_attempt_at IS NULL AND NOT EXISTS (
-            SELECT FROM reconciliation_cases WHERE subject_reference = unfinished.id::text AND resolved_at IS NULL
+            SELECT FROM reconciliation_cases
+            WHERE subject_reference = unfinished.id::text AND resolved_at IS NULL
         )
     """,
 }

@@ -5,14 +5,16 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Any, Generic, TypeVar, cast
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from flask import current_app
 
+from safardesk.core.clock import INDIA_ZONE
 from safardesk.core.errors import InvalidFieldsError
 from safardesk.core.model import JsonObject
 from safardesk.core.product import Product
 from safardesk.core.schema import Schema
-from safardesk.integrations.supplier.offers import AddOn
+from safardesk.integrations.supplier.offers import AddOn, PenaltyTier
 from safardesk.integrations.supplier.orders import OrderTraveller
 from safardesk.search.schemas import Offer
 
@@ -43,6 +45,8 @@ class ProductDefinition(ABC, Generic[CriteriaT, DetailsT]):
     criteria_model: type[CriteriaT]
     # The `details` of offers, quotes, supplier orders and bookings.
     details_model: type[DetailsT]
+    # Set where a supplier's offers have fewer fields, which `prepare_offers` completes.
+    offer_details_model: type[Schema] | None = None
     # Choices that change a quote's price, such as bus seats.
     options_model: type[Schema] = NoFields
     # Fields of a hold that leave the price alone, such as special requests.
@@ -66,6 +70,24 @@ class ProductDefinition(ABC, Generic[CriteriaT, DetailsT]):
     def build_supplier_criteria(self, criteria: CriteriaT, supplier_id: str) -> JsonObject | None:
         """Return what to ask this supplier, or None to leave it out of the search."""
         return criteria.to_json_object()
+
+    def list_supplier_criteria(self, criteria: CriteriaT, supplier_id: str) -> list[JsonObject]:
+        """Return the requests for this supplier. The app reads each as a source of its own."""
+        supplier_criteria = self.build_supplier_criteria(criteria, supplier_id)
+        return [] if supplier_criteria is None else [supplier_criteria]
+
+    def get_deadline_zone(self, details: DetailsT) -> ZoneInfo:
+        return INDIA_ZONE
+
+    def localize_policy(
+        self, policy: list[PenaltyTier] | None, details: DetailsT
+    ) -> list[PenaltyTier] | None:
+        """Give each tier the UTC offset in which the app shows it."""
+        zone = self.get_deadline_zone(details)
+        return policy and [
+            PenaltyTier(starts_at=tier.starts_at.astimezone(zone), penalty_paise=tier.penalty_paise)
+            for tier in policy
+        ]
 
     def prepare_offers(self, agency_id: UUID, criteria: CriteriaT, offers: list[Offer]) -> list[Offer]:
         """Record, filter or enrich one supplier's priced offers before the app receives them."""

@@ -18,15 +18,11 @@ logger = structlog.get_logger()
 
 
 def create_search(agency_id: UUID, request: SearchRequest, supplier_id: str | None = None) -> SearchResponse:
-    """Record one source per supplier, or only for `supplier_id`. None is called until offers are read."""
+    """Record the sources of every supplier, or of `supplier_id`. None is called until offers are read."""
     definition = get_product_definition(request.product)
     criteria = parse_json_object(definition.criteria_model, request.criteria, path="criteria")
-    source_ids = []
-    for supplier in list_suppliers(request.product):
-        supplier_criteria = definition.build_supplier_criteria(criteria, supplier.id)
-        if supplier_criteria is None or supplier_id not in (None, supplier.id):
-            continue
-        source = SearchSource(
+    sources = [
+        SearchSource(
             id=uuid4().hex,
             agency_id=agency_id,
             supplier_id=supplier.id,
@@ -34,8 +30,13 @@ def create_search(agency_id: UUID, request: SearchRequest, supplier_id: str | No
             criteria=criteria.to_json_object(),
             supplier_criteria=supplier_criteria,
         )
+        for supplier in list_suppliers(request.product)
+        if supplier_id in (None, supplier.id)
+        for supplier_criteria in definition.list_supplier_criteria(criteria, supplier.id)
+    ]
+    for source in sources:
         save_source(source)
-        source_ids.append(source.id)
+    source_ids = [source.id for source in sources]
     return SearchResponse.model_validate(
         {"source_ids": source_ids, "markup_rule": find_markup_rule(agency_id, request.product)}
     )
@@ -53,7 +54,8 @@ def fetch_offers(agency_id: UUID, source_id: str) -> OfferList:
     if not result.is_complete:
         save_source(source.model_copy(update={"supplier_search_id": result.search_id}))
 
-    valid_offers = _parse_offers(result.offers, definition.details_model, source.supplier_id)
+    details_model = definition.offer_details_model or definition.details_model
+    valid_offers = _parse_offers(result.offers, details_model, source.supplier_id)
     offer_ids = save_supplier_offer_ids(source, [offer.offer_id for offer, _ in valid_offers])
     traveller_count = definition.count_travellers(criteria)
     offers = []
