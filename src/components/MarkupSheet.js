@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { calculatePercentPaise } from '../utils/markup';
 import { parseRupees } from '../utils/money';
 import Card from './Card';
 import ConfirmSheet from './ConfirmSheet';
@@ -11,7 +12,7 @@ const MODES = [
   { value: 'fixed', label: 'Amount' },
   { value: 'percent', label: 'Percent of net' },
 ];
-const HUNDREDTHS_PER_WHOLE = 10_000;
+const MAX_PERCENT_HUNDREDTHS = 10_000;
 
 /** The markup in paise that `text` means, rounded half up, or null if it is invalid. */
 export function parseMarkupPaise(text, mode, netPaise) {
@@ -20,10 +21,10 @@ export function parseMarkupPaise(text, mode, netPaise) {
   }
   // A percentage has two decimals as an amount does, so this yields hundredths of a percent.
   const hundredths = parseRupees(text.replace(/%\s*$/, ''));
-  if (hundredths === null || hundredths > HUNDREDTHS_PER_WHOLE) {
+  if (hundredths === null || hundredths > MAX_PERCENT_HUNDREDTHS) {
     return null;
   }
-  return Math.floor((netPaise * hundredths + HUNDREDTHS_PER_WHOLE / 2) / HUNDREDTHS_PER_WHOLE);
+  return calculatePercentPaise(netPaise, hundredths);
 }
 
 /** Edits one booking's markup. `onSave` takes paise; other props go to <ConfirmSheet>. */

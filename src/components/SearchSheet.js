@@ -12,6 +12,7 @@ import TextField from './TextField';
  */
 export default function SearchSheet({
   title,
+  subtitle,
   placeholder,
   text,
   onChangeText,
@@ -35,7 +36,7 @@ export default function SearchSheet({
   }
 
   return (
-    <Sheet title={title} isFullHeight onClose={onClose}>
+    <Sheet title={title} subtitle={subtitle} isFullHeight onClose={onClose}>
       <TextField
         aria-label={placeholder}
         placeholder={placeholder}

@@ -33,6 +33,8 @@ const colors = {
   errorSurface: '#FEE4E2',
   info: '#1D4ED8',
   infoSurface: '#DBEAFE',
+  star: '#B08A2E',
+  womenOnly: '#B0286C',
 };
 
 /** Text and fill colours of pills and notices. */

@@ -21,11 +21,19 @@ import ReissueScreen from '../screens/BookingChanges/ReissueScreen';
 import BookingDetailScreen from '../screens/BookingDetail/BookingDetailScreen';
 import BookingSearchScreen from '../screens/Bookings/BookingSearchScreen';
 import BookingsScreen from '../screens/Bookings/BookingsScreen';
+import BusResultsScreen from '../screens/Buses/BusResultsScreen';
+import BusSearchScreen from '../screens/Buses/BusSearchScreen';
+import BusSeatsScreen from '../screens/Buses/BusSeatsScreen';
+import BusStopsScreen from '../screens/Buses/BusStopsScreen';
+import BusTrackingScreen from '../screens/Buses/BusTrackingScreen';
 import AirlineContactsScreen from '../screens/Flights/AirlineContactsScreen';
 import FlightResultsScreen from '../screens/Flights/FlightResultsScreen';
 import FlightSearchScreen from '../screens/Flights/FlightSearchScreen';
 import HelpScreen from '../screens/Help/HelpScreen';
 import HomeScreen from '../screens/Home/HomeScreen';
+import HotelResultsScreen from '../screens/Hotels/HotelResultsScreen';
+import HotelSearchScreen from '../screens/Hotels/HotelSearchScreen';
+import RoomSelectScreen from '../screens/Hotels/RoomSelectScreen';
 import InvoicesScreen from '../screens/Invoices/InvoicesScreen';
 import NewInvoiceScreen from '../screens/Invoices/NewInvoiceScreen';
 import KycScreen from '../screens/Kyc/KycScreen';
@@ -88,4 +96,12 @@ export const SIGNED_IN_ROUTES = {
   FlightSearch: () => FlightSearchScreen,
   FlightResults: () => FlightResultsScreen,
   AirlineContacts: () => AirlineContactsScreen,
+  HotelResults: () => HotelResultsScreen,
+  HotelSearch: () => HotelSearchScreen,
+  RoomSelect: () => RoomSelectScreen,
+  BusResults: () => BusResultsScreen,
+  BusSearch: () => BusSearchScreen,
+  BusSeats: () => BusSeatsScreen,
+  BusStops: () => BusStopsScreen,
+  BusTracking: () => BusTrackingScreen,
 };

@@ -1,4 +1,6 @@
+import bus from './bus';
 import flight from './flight';
+import hotel from './hotel';
 
 /**
  * What a product gives the shared screens: Home, Review, Payment, Booking Detail and the documents.
@@ -54,11 +56,15 @@ import flight from './flight';
 // Functions, so that Metro loads a product's code on first use.
 const DEFINITIONS = {
   flight: () => flight,
+  hotel: () => hotel,
+  bus: () => bus,
 };
 
 /** The route that each Home tile opens, by product or `forexSim`. */
 export const ENTRY_ROUTES = {
   flight: 'FlightSearch',
+  hotel: 'HotelSearch',
+  bus: 'BusSearch',
 };
 
 /** @returns {ProductDefinition} */

@@ -1,12 +1,9 @@
 import { useQuotes } from '../../api/quotes';
-import EmptyState from '../../components/EmptyState';
-import { QueryPlaceholder } from '../../components/QueryContent';
+import QuotePlaceholder from '../../components/QuotePlaceholder';
 import Screen from '../../components/Screen';
-import { CardsSkeleton } from '../../components/Skeleton';
 import useSearchAgain from '../../hooks/useSearchAgain';
 import { getProduct } from '../../products';
 import { formatDate } from '../../utils/dates';
-import { getErrorMessage } from '../../utils/errorMessages';
 import { joinParts } from '../../utils/text';
 import QuoteCard from './QuoteCard';
 import ReviewForm from './ReviewForm';
@@ -29,16 +26,7 @@ export default function ReviewScreen({ navigation, route }) {
   if (!quotes) {
     return (
       <Screen title="Review and book">
-        {query.error?.status === 409 ? (
-          <EmptyState
-            icon="timer-sand-complete"
-            title="No longer available"
-            message={getErrorMessage(query.error)}
-            action={{ title: 'See fresh results', onPress: () => searchAgain(query.error) }}
-          />
-        ) : (
-          <QueryPlaceholder query={query} skeleton={<CardsSkeleton />} />
-        )}
+        <QuotePlaceholder query={query} onSearchAgain={searchAgain} />
       </Screen>
     );
   }

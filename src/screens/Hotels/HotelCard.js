@@ -1,0 +1,52 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import Card from '../../components/Card';
+import Column from '../../components/Column';
+import OfferPrice from '../../components/OfferPrice';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import spacing from '../../constants/spacing';
+import { joinParts } from '../../utils/text';
+import HotelPicture from './HotelPicture';
+import { describeCancellation, HOTEL_TYPE_LABELS, MEAL_PLAN_LABELS } from './labels';
+import StarRating from './StarRating';
+
+function HotelCard({ offer, isSelected, onPress }) {
+  const { hotel, mealPlan } = offer.details;
+  const cancellation = describeCancellation(offer);
+
+  return (
+    <Touchable onPress={() => onPress(offer)}>
+      <Card isFlush isSelected={isSelected} style={styles.card}>
+        <HotelPicture hotel={hotel} style={styles.picture} />
+        <Column isFlexible style={styles.body}>
+          <Row justify="space-between" gap="none" isWrapping>
+            <Text variant="heading" style={styles.name}>
+              {hotel.name}
+            </Text>
+            <StarRating starCount={hotel.starCount} />
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {joinParts(HOTEL_TYPE_LABELS[hotel.type], hotel.areaName, MEAL_PLAN_LABELS[mealPlan])}
+          </Text>
+          <Text variant="captionStrong" color={cancellation.color} style={styles.cancellation}>
+            {cancellation.text}
+          </Text>
+          <OfferPrice offer={offer} />
+        </Column>
+      </Card>
+    </Touchable>
+  );
+}
+
+export default memo(HotelCard);
+
+const styles = StyleSheet.create({
+  card: { minHeight: 132, flexDirection: 'row' },
+  picture: { width: '29%' },
+  body: { gap: 2, padding: spacing.md },
+  name: { flexShrink: 1, marginRight: spacing.sm },
+  cancellation: { flexGrow: 1, marginBottom: spacing.xs },
+});

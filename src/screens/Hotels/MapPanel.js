@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Notice from '../../components/Notice';
+import Touchable from '../../components/Touchable';
+import colors from '../../constants/colors';
+import spacing, { radius } from '../../constants/spacing';
+import HotelMap from './HotelMap';
+
+/** The map above the list, with a handle that hides it. Other props go to <HotelMap>. */
+export default function MapPanel({ allOffers, isLoading, ...mapProps }) {
+  const [isHidden, setIsHidden] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+  const [initialPositions, setInitialPositions] = useState(null);
+  if (!initialPositions && allOffers.length > 0) {
+    setInitialPositions(allOffers.map(offer => offer.details.hotel));
+  }
+
+  if (hasFailed) {
+    return (
+      <Notice tone="accent" icon="map-marker-off-outline" style={styles.notice}>
+        The map didn’t load. The list works as usual.
+      </Notice>
+    );
+  }
+  if (!initialPositions && !isLoading) {
+    return null;
+  }
+  return (
+    <>
+      <View style={[styles.map, isHidden && styles.hidden]}>
+        {initialPositions && (
+          <HotelMap
+            initialPositions={initialPositions}
+            onError={() => setHasFailed(true)}
+            {...mapProps}
+          />
+        )}
+      </View>
+      <Touchable
+        label={isHidden ? 'Show the map' : 'Hide the map'}
+        hitSlop={spacing.md}
+        onPress={() => setIsHidden(!isHidden)}
+        style={styles.edge}
+      >
+        <View style={styles.handle} />
+      </Touchable>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The map runs under the rounded corners of the header and of the list.
+  map: {
+    height: '38%',
+    marginVertical: -radius.header,
+    overflow: 'hidden',
+    backgroundColor: colors.skeleton,
+  },
+  hidden: { display: 'none' },
+  edge: {
+    height: 28,
+    marginBottom: -spacing.md,
+    zIndex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopLeftRadius: radius.header,
+    borderTopRightRadius: radius.header,
+    backgroundColor: colors.background,
+  },
+  handle: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.inputBorder },
+  notice: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+});
