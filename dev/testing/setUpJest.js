@@ -14,3 +14,11 @@ jest.mock(
 );
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+
+// An unmounted query waits minutes for garbage collection, which must not keep Jest running.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timeoutId => clearTimeout(timeoutId),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: intervalId => clearInterval(intervalId),
+});
