@@ -10,8 +10,8 @@ import { joinParts } from '../utils/text';
 import html from './html';
 
 function renderEndpoint({ time, airportCode, city, airportName, terminal }) {
-  return html`<p class="large">${formatLocalTime(time)} ${airportCode}</p>
-    <p><b>${city}</b>, ${formatFullDate(time)}</p>
+  return html`<p class="large">${formatLocalTime(time)}</p>
+    <p><b>${city} (${airportCode})</b>, ${formatFullDate(time)}</p>
     <p class="muted">${joinParts(airportName, terminal && `Terminal ${terminal}`)}</p>`;
 }
 

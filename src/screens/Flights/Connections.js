@@ -9,7 +9,7 @@ import { formatLocalTime } from '../../utils/dates';
 import { formatFlightNumber, formatLayover, formatTerminal } from './labels';
 
 function formatEndpoint(endpoint) {
-  return [formatLocalTime(endpoint.time), endpoint.airportCode, formatTerminal(endpoint)]
+  return [formatLocalTime(endpoint.time), endpoint.city, formatTerminal(endpoint)]
     .filter(Boolean)
     .join(' ');
 }
