@@ -35,3 +35,10 @@ export async function bookAndPay(page) {
   await swipeToPay(page);
   await expect(page.getByRole('heading', { name: 'Confirmed', exact: true })).toBeVisible();
 }
+
+export const SECOND_ADULT = { title: 'Ms', firstName: 'Meera', lastName: 'Nair' };
+
+export async function fillTwoAdults(page) {
+  await fillTraveller(page, 'Adult 1', ADULT);
+  await fillTraveller(page, 'Adult 2', SECOND_ADULT);
+}

@@ -1,0 +1,50 @@
+import { createAgency, expect, getButton, getGroup, getText, openApp, test } from '../support/app';
+import { getHotelCards, searchHotels, waitForAllOffers } from '../support/hotels';
+import { bookAndPay, fillTwoAdults } from '../support/review';
+import saveScreenshot from '../support/screenshot';
+
+test('hotels', async ({ page }) => {
+  await openApp(page, await createAgency({ balancePaise: 100_000_000 }));
+  await searchHotels(page, 'Dubai');
+  await waitForAllOffers(page);
+  await saveScreenshot(page, 'hotel-results');
+  await getButton(page, 'Filters').click();
+  await saveScreenshot(page, 'hotel-filters');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'Back').click();
+  await saveScreenshot(page, 'hotel-search');
+  await getButton(page, /^Rooms and guests/).click();
+  await getButton(page, 'Increase Children').click();
+  await saveScreenshot(page, 'hotel-rooms-sheet');
+  await getButton(page, 'Decrease Children').click();
+  await getButton(page, 'Done').click();
+  await getButton(page, /^Where, /).click();
+  await expect(page.getByRole('dialog').getByText('Jaipur')).toBeVisible();
+  await saveScreenshot(page, 'hotel-destination-sheet');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Search hotels').click();
+
+  await getHotelCards(page).first().click();
+  await page
+    .getByRole('radio', { name: /Free cancellation/ })
+    .first()
+    .click();
+  await waitForAllOffers(page);
+  await saveScreenshot(page, 'hotel-room-select');
+  await getButton(page, 'Continue').click();
+  await expect(getGroup(page, 'Adult 1')).toBeVisible();
+  await fillTwoAdults(page);
+  await saveScreenshot(page, 'hotel-review');
+  await bookAndPay(page);
+  await saveScreenshot(page, 'hotel-booking');
+});
+
+test('hotels with a failed map', async ({ page }) => {
+  await openApp(page, await createAgency());
+  await page.evaluate(() => localStorage.setItem('preview.map', 'failed'));
+  await searchHotels(page, 'Goa');
+  await waitForAllOffers(page);
+  await expect(getText(page, 'The map didn’t load.')).toBeVisible();
+  await saveScreenshot(page, 'hotel-results-map-failed');
+});

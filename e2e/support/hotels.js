@@ -1,0 +1,44 @@
+import { expect, getButton, getField, getFutureDate, getGroup, pickDate } from './app';
+
+export async function chooseDestination(page, name) {
+  await getField(page, /^City/).fill(name);
+  await page.getByRole('dialog').getByText(name, { exact: true }).first().click();
+}
+
+/** Searches three nights from Home, for the default two adults in one room. */
+export async function searchHotels(page, destinationName, { dayCount = 20 } = {}) {
+  await getButton(page, 'Hotels').click();
+  await getButton(page, /^Where, /).click();
+  await chooseDestination(page, destinationName);
+  await getButton(page, /^Check-in, /).click();
+  await pickDate(page, getFutureDate(dayCount));
+  await pickDate(page, getFutureDate(dayCount + 3));
+  await getButton(page, 'Search hotels').click();
+}
+
+export const getHotelCards = page =>
+  page.getByRole('button').filter({ hasText: /cancellation until|refundable/ });
+
+export async function waitForAllOffers(page) {
+  await expect(page.getByText(/taxes included/).filter({ visible: true })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Search progress' })).toBeHidden();
+}
+
+/** From the results, picks the first hotel's first rate that is free to cancel, and continues. */
+export async function selectRefundableRoom(page) {
+  await waitForAllOffers(page);
+  await getHotelCards(page).first().click();
+  await page
+    .getByRole('radio', { name: /Free cancellation/ })
+    .first()
+    .click();
+  await waitForAllOffers(page);
+  await getButton(page, 'Continue').click();
+}
+
+/** From Home to Review. */
+export async function openHotelReview(page, destinationName, options) {
+  await searchHotels(page, destinationName, options);
+  await selectRefundableRoom(page);
+  await expect(getGroup(page, 'Adult 1')).toBeVisible();
+}
