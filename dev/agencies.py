@@ -4,10 +4,12 @@ import secrets
 from uuid import uuid4
 
 from flask import Blueprint, request
+from pyotp import TOTP, random_base32
 
 from safardesk.accounts.models import Agency, KycStatus, Role, User
 from safardesk.accounts.passwords import hash_password
 from safardesk.accounts.sessions import create_session_token
+from safardesk.admin.users import save_admin_user
 from safardesk.core.model import JsonObject
 from safardesk.core.schema import Schema
 from safardesk.extensions import db
@@ -88,3 +90,10 @@ def create_test_agency() -> JsonObject:
         "email": user.email,
         "password": TEST_PASSWORD,
     }
+
+
+@blueprint.post("/admin-users")
+def create_test_admin_user() -> JsonObject:
+    """Create an admin user for one test, since a TOTP code signs in only once."""
+    admin_user = save_admin_user(f"ops-{secrets.token_hex(3)}@example.com", TEST_PASSWORD, random_base32())
+    return {"email": admin_user.email, "password": TEST_PASSWORD, "code": TOTP(admin_user.totp_secret).now()}

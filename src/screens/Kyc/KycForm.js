@@ -60,7 +60,7 @@ function PanFields() {
     <FormCard title="PAN" icon="card-account-details-outline">
       <FormTextField
         name="pan"
-        label="PAN"
+        label="PAN number"
         kind="identifier"
         hint="The firm’s, or the proprietor’s own."
       />

@@ -1,0 +1,136 @@
+import {
+  bookFlightByApi,
+  claimDeposit,
+  createUniqueName,
+  openSetting,
+  openTab,
+  setWebhookRule,
+  startTopUp,
+  submitKyc,
+} from './support/agency';
+import {
+  createAgency,
+  getButton,
+  getField,
+  getFutureDate,
+  getGroup,
+  getText,
+  openApp,
+  test,
+} from './support/app';
+import { openConsole, openRecord, runAction } from './support/console';
+
+async function openNewAgency(page, fields) {
+  const name = createUniqueName('Sharma Tours');
+  const agency = await createAgency({ name, ...fields });
+  await openApp(page, agency);
+  return { ...agency, name };
+}
+
+test('a rejected KYC shows its reason, and a new upload is approved', async ({ page }) => {
+  const { name } = await openNewAgency(page, { kycStatus: 'pending_kyc' });
+  await getButton(page, 'Open KYC').click();
+  await submitKyc(page);
+  const consolePage = await openConsole(page);
+
+  await openRecord(consolePage, 'KYC reviews', name);
+  await expect(consolePage.getByRole('img', { name: 'PAN card' })).not.toHaveJSProperty(
+    'naturalWidth',
+    0,
+  );
+  await runAction(consolePage, 'Reject', { Reason: 'The PAN card is blurred' });
+  await expect(getText(page, 'The PAN card is blurred')).toBeVisible();
+
+  await getButton(page, 'Upload again').click();
+  await submitKyc(page);
+  await openRecord(consolePage, 'KYC reviews', name);
+  await runAction(consolePage, 'Approve');
+  await expect(getText(page, 'Your agency is verified')).toBeVisible();
+});
+
+test('a deposit claim is credited once approved', async ({ page }) => {
+  const { name } = await openNewAgency(page);
+  await openTab(page, 'Wallet');
+  await claimDeposit(page, '25,000', createUniqueName('UTR'));
+  await expect(getText(page, 'Pending').last()).toBeVisible();
+  const consolePage = await openConsole(page);
+
+  await openRecord(consolePage, 'Deposit claims', name);
+  await runAction(consolePage, 'Approve');
+
+  await getButton(page, 'Back').click();
+  await expect(getGroup(page, 'Balance')).toContainText('₹25,000');
+});
+
+test('a credit limit reaches the app and the audit log', async ({ page }) => {
+  const { name } = await openNewAgency(page);
+  const consolePage = await openConsole(page);
+  await consolePage.getByLabel('Agencies', { exact: true }).fill(name);
+  await getButton(consolePage, 'Search agencies').click();
+  await consolePage.getByRole('link', { name }).click();
+
+  await runAction(consolePage, 'Set credit limit', {
+    'Credit limit': '50,000',
+    Reason: 'Bank guarantee',
+  });
+
+  await expect(getGroup(page, 'Balance')).toContainText('Credit limit ₹50,000');
+  await openRecord(consolePage, 'Audit log', name);
+  await expect(consolePage.getByRole('main')).toContainText(/ops-.*@example.com.*Bank guarantee/s);
+});
+
+test('suspension shows in the app until the agency is reactivated', async ({ page }) => {
+  const { name } = await openNewAgency(page);
+  const consolePage = await openConsole(page);
+  await openRecord(consolePage, 'Agencies', name);
+
+  await runAction(consolePage, 'Suspend');
+  await expect(getText(page, /Your agency is suspended/)).toBeVisible();
+
+  await runAction(consolePage, 'Reactivate');
+  await expect(getText(page, /Your agency is suspended/)).toBeHidden();
+});
+
+test('a payment with a wrong webhook is credited from its case', async ({ page }) => {
+  const agency = await openNewAgency(page);
+  await setWebhookRule(agency, { amountPaise: 1, delaySeconds: 0 });
+  await getButton(await startTopUp(page, '7000', 'UPI'), 'Pay ₹7,000').click();
+  const consolePage = await openConsole(page);
+
+  await expect(() => openRecord(consolePage, 'Reconciliation cases', agency.name)).toPass();
+  await runAction(consolePage, 'Credit the payment');
+
+  await expect(getGroup(page, 'Balance now')).toContainText('₹7,000');
+});
+
+test('a booking is found by its PNR', async ({ page }) => {
+  const agency = await createAgency({ balancePaise: 5_000_000 });
+  const booking = await bookFlightByApi(agency, {
+    origin: 'BOM',
+    destination: 'JAI',
+    date: getFutureDate(26),
+  });
+  const consolePage = await openConsole(page);
+
+  await consolePage.getByLabel('Bookings', { exact: true }).fill(booking.pnr.toLowerCase());
+  await getButton(consolePage, 'Search bookings').click();
+
+  await expect(consolePage.getByRole('link', { name: booking.reference })).toBeVisible();
+});
+
+test('a deletion waits for the balance, and runs after a payout', async ({ page }) => {
+  const { name, password } = await openNewAgency(page, { balancePaise: 120_000 });
+  await openSetting(page, 'Delete my data');
+  await getButton(page, 'Delete agency').click();
+  await getField(page, 'Your password').fill(password);
+  await getButton(page, 'Delete').click();
+  await expect(getText(page, 'It runs by itself once these are closed.')).toBeVisible();
+  const consolePage = await openConsole(page);
+
+  await openRecord(consolePage, 'Agencies', name);
+  await runAction(consolePage, 'Record a payout', { Amount: '1200', Reference: 'UTR998877' });
+  await openRecord(consolePage, 'Deletions', name);
+  await runAction(consolePage, 'Delete now');
+
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+});

@@ -1,0 +1,46 @@
+const AGENCY_TAB = ['Tabs', { screen: 'Agency' }];
+
+const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
+
+test('staff see no owner settings', async () => {
+  await renderApp({ route: AGENCY_TAB, replies: { 'GET /me': { ...ACCOUNT, user: { ...ACCOUNT.user, role: 'staff' } } } });
+
+  await screen.findByRole('button', { name: 'Change password' });
+  expect(screen.queryByRole('button', { name: /Users|markups|Logo|Earnings/ })).toBeNull();
+});
+
+test('customer view hides earnings and markups', async () => {
+  await renderApp({ route: AGENCY_TAB });
+  await screen.findByRole('button', { name: 'Earnings' });
+
+  await press('Turn on customer view');
+
+  expect(screen.queryByRole('button', { name: /markups|Earnings/ })).toBeNull();
+});
+
+test('signing out works while the server is unreachable', async () => {
+  await renderApp({ route: AGENCY_TAB, replies: { 'POST /auth/sign-out': NETWORK_FAILURE } });
+
+  await press('Sign out');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test.each([
+  [{ type: 'percent', value: '5.00', appliesTo: 'per_booking' }, '₹4,200'],
+  [{ type: 'fixed', value: '25000.00', appliesTo: 'per_pax' }, '₹4,500'],
+])('the example of markup %j sells at %s', async (rule, expectedPrice) => {
+  await renderApp({ route: ['Markup', { product: 'flight', rule }] });
+
+  expect(await screen.findByText(expectedPrice)).toBeOnTheScreen();
+});
+
+test('a percent typed with its sign is saved', async () => {
+  const { api } = await renderApp({ route: ['Markup', { product: 'bus' }], replies: { 'PUT /markup-rules/bus': {} } });
+  fireEvent.changeText(screen.getByLabelText('Percent of net'), '7.5%');
+
+  await press('Save markup');
+
+  await waitFor(() => expect(api.listRequests('PUT /markup-rules/bus')[0].body.value).toBe('7.50'));
+});

@@ -1,0 +1,62 @@
+const SESSION = { token: 'session-token', ...ACCOUNT };
+
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const press = name => fireEvent.press(screen.getByRole('button', { name }));
+
+async function submitSignIn(reply, identifier = '98765 43210') {
+  const app = await renderApp({ isSignedIn: false, replies: { 'POST /auth/sign-in': reply } });
+  type('Mobile number or e-mail', identifier);
+  type('Password', 'correct horse');
+  press('Sign in');
+  return app;
+}
+
+async function submitCode(reply) {
+  const app = await renderApp({
+    isSignedIn: false,
+    route: ['VerifyCode', { token: 'registration-token', mobile: '+919876543210' }],
+    replies: { 'POST /auth/verify': reply },
+  });
+  type('Code', '123456');
+  press('Verify');
+  return app;
+}
+
+test('signing in opens Home', async () => {
+  await submitSignIn(SESSION);
+
+  expect(await screen.findByText('Upcoming trips')).toBeOnTheScreen();
+});
+
+test('a refused sign-in keeps what was typed', async () => {
+  await submitSignIn(createErrorReply(400, 'invalid_credentials'));
+
+  expect(await screen.findByText(/password is not right/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Mobile number or e-mail')).toHaveDisplayValue('98765 43210');
+});
+
+test('a malformed identifier is refused without a request', async () => {
+  const { api } = await submitSignIn(SESSION, '98765');
+
+  expect(await screen.findByText(/10-digit mobile number or your e-mail/)).toBeOnTheScreen();
+  expect(api.requests).toEqual([]);
+});
+
+test('the code is sent with the registration token', async () => {
+  const { api } = await submitCode(SESSION);
+
+  await screen.findByText('Upcoming trips');
+  expect(api.listRequests('POST /auth/verify')[0].headers.Authorization).toBe('Bearer registration-token');
+});
+
+test('a registered number is told to sign in', async () => {
+  await submitCode(createErrorReply(422, 'invalid_fields', { fields: { mobile: 'mobile_taken' } }));
+
+  expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
+});
+
+test('a 401 returns to Sign in', async () => {
+  await renderApp({ replies: { 'GET /me': createErrorReply(401, 'unauthorized') } });
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
