@@ -10,6 +10,7 @@ import {
 } from './support/agency';
 import {
   createAgency,
+  expect,
   getButton,
   getField,
   getFutureDate,

@@ -13,6 +13,7 @@ import {
 } from './support/agency';
 import {
   createAgency,
+  expect,
   getButton,
   getField,
   getFutureDate,

@@ -12,6 +12,7 @@ import {
 } from '../support/agency';
 import {
   createAgency,
+  expect,
   getButton,
   getField,
   getFutureDate,

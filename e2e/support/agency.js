@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { getButton, getField, getText, sendApiRequest } from './app';
+import { expect, getButton, getField, getText, sendApiRequest } from './app';
 import { SANDBOX_URL, sendControlRequest } from './sandbox';
 
 /** A name that no parallel test uses. */

@@ -1,4 +1,4 @@
-import { API_URL, getButton, sendApiRequest } from './app';
+import { API_URL, expect, getButton, sendApiRequest } from './app';
 
 /** Opens the admin console in a new tab of the test's browser, signed in as a new admin user. */
 export async function openConsole(page) {

@@ -1,9 +1,17 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { NETWORK_FAILURE } from '../../../../dev/testing/createFakeApi';
+import renderApp, { ACCOUNT } from '../../../../dev/testing/renderApp';
+
 const AGENCY_TAB = ['Tabs', { screen: 'Agency' }];
 
 const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('staff see no owner settings', async () => {
-  await renderApp({ route: AGENCY_TAB, replies: { 'GET /me': { ...ACCOUNT, user: { ...ACCOUNT.user, role: 'staff' } } } });
+  await renderApp({
+    route: AGENCY_TAB,
+    replies: { 'GET /me': { ...ACCOUNT, user: { ...ACCOUNT.user, role: 'staff' } } },
+  });
 
   await screen.findByRole('button', { name: 'Change password' });
   expect(screen.queryByRole('button', { name: /Users|markups|Logo|Earnings/ })).toBeNull();
@@ -37,7 +45,10 @@ test.each([
 });
 
 test('a percent typed with its sign is saved', async () => {
-  const { api } = await renderApp({ route: ['Markup', { product: 'bus' }], replies: { 'PUT /markup-rules/bus': {} } });
+  const { api } = await renderApp({
+    route: ['Markup', { product: 'bus' }],
+    replies: { 'PUT /markup-rules/bus': {} },
+  });
   fireEvent.changeText(screen.getByLabelText('Percent of net'), '7.5%');
 
   await press('Save markup');

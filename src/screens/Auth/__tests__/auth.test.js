@@ -1,3 +1,8 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createErrorReply } from '../../../../dev/testing/createFakeApi';
+import renderApp, { ACCOUNT } from '../../../../dev/testing/renderApp';
+
 const SESSION = { token: 'session-token', ...ACCOUNT };
 
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
@@ -46,7 +51,9 @@ test('the code is sent with the registration token', async () => {
   const { api } = await submitCode(SESSION);
 
   await screen.findByText('Upcoming trips');
-  expect(api.listRequests('POST /auth/verify')[0].headers.Authorization).toBe('Bearer registration-token');
+  expect(api.listRequests('POST /auth/verify')[0].headers.Authorization).toBe(
+    'Bearer registration-token',
+  );
 });
 
 test('a registered number is told to sign in', async () => {

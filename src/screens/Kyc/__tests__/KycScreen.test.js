@@ -1,4 +1,13 @@
-const PICKED = { status: 'picked', file: { uri: 'file://pan.jpg', name: 'pan.jpg', type: 'image/jpeg', size: 1000 } };
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { NETWORK_FAILURE } from '../../../../dev/testing/createFakeApi';
+import createMemoryDevice from '../../../../dev/testing/createMemoryDevice';
+import renderApp, { ACCOUNT } from '../../../../dev/testing/renderApp';
+
+const PICKED = {
+  status: 'picked',
+  file: { uri: 'file://pan.jpg', name: 'pan.jpg', type: 'image/jpeg', size: 1000 },
+};
 const UPLOAD = { id: 'upload-1', fileName: 'pan.jpg', contentType: 'image/jpeg', sizeBytes: 1000 };
 
 const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
@@ -8,7 +17,12 @@ function openKyc({ pickResults = [PICKED], replies } = {}) {
   return renderApp({
     route: ['Kyc'],
     device: createMemoryDevice({ pickResults: [...pickResults] }),
-    replies: { 'GET /me': { ...ACCOUNT, agency }, 'POST /uploads': UPLOAD, 'PUT /agency/kyc': {}, ...replies },
+    replies: {
+      'GET /me': { ...ACCOUNT, agency },
+      'POST /uploads': UPLOAD,
+      'PUT /agency/kyc': {},
+      ...replies,
+    },
   });
 }
 
@@ -39,7 +53,9 @@ test('a failed upload is retried without picking again', async () => {
 });
 
 test('a file over 15 MB is refused without a request', async () => {
-  const { api } = await openKyc({ pickResults: [{ ...PICKED, file: { ...PICKED.file, size: 16_000_000 } }] });
+  const { api } = await openKyc({
+    pickResults: [{ ...PICKED, file: { ...PICKED.file, size: 16_000_000 } }],
+  });
 
   await pickPanCard();
 
@@ -62,6 +78,11 @@ test('an agency without a GSTIN submits its PAN alone', async () => {
   await press('Submit for review');
 
   await waitFor(() =>
-    expect(api.listRequests('PUT /agency/kyc')[0].body).toEqual({ pan: 'AAPFU0939F', panUploadId: 'upload-1', address: '12 Fort Road', stateCode: '18' }),
+    expect(api.listRequests('PUT /agency/kyc')[0].body).toEqual({
+      pan: 'AAPFU0939F',
+      panUploadId: 'upload-1',
+      address: '12 Fort Road',
+      stateCode: '18',
+    }),
   );
 });

@@ -1,14 +1,41 @@
-const TOP_UP = { id: 'top-up-1', state: 'pending', amountPaise: 102_410, method: 'upi', checkoutUrl: 'https://gateway.example/pay', createdAt: '2027-01-11T04:10:00Z' };
-const COMMISSION = { id: 'entry-1', type: 'commission', state: 'settled', amountPaise: 12_000, balanceAfterPaise: 512_000, description: 'Delhi to Mumbai', createdAt: '2027-01-11T04:10:00Z' };
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { createErrorReply } from '../../../../dev/testing/createFakeApi';
+import renderApp from '../../../../dev/testing/renderApp';
+
+const TOP_UP = {
+  id: 'top-up-1',
+  state: 'pending',
+  amountPaise: 102_410,
+  method: 'upi',
+  checkoutUrl: 'https://gateway.example/pay',
+  createdAt: '2027-01-11T04:10:00Z',
+};
+const COMMISSION = {
+  id: 'entry-1',
+  type: 'commission',
+  state: 'settled',
+  amountPaise: 12_000,
+  balanceAfterPaise: 512_000,
+  description: 'Delhi to Mumbai',
+  createdAt: '2027-01-11T04:10:00Z',
+};
 
 const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 function openWallet(ledgerReply) {
-  return renderApp({ route: ['Tabs', { screen: 'Wallet' }], replies: { 'GET /ledger-entries': ledgerReply } });
+  return renderApp({
+    route: ['Tabs', { screen: 'Wallet' }],
+    replies: { 'GET /ledger-entries': ledgerReply },
+  });
 }
 
 async function submitTopUp(amount, reply = TOP_UP) {
-  const app = await renderApp({ route: ['TopUp'], replies: { 'POST /top-ups': reply, 'GET /top-ups/top-up-1': TOP_UP } });
+  const app = await renderApp({
+    route: ['TopUp'],
+    replies: { 'POST /top-ups': reply, 'GET /top-ups/top-up-1': TOP_UP },
+  });
   fireEvent.changeText(screen.getByLabelText('Amount'), amount);
   await press(/^Pay( ₹|$)/);
   return app;
@@ -41,7 +68,10 @@ test('a top-up sends paise and opens the checkout page', async () => {
   const { api } = await submitTopUp('1024.10');
 
   await screen.findByText('Waiting for the bank');
-  expect(api.listRequests('POST /top-ups')[0].body).toEqual({ amountPaise: 102_410, method: 'upi' });
+  expect(api.listRequests('POST /top-ups')[0].body).toEqual({
+    amountPaise: 102_410,
+    method: 'upi',
+  });
   expect(Linking.openURL).toHaveBeenCalledWith('https://gateway.example/pay');
 });
 
@@ -56,7 +86,10 @@ test.each([
 });
 
 test('an abandoned top-up offers another try', async () => {
-  await renderApp({ route: ['TopUpResult', { topUpId: 'top-up-1' }], replies: { 'GET /top-ups/top-up-1': { ...TOP_UP, state: 'abandoned' } } });
+  await renderApp({
+    route: ['TopUpResult', { topUpId: 'top-up-1' }],
+    replies: { 'GET /top-ups/top-up-1': { ...TOP_UP, state: 'abandoned' } },
+  });
 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
