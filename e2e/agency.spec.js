@@ -24,6 +24,7 @@ import {
   test,
 } from './support/app';
 import { searchFlights, selectFare, waitForAllFlights } from './support/flights';
+import { swipeToPay } from './support/review';
 import { createFlightScope, setFare } from './support/sandbox';
 
 const getHomeTab = page => page.getByRole('tab', { name: 'Home' });

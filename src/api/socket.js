@@ -17,6 +17,13 @@ export function connectSocket({ apiUrl, token, queryClient }) {
   socket.on('booking:updated', () => refreshQueries('bookings'));
   socket.on('wallet:updated', () => refreshQueries('wallet'));
   socket.on('agency:updated', () => refreshQueries('account'));
+  // The server closes the socket of a revoked session. The refresh then gets the 401 that signs out.
+  socket.on('disconnect', reason => {
+    if (reason === 'io server disconnect') {
+      refreshQueries('account');
+      socket.connect();
+    }
+  });
   // Events sent while the socket was down are lost.
   socket.io.on('reconnect', () => ['bookings', 'wallet', 'account'].forEach(refreshQueries));
   useSocketStore.setState({ socket });

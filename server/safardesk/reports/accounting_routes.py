@@ -23,3 +23,10 @@ def get_earnings(query: EarningsQuery) -> EarningsResponse:
 @validate_endpoint
 def export_ledger(query: ExportQuery) -> SpreadsheetResponse:
     return exports.export_ledger(get_current_user().agency_id, query)
+
+
+@blueprint.get("/exports/invoices")
+@require_user()
+@validate_endpoint
+def export_invoices(query: ExportQuery) -> SpreadsheetResponse:
+    return exports.export_invoices(get_current_user().agency_id, query)

@@ -10,6 +10,7 @@ from safardesk.wallet.models import LedgerEntry
 from tests.support.api import ApiClient, get_json
 from tests.support.changes import MONDAY, book_trip, change_booking
 from tests.support.factories import create_user, credit_agency, save_row
+from tests.support.invoices import TAX_FIELDS, issue_invoice, post_credit_note
 
 
 @pytest.fixture(autouse=True)
@@ -23,8 +24,8 @@ def sum_rows(rows):
     return [(row["key"], row["markupPaise"] + row["commissionPaise"]) for row in rows]
 
 
-def read_ledger_rows(client, from_date="2027-03-01"):
-    export = get_json(client.get("/exports/ledger", fromDate=from_date, toDate="2027-03-31"))
+def read_export_rows(client, kind, from_date="2027-03-01"):
+    export = get_json(client.get(f"/exports/{kind}", fromDate=from_date, toDate="2027-03-31"))
     return list(load_workbook(BytesIO(b64decode(export["base64"]))).active.iter_rows(min_row=2))
 
 
@@ -53,13 +54,13 @@ def test_cancelled_booking_earns_nothing(client):
 
 
 def test_ledger_export_has_rupees_and_indian_time(client):
-    [row] = read_ledger_rows(client)
+    [row] = read_export_rows(client, "ledger")
 
     assert (f"{row[0].value:%H:%M}", row[6].value, row[7].value) == ("11:30", 50000.1, 50000.1)
 
 
 def test_ledger_export_covers_only_its_range(client):
-    assert read_ledger_rows(client, from_date="2027-03-02") == []
+    assert read_export_rows(client, "ledger", from_date="2027-03-02") == []
 
 
 def test_exported_text_is_never_a_formula(client, agency):
@@ -69,6 +70,21 @@ def test_exported_text_is_never_a_formula(client, agency):
         )
     )
 
-    cell = read_ledger_rows(client)[-1][2]
+    cell = read_export_rows(client, "ledger")[-1][2]
 
     assert (cell.value, cell.data_type) == ("=1+1", "s")
+
+
+def test_invoice_register_has_tax_heads_and_negative_credit_notes(client, agency):
+    agency.gstin = "27AAPFU0939F1ZV"
+    agency.address = "12 MG Road, Pune"
+    save_row(agency)
+    invoice = issue_invoice(client, book_trip(client, markupPaise=10_000), **TAX_FIELDS)
+    get_json(post_credit_note(client, invoice, 510_000))
+
+    rows = read_export_rows(client, "invoices")
+
+    assert [(row[5].value, row[8].value, row[9].value) for row in rows] == [
+        (5100, 84.75, 7.63),
+        (-5100, -84.75, -7.63),
+    ]

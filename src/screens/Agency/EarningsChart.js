@@ -18,6 +18,7 @@ export const formatMonth = (month, format = 'MMMM YYYY') => formatDate(`${month}
 export default function EarningsChart({ months, selectedMonth, onSelect }) {
   const scrollRef = useRef(null);
   const maxPaise = Math.max(1, ...months.map(getEarnedPaise));
+  const scrollToLatest = () => scrollRef.current?.scrollToEnd({ animated: false });
   const getHeight = paise => (paise / maxPaise) * PLOT_HEIGHT;
 
   return (
@@ -27,7 +28,8 @@ export default function EarningsChart({ months, selectedMonth, onSelect }) {
       role="radiogroup"
       aria-label="Month"
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollRef.current.scrollToEnd({ animated: false })}
+      onContentSizeChange={scrollToLatest}
+      onLayout={scrollToLatest}
     >
       {months.map(row => {
         const isSelected = row.key === selectedMonth;

@@ -37,12 +37,11 @@ export default function HeaderPreview({ branding }) {
             </Text>
           ))}
         </Column>
-        <Pill title="Preview" />
       </Row>
       <Divider isDashed />
       <Row justify="space-between">
         <SkeletonBlock width="45%" height={8} />
-        <SkeletonBlock width="20%" height={8} />
+        <Pill title="Preview" />
       </Row>
     </Card>
   );

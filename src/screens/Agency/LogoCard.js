@@ -2,7 +2,6 @@ import { useSaveLogo } from '../../api/agency';
 import FormCard from '../../components/FormCard';
 import UploadBox from '../../components/UploadBox';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { showToast } from '../../utils/toast';
 
 /** Saves the logo as soon as it is uploaded. */
 export default function LogoCard({ hasLogo }) {
@@ -27,9 +26,7 @@ export default function LogoCard({ hasLogo }) {
         icon="image-plus-outline"
         value={null}
         error={error}
-        onChange={upload =>
-          saveLogo.mutate({ uploadId: upload.id }, { onSuccess: () => showToast('Logo saved') })
-        }
+        onChange={upload => saveLogo.mutate({ uploadId: upload.id })}
       />
     </FormCard>
   );

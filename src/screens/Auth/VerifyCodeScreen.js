@@ -37,7 +37,7 @@ export default function VerifyCodeScreen({ route }) {
     >
       <Form form={form}>
         <CodeCard
-          message={`We sent it to ${formatMobile(mobile)}. It is valid for 5 minutes.`}
+          message={`We sent it to ${formatMobile(mobile)}.\nIt is valid for 5 minutes.`}
           onResend={() => resendRegistrationCode({ token })}
         />
       </Form>

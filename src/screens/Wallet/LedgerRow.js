@@ -39,15 +39,17 @@ function EntryAmount({ entry }) {
 export default function LedgerRow({ entry }) {
   const navigation = useNavigation();
   const { icon, title } = ENTRY_TYPES[entry.type];
+  // A description is a subject, optionally followed by its reference.
+  const [subject, ...references] = entry.description.split(' · ');
   const isPending = entry.state === 'pending';
   const destination = getDestination(entry);
   return (
     <ListRow
       icon={isPending ? 'clock-outline' : icon}
-      title={title ?? entry.description}
+      title={title ?? subject}
       subtitle={joinParts(
         formatIndiaTime(entry.createdAt, 'HH:mm'),
-        title && entry.description,
+        ...references,
         isPending && PENDING_NOTES[entry.type],
       )}
       trailing={<EntryAmount entry={entry} />}

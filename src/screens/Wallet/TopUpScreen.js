@@ -20,7 +20,7 @@ import { createPositiveAmountSchema } from '../../utils/validation';
 import { MAX_TOP_UP_PAISE } from './ledgerLabels';
 import openCheckout from './openCheckout';
 
-const QUICK_AMOUNTS_PAISE = [500_000, 1_000_000, 2_500_000, 5_000_000];
+const QUICK_AMOUNTS_PAISE = [200_000, 500_000, 1_000_000, 2_500_000, 5_000_000, 10_000_000];
 
 const SCHEMA = v.object({
   amountPaise: createPositiveAmountSchema(MAX_TOP_UP_PAISE),

@@ -11,6 +11,7 @@ from safardesk.admin.cells import (
 )
 from safardesk.admin.forms import ReasonForm, create_text_field
 from safardesk.admin.records import Action, RecordView
+from safardesk.bookings.changes.models import BookingChange
 from safardesk.bookings.models import Booking, BookingStatus
 from safardesk.bookings.resolution import resolve_as_confirmed, resolve_as_failed
 from safardesk.extensions import db
@@ -27,10 +28,13 @@ class PnrForm(ReasonForm):
 
 
 def find_booking(case: ReconciliationCase) -> Booking | None:
+    """Return the case's booking, or the booking of its change."""
     try:
-        return db.session.get(Booking, UUID(case.subject_reference))
+        subject_id = UUID(case.subject_reference)
     except ValueError:
         return None
+    change = db.session.get(BookingChange, subject_id)
+    return db.session.get(Booking, change.booking_id if change else subject_id)
 
 
 def render_subject(case: ReconciliationCase) -> Markup | str:

@@ -1,11 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { NETWORK_FAILURE } from '../../../../dev/testing/createFakeApi';
+import { pressButton, typeText } from '../../../../dev/testing/interactions';
 import renderApp, { ACCOUNT } from '../../../../dev/testing/renderApp';
 
 const AGENCY_TAB = ['Tabs', { screen: 'Agency' }];
-
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('staff see no owner settings', async () => {
   await renderApp({
@@ -21,7 +20,7 @@ test('customer view hides earnings and markups', async () => {
   await renderApp({ route: AGENCY_TAB });
   await screen.findByRole('button', { name: 'Earnings' });
 
-  await press('Turn on customer view');
+  await pressButton('Turn on customer view');
 
   expect(screen.queryByRole('button', { name: /markups|Earnings/ })).toBeNull();
 });
@@ -29,8 +28,10 @@ test('customer view hides earnings and markups', async () => {
 test('signing out works while the server is unreachable', async () => {
   await renderApp({ route: AGENCY_TAB, replies: { 'POST /auth/sign-out': NETWORK_FAILURE } });
 
-  await press('Sign out');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await pressButton('Sign out');
+  await act(async () =>
+    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)),
+  );
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
@@ -49,9 +50,9 @@ test('a percent typed with its sign is saved', async () => {
     route: ['Markup', { product: 'bus' }],
     replies: { 'PUT /markup-rules/bus': {} },
   });
-  fireEvent.changeText(screen.getByLabelText('Percent of net'), '7.5%');
+  await typeText('Percent of net', '7.5%');
 
-  await press('Save markup');
+  await pressButton('Save markup');
 
   await waitFor(() => expect(api.listRequests('PUT /markup-rules/bus')[0].body.value).toBe('7.50'));
 });

@@ -1,18 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createErrorReply } from '../../../../dev/testing/createFakeApi';
+import { pressButton, typeText } from '../../../../dev/testing/interactions';
 import renderApp, { ACCOUNT } from '../../../../dev/testing/renderApp';
 
 const SESSION = { token: 'session-token', ...ACCOUNT };
 
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const press = name => fireEvent.press(screen.getByRole('button', { name }));
-
 async function submitSignIn(reply, identifier = '98765 43210') {
   const app = await renderApp({ isSignedIn: false, replies: { 'POST /auth/sign-in': reply } });
-  type('Mobile number or e-mail', identifier);
-  type('Password', 'correct horse');
-  press('Sign in');
+  await typeText('Mobile number or e-mail', identifier);
+  await typeText('Password', 'correct horse');
+  await pressButton('Sign in');
   return app;
 }
 
@@ -22,8 +20,8 @@ async function submitCode(reply) {
     route: ['VerifyCode', { token: 'registration-token', mobile: '+919876543210' }],
     replies: { 'POST /auth/verify': reply },
   });
-  type('Code', '123456');
-  press('Verify');
+  await typeText('Code', '123456');
+  await pressButton('Verify');
   return app;
 }
 

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { NETWORK_FAILURE } from '../../../../dev/testing/createFakeApi';
 import createMemoryDevice from '../../../../dev/testing/createMemoryDevice';
+import { pressButton, typeText } from '../../../../dev/testing/interactions';
 import renderApp, { ACCOUNT } from '../../../../dev/testing/renderApp';
 
 const PICKED = {
@@ -9,8 +10,6 @@ const PICKED = {
   file: { uri: 'file://pan.jpg', name: 'pan.jpg', type: 'image/jpeg', size: 1000 },
 };
 const UPLOAD = { id: 'upload-1', fileName: 'pan.jpg', contentType: 'image/jpeg', sizeBytes: 1000 };
-
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 function openKyc({ pickResults = [PICKED], replies } = {}) {
   const agency = { ...ACCOUNT.agency, kycStatus: 'pending_kyc', kycReviewState: 'not_submitted' };
@@ -27,8 +26,8 @@ function openKyc({ pickResults = [PICKED], replies } = {}) {
 }
 
 async function pickPanCard(source = 'Files') {
-  await press('Add your PAN card');
-  await press(source);
+  await pressButton('Add your PAN card');
+  await pressButton(source);
 }
 
 test('a denied camera offers files, and the upload succeeds', async () => {
@@ -36,7 +35,7 @@ test('a denied camera offers files, and the upload succeeds', async () => {
 
   await pickPanCard('Camera');
   await screen.findByText(/Camera access is off/);
-  await press('Files');
+  await pressButton('Files');
 
   expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
 });
@@ -47,7 +46,7 @@ test('a failed upload is retried without picking again', async () => {
   await screen.findByText(/can’t reach Safardesk/);
   api.replies['POST /uploads'] = UPLOAD;
 
-  await press('Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
 });
@@ -67,15 +66,16 @@ test('an agency without a GSTIN submits its PAN alone', async () => {
   const { api } = await openKyc();
   await pickPanCard();
   await screen.findByText('Uploaded');
-  fireEvent.changeText(screen.getByLabelText('PAN number'), 'aapfu0939f');
-  await press('Continue');
-  fireEvent.press(await screen.findByRole('radio', { name: 'No' }));
-  await press('Continue');
-  fireEvent.changeText(await screen.findByLabelText('Office address'), '12 Fort Road');
-  await press('State, Choose');
-  await press('Assam');
+  await typeText('PAN number', 'aapfu0939f');
+  await pressButton('Continue');
+  const noOption = await screen.findByRole('radio', { name: 'No' });
+  await act(async () => fireEvent.press(noOption));
+  await pressButton('Continue');
+  await typeText('Office address', '12 Fort Road');
+  await pressButton('State, Choose');
+  await pressButton('Assam');
 
-  await press('Submit for review');
+  await pressButton('Submit for review');
 
   await waitFor(() =>
     expect(api.listRequests('PUT /agency/kyc')[0].body).toEqual({

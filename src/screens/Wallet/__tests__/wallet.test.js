@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createErrorReply } from '../../../../dev/testing/createFakeApi';
+import { pressButton, typeText } from '../../../../dev/testing/interactions';
 import renderApp from '../../../../dev/testing/renderApp';
 
 const TOP_UP = {
@@ -22,8 +23,6 @@ const COMMISSION = {
   createdAt: '2027-01-11T04:10:00Z',
 };
 
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
-
 function openWallet(ledgerReply) {
   return renderApp({
     route: ['Tabs', { screen: 'Wallet' }],
@@ -36,8 +35,8 @@ async function submitTopUp(amount, reply = TOP_UP) {
     route: ['TopUp'],
     replies: { 'POST /top-ups': reply, 'GET /top-ups/top-up-1': TOP_UP },
   });
-  fireEvent.changeText(screen.getByLabelText('Amount'), amount);
-  await press(/^Pay( ₹|$)/);
+  await typeText('Amount', amount);
+  await pressButton(/^Pay( ₹|$)/);
   return app;
 }
 
@@ -59,7 +58,7 @@ test('customer view hides ledger amounts', async () => {
   await openWallet({ items: [COMMISSION], nextCursor: null });
   await screen.findByText('+ ₹120');
 
-  await press('Turn on customer view');
+  await pressButton('Turn on customer view');
 
   expect(screen.queryByText(/₹\d/)).toBeNull();
 });
