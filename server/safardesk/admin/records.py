@@ -92,7 +92,8 @@ class RecordView(ConsoleView, Generic[RowT]):
         statement = select(self.model)
         if self.queue_condition is not None and "all" not in request.args:
             statement = statement.where(self.queue_condition)
-        if agency_id := request.args.get("agency_id", type=UUID):
+        agency_id = request.args.get("agency_id", type=UUID)
+        if agency_id and hasattr(self.model, "agency_id"):
             statement = statement.filter_by(agency_id=agency_id)
         if self.search_hint and (text := request.args.get("q", "").strip()):
             statement = statement.where(self.build_search_condition(text))

@@ -92,3 +92,19 @@ def test_sign_out_revokes_the_token(client):
     get_json(client.post("/auth/sign-out"))
 
     assert client.get("/me").status_code == 401
+
+
+@pytest.mark.parametrize(("proxy_count", "expected_statuses"), [(0, [400, 429]), (1, [400, 400])])
+def test_forwarded_address_counts_only_behind_a_trusted_proxy(
+    app, monkeypatch, proxy_count, expected_statuses
+):
+    monkeypatch.setattr(get_settings(), "auth_address_limit", "1/hour")
+    monkeypatch.setattr(app.wsgi_app, "x_for", proxy_count)
+    body = {"identifier": MOBILE, "password": "wrong"}
+
+    responses = [
+        ApiClient().post("/auth/sign-in", body, headers={"X-Forwarded-For": address})
+        for address in ("192.0.2.1", "192.0.2.2")
+    ]
+
+    assert [response.status_code for response in responses] == expected_statuses

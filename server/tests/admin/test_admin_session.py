@@ -56,3 +56,10 @@ def test_disabled_user_session_ends(app):
     app.test_cli_runner().invoke(args=["admin", "disable-user", ADMIN_EMAIL])
 
     assert console.get("/admin/").request.path == "/admin/sign-in"
+
+
+def test_every_page_accepts_an_agency_filter(app, agency):
+    console = open_console()
+
+    for view in app.extensions["console_views"]:
+        assert console.get(f"{view.url}/", agency_id=agency.id).status_code == 200
