@@ -19,6 +19,7 @@ import {
   test,
 } from './support/app';
 import { openFlightReview } from './support/flights';
+import { ADULT, fillTraveller } from './support/review';
 
 test('a new registration is pending KYC, and Book is disabled with the reason', async ({
   page,
@@ -59,4 +60,19 @@ test('a card top-up is pending until the webhook, then settled', async ({ page }
   await expect(entry).toContainText('+ ₹10,000');
   await expect(entry).not.toContainText('Pending');
   await expect(getGroup(page, 'Balance')).toContainText('₹10,000');
+});
+
+test('an international booking with a passport that expires in 3 months shows an error', async ({
+  page,
+}) => {
+  await openApp(page, await createAgency({ balancePaise: 10_000_000 }));
+  await openFlightReview(page, { origin: 'DEL', destination: 'DXB', date: getFutureDate(10) });
+  const passport = { dob: '01/05/1990', passportNo: 'Z1234567', passportExpiry: getFutureDate(90) };
+  await fillTraveller(page, 'Adult 1', { ...ADULT, ...passport });
+
+  await getButton(page, 'Book').click();
+
+  await expect(getGroup(page, 'Adult 1')).toContainText(
+    'The passport must be valid for at least 6 months after the trip.',
+  );
 });
