@@ -29,8 +29,7 @@ function Day({ date, isSelected, isInRange, isDisabled, markLabel, onSelect }) {
 
   return (
     <Touchable
-      label={markLabel ? `${dateLabel}, ${markLabel}` : dateLabel}
-      accessibilityState={{ selected: isSelected }}
+      label={[dateLabel, markLabel, isSelected && 'selected'].filter(Boolean).join(', ')}
       isDisabled={isDisabled}
       onPress={() => onSelect(date)}
       style={[styles.cell, isDisabled && styles.disabled]}

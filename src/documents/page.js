@@ -15,9 +15,9 @@ const STYLES = new Html(`
   header { padding-bottom: 14px; border-bottom: 3px solid ${colors.accent}; }
   footer { margin-top: 20px; padding-top: 10px; border-top: 1px solid ${colors.border}; break-inside: avoid; }
   table { width: 100%; border-collapse: collapse; }
-  tr, .box { break-inside: avoid; }
+  tr, .box, section { break-inside: avoid; }
   th { background: ${colors.background}; color: ${colors.textMuted}; font-size: 10px; letter-spacing: 0.5px; text-align: left; text-transform: uppercase; }
-  th, td { padding: 7px 10px; border-bottom: 1px solid ${colors.border}; vertical-align: top; }
+  th, td { padding: 5px 10px; border-bottom: 1px solid ${colors.border}; vertical-align: top; }
   .logo { max-width: 170px; max-height: 68px; }
   .row { display: flex; align-items: center; }
   .row > * + * { margin-left: 16px; }

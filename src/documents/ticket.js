@@ -37,11 +37,11 @@ function renderPrice(booking, priceMode) {
     ['Change and cancellation charges', booking.penaltyPaise],
   ].filter(([, paise]) => paise > 0);
 
-  return html`<h2>Price</h2>
+  return html`<section><h2>Price</h2>
     <table>
       ${rows.map(([label, paise]) => html`<tr><td>${label}</td><td class="right">${formatPaise(paise)}</td></tr>`)}
       <tr class="total"><td>Total</td><td class="right">${formatPaise(farePaise + booking.addOnsPaise + booking.penaltyPaise)}</td></tr>
-    </table>`;
+    </table></section>`;
 }
 
 /** `priceMode` is `none`, `net` or `marked_up`. */

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useChangeQuote, useSubmitChange } from '../../api/bookingChanges';
 import Button from '../../components/Button';
+import Column from '../../components/Column';
 import Notice from '../../components/Notice';
 import { useTradePriceFormatter } from '../../components/Price';
+import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import { CardsSkeleton } from '../../components/Skeleton';
 import Text from '../../components/Text';
@@ -72,10 +74,18 @@ export default function ChangeQuoteSheet({
   }
 
   const footer = (
-    <>
-      <Button title={dismissTitle} variant="secondary" isFlexible onPress={onClose} />
-      <Button isFlexible {...getMainAction()} />
-    </>
+    <Column gap="sm" isFlexible>
+      {/* A long list of choices can push the amounts out of sight. */}
+      {quote?.kind === 'cancel' && children && (
+        <Text variant="label" align="center">
+          Refund: {formatTradePrice(quote.refundPaise)}
+        </Text>
+      )}
+      <Row>
+        <Button title={dismissTitle} variant="secondary" isFlexible onPress={onClose} />
+        <Button isFlexible {...getMainAction()} />
+      </Row>
+    </Column>
   );
 
   return (

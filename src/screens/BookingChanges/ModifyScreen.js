@@ -17,7 +17,7 @@ import { RowsSkeleton } from '../../components/Skeleton';
 import Text from '../../components/Text';
 import { formatAddOn } from '../../utils/addOns';
 import { listActiveTravellers } from '../../utils/bookings';
-import { formatName, formatTitledName } from '../../utils/text';
+import { formatName } from '../../utils/text';
 import { allowBlank, emailSchema, mobileSchema, nameSchema } from '../../utils/validation';
 import ContactCard from '../Review/ContactCard';
 import ChangeQuoteSheet from './ChangeQuoteSheet';
@@ -128,7 +128,7 @@ export default function ModifyScreen({ navigation, route }) {
         {travellers.map((traveller, index) => (
           <FormCard
             key={traveller.index}
-            title={formatTitledName(traveller)}
+            title={`Traveller ${index + 1}`}
             icon="account-edit-outline"
             note="Spelling only"
           >

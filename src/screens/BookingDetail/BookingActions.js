@@ -55,7 +55,7 @@ export default function BookingActions({ booking }) {
 
   return (
     <>
-      <ActionGrid actions={actions} columnCount={actions.length > 9 ? 4 : 3} />
+      <ActionGrid actions={actions} columnCount={actions.length === 4 ? 4 : 3} />
       {openAction && (
         <openAction.Sheet
           booking={booking}

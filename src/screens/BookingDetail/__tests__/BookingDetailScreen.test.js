@@ -1,0 +1,145 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { createBooking, createBookingReplies } from '../../../../dev/testing/bookings';
+import { createErrorReply, NETWORK_FAILURE } from '../../../../dev/testing/createFakeApi';
+import renderApp from '../../../../dev/testing/renderApp';
+
+const QUOTE_ROUTE = 'POST /bookings/booking-1/change-quotes';
+const CHANGE_ROUTE = 'POST /bookings/booking-1/changes';
+const CANCEL_QUOTE = {
+  id: 'quote-1',
+  kind: 'cancel',
+  isPartial: false,
+  paidPaise: 400_000,
+  penaltyPaise: 299_900,
+  refundPaise: 100_100,
+  commissionChangePaise: -12_000,
+  shortfallPaise: 0,
+  expiresAt: '2099-01-01T00:00:00Z',
+};
+
+const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function openBooking(fields, replies) {
+  const app = await renderApp({
+    route: ['BookingDetail', { bookingId: 'booking-1' }],
+    replies: {
+      ...createBookingReplies(createBooking(fields)),
+      [QUOTE_ROUTE]: CANCEL_QUOTE,
+      ...replies,
+    },
+  });
+  await screen.findByText('K7XQ2M');
+  return app;
+}
+
+async function openCancelQuote() {
+  await press('Cancel');
+  await screen.findByText('Refund to your balance');
+}
+
+test('the PNR is copied', async () => {
+  const { device } = await openBooking();
+
+  await press('Copy PNR');
+
+  expect(device.state.clipboardText).toBe('K7XQ2M');
+});
+
+test('customer view hides net, markup and commission, in the cancellation quote too', async () => {
+  await openBooking();
+  await press('Turn on customer view');
+
+  await openCancelQuote();
+
+  expect(screen.queryAllByText(/₹(4,000|200|120|1,001)/)).toEqual([]);
+});
+
+test('a change that the fare forbids is not offered', async () => {
+  await openBooking({ terms: { allowedChanges: ['cancel'] } });
+
+  expect(screen.queryByRole('button', { name: 'Reissue' })).toBeNull();
+});
+
+test('a cancellation whose answer was lost is repeated with the same quote', async () => {
+  const { api } = await openBooking({}, { [CHANGE_ROUTE]: NETWORK_FAILURE });
+  await openCancelQuote();
+  await press('Cancel booking');
+  await screen.findByText(/We can’t reach Safardesk/);
+
+  await press('Cancel booking');
+
+  await waitFor(() =>
+    expect(api.listRequests(CHANGE_ROUTE).map(({ body }) => body.changeQuoteId)).toEqual([
+      'quote-1',
+      'quote-1',
+    ]),
+  );
+});
+
+test('an expired quote cannot be confirmed', async () => {
+  await openBooking({}, { [QUOTE_ROUTE]: { ...CANCEL_QUOTE, expiresAt: '2020-01-01T00:00:00Z' } });
+
+  await openCancelQuote();
+
+  expect(screen.getByRole('button', { name: 'New quote' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Cancel booking' })).toBeNull();
+});
+
+test('a supplier that cannot quote leads to Get help', async () => {
+  await openBooking({}, { [QUOTE_ROUTE]: createErrorReply(409, 'supplier_refused') });
+
+  await press('Cancel');
+
+  expect(await screen.findByText('The supplier could not price this change.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Get help' })).toBeOnTheScreen();
+});
+
+test('offline, cancelling is disabled with the reason', async () => {
+  const { device } = await openBooking();
+  await act(async () => device.setOnline(false));
+
+  await press('Cancel');
+
+  expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeDisabled();
+  expect(screen.getByText('You’re offline. Connect to continue.')).toBeOnTheScreen();
+});
+
+test('a modification beyond the balance offers a top-up of the shortfall', async () => {
+  const quote = {
+    ...CANCEL_QUOTE,
+    kind: 'modify',
+    penaltyPaise: 50_000,
+    chargePaise: 50_000,
+    shortfallPaise: 30_000,
+  };
+  await openBooking({}, { [QUOTE_ROUTE]: quote });
+  await press('Modify');
+  fireEvent.changeText(await screen.findByLabelText('First name'), 'Rohann');
+
+  await press('See the cost');
+
+  expect(await screen.findByRole('button', { name: 'Top up ₹300' })).toBeOnTheScreen();
+});
+
+test('a package item’s ticket has no selling price, which would be its net', async () => {
+  await openBooking({ packageMarkupPaise: 100_000 });
+
+  await press('Print ticket');
+
+  expect(screen.queryByRole('radio', { name: /Selling price/ })).toBeNull();
+});
+
+test('an airline without web check-in is called instead', async () => {
+  await openBooking(
+    { dayCount: 1 },
+    { 'GET /airlines': { items: [{ code: '6E', phone: '+91 124 555 0100', checkInUrl: null }] } },
+  );
+  await press('Web check-in');
+  await screen.findByText('This airline has no web check-in.');
+
+  await press(/Call IndiGo/);
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+911245550100');
+});

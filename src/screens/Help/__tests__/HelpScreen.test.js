@@ -1,0 +1,41 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { NETWORK_FAILURE } from '../../../../dev/testing/createFakeApi';
+import renderApp from '../../../../dev/testing/renderApp';
+
+const PATH = '/bookings/booking-1/support-requests';
+
+function openHelp(items) {
+  return renderApp({
+    route: ['Help', { bookingId: 'booking-1' }],
+    replies: {
+      [`GET ${PATH}`]: { phone: '+91 22 5550 0100', items },
+      [`POST ${PATH}`]: NETWORK_FAILURE,
+    },
+  });
+}
+
+test('an answered request shows its reply', async () => {
+  await openHelp([
+    {
+      id: 'request-1',
+      createdAt: '2027-01-11T05:00:00Z',
+      reason: 'waiver',
+      message: 'Unwell',
+      reply: 'Waived in full.',
+    },
+  ]);
+
+  expect(await screen.findByText(/Waived in full/)).toBeOnTheScreen();
+});
+
+test('a request that fails to send keeps its text', async () => {
+  await openHelp([]);
+  fireEvent.press(await screen.findByRole('radio', { name: 'No-show refund' }));
+  fireEvent.changeText(screen.getByLabelText('Details'), 'Missed the flight');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send request' }));
+
+  await screen.findByText(/We can’t reach Safardesk/);
+  expect(screen.getByLabelText('Details')).toHaveDisplayValue('Missed the flight');
+});

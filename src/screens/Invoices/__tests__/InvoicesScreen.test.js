@@ -1,0 +1,72 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createBooking, createBookingReplies } from '../../../../dev/testing/bookings';
+import { createErrorReply } from '../../../../dev/testing/createFakeApi';
+import renderApp from '../../../../dev/testing/renderApp';
+
+const INVOICES_ROUTE = 'GET /bookings/booking-1/invoices';
+const NO_INVOICES = { items: [], customerTotalPaise: 420_000, suggestedCreditPaise: 0 };
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+function openScreen(routeName, replies) {
+  return renderApp({
+    route: [routeName, { bookingId: 'booking-1' }],
+    replies: {
+      ...createBookingReplies(createBooking()),
+      'GET /agency/branding': { name: 'Mehta Travels', gstin: '27AAPFU0939F1ZV' },
+      [INVOICES_ROUTE]: NO_INVOICES,
+      ...replies,
+    },
+  });
+}
+
+test('choosing a tax invoice warns that it shows the markup', async () => {
+  await openScreen('NewInvoice');
+
+  await press(/GST tax invoice/, 'radio');
+
+  expect(await screen.findByText(/A tax invoice lists it as a service fee/)).toBeOnTheScreen();
+});
+
+test('an agency without a GSTIN is offered no tax invoice', async () => {
+  await openScreen('NewInvoice', {
+    'GET /agency/branding': { name: 'Mehta Travels', gstin: null },
+  });
+  await screen.findByRole('radio', { name: /^Invoice/ });
+
+  expect(screen.queryByRole('radio', { name: /GST tax invoice/ })).toBeNull();
+});
+
+test('a state that differs from the GSTIN’s is reported under its field', async () => {
+  const fields = { customerStateCode: 'state_gstin_mismatch' };
+  await openScreen('NewInvoice', {
+    'POST /bookings/booking-1/invoices': createErrorReply(422, 'invalid_fields', { fields }),
+  });
+
+  await press('Issue invoice');
+
+  expect(
+    await screen.findByText('Choose the state in which the GSTIN is registered.'),
+  ).toBeOnTheScreen();
+});
+
+test('a credit note after a cancellation starts at the supplier’s refund', async () => {
+  const invoice = {
+    id: 'invoice-1',
+    kind: 'invoice',
+    number: 'INV/26-27/00001',
+    issueDate: '2027-01-11',
+    customer: { name: 'Rohan Iyer' },
+    totalPaise: 420_000,
+    creditablePaise: 420_000,
+  };
+  await openScreen('Invoices', {
+    [INVOICES_ROUTE]: { ...NO_INVOICES, items: [invoice], suggestedCreditPaise: 100_150 },
+  });
+
+  await press(/Issue a credit note/);
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1001.50');
+});
