@@ -4,7 +4,7 @@ import { createJourney } from './flightOffers';
 
 const CREATED_AT = '2027-01-04T05:00:00Z';
 
-export function createTraveller(index, firstName, lastName) {
+function createTraveller(index, firstName, lastName) {
   return {
     index,
     type: 'adult',

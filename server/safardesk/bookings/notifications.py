@@ -20,9 +20,10 @@ CHANGE_LABELS = {
 def notify_booking_failed(booking: Booking) -> None:
     if booking.group.is_atomic:
         text = "could not be confirmed. Its whole package is being refunded to your balance."
+        _notify_user(booking, "package_failed", "Package failed", text)
     else:
         text = f"could not be confirmed. {format_paise(booking.payable_paise)} is back in your balance."
-    _notify_user(booking, "booking_failed", "Booking failed", text)
+        _notify_user(booking, "booking_failed", "Booking failed", text)
 
 
 def notify_supplier_cancellation(booking: Booking, change: BookingChange) -> None:

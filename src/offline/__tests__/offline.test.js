@@ -1,16 +1,16 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { io } from 'socket.io-client';
 
 import { createBooking, createBookingReplies } from '../../../dev/testing/bookings';
 import { NETWORK_FAILURE } from '../../../dev/testing/createFakeApi';
 import createMemoryDevice from '../../../dev/testing/createMemoryDevice';
+import press from '../../../dev/testing/press';
 import renderApp from '../../../dev/testing/renderApp';
 import { useSessionStore } from '../../store/session';
 
 const DETAIL_ROUTE = ['BookingDetail', { bookingId: 'booking-1' }];
 const HOUR_MS = 3_600_000;
 
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
 const listSavedPaths = device => [...device.state.savedFiles.keys()];
 const raiseEvent = (name, payload) =>
   act(async () => io.mock.results.at(-1).value.emit(name, payload));

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createBooking, createBookingReplies } from '../../../../dev/testing/bookings';
 import { createErrorReply, NETWORK_FAILURE } from '../../../../dev/testing/createFakeApi';
+import press from '../../../../dev/testing/press';
 import renderApp from '../../../../dev/testing/renderApp';
 
 const QUOTE_ROUTE = 'POST /bookings/booking-1/change-quotes';
@@ -18,8 +19,6 @@ const CANCEL_QUOTE = {
   shortfallPaise: 0,
   expiresAt: '2099-01-01T00:00:00Z',
 };
-
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openBooking(fields, replies) {
   const app = await renderApp({
@@ -92,8 +91,10 @@ test('a supplier that cannot quote leads to Get help', async () => {
 
   await press('Cancel');
 
-  expect(await screen.findByText('The supplier could not price this change.')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Get help' })).toBeOnTheScreen();
+  const message = await screen.findByText('The supplier could not price this change.');
+  const sheet = within(screen.getByLabelText('Cancel this booking?'));
+  expect(message).toBeOnTheScreen();
+  expect(sheet.getByRole('button', { name: 'Get help' })).toBeOnTheScreen();
 });
 
 test('offline, cancelling is disabled with the reason', async () => {
@@ -116,7 +117,7 @@ test('a modification beyond the balance offers a top-up of the shortfall', async
   };
   await openBooking({}, { [QUOTE_ROUTE]: quote });
   await press('Modify');
-  fireEvent.changeText(await screen.findByLabelText('First name'), 'Rohann');
+  await act(async () => fireEvent.changeText(screen.getByLabelText('First name'), 'Rohann'));
 
   await press('See the cost');
 

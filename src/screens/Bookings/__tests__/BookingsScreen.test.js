@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createBooking, createBookingReplies } from '../../../../dev/testing/bookings';
 import { NETWORK_FAILURE } from '../../../../dev/testing/createFakeApi';
+import press from '../../../../dev/testing/press';
 import renderApp from '../../../../dev/testing/renderApp';
 
 test('an agency without bookings is led to a flight search', async () => {
@@ -22,8 +23,8 @@ test('the status filter applies to the calendar’s dots', async () => {
     replies: createBookingReplies(createBooking()),
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Any status' }));
-  fireEvent.press(screen.getByRole('radio', { name: 'Refunded' }));
+  await press('Any status');
+  await press('Refunded', 'radio');
 
   await waitFor(() =>
     expect(api.listRequests('GET /bookings/calendar').at(-1).params.status).toBe('refunded'),

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { NETWORK_FAILURE } from '../../../../dev/testing/createFakeApi';
+import press from '../../../../dev/testing/press';
 import renderApp from '../../../../dev/testing/renderApp';
 
 const PATH = '/bookings/booking-1/support-requests';
@@ -31,10 +32,12 @@ test('an answered request shows its reply', async () => {
 
 test('a request that fails to send keeps its text', async () => {
   await openHelp([]);
-  fireEvent.press(await screen.findByRole('radio', { name: 'No-show refund' }));
-  fireEvent.changeText(screen.getByLabelText('Details'), 'Missed the flight');
+  await press('No-show refund', 'radio');
+  await act(async () =>
+    fireEvent.changeText(screen.getByLabelText('Details'), 'Missed the flight'),
+  );
 
-  fireEvent.press(screen.getByRole('button', { name: 'Send request' }));
+  await press('Send request');
 
   await screen.findByText(/We can’t reach Safardesk/);
   expect(screen.getByLabelText('Details')).toHaveDisplayValue('Missed the flight');

@@ -1,14 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createBooking, createBookingReplies } from '../../../../dev/testing/bookings';
 import { createErrorReply } from '../../../../dev/testing/createFakeApi';
+import press from '../../../../dev/testing/press';
 import renderApp from '../../../../dev/testing/renderApp';
 
 const INVOICES_ROUTE = 'GET /bookings/booking-1/invoices';
 const NO_INVOICES = { items: [], customerTotalPaise: 420_000, suggestedCreditPaise: 0 };
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 
 function openScreen(routeName, replies) {
   return renderApp({
