@@ -16,8 +16,10 @@ import {
   getGroup,
   getText,
   openApp,
+  pickDate,
   test,
 } from './support/app';
+import { bookFlight, downloadPdf, readPdfText } from './support/bookings';
 import { openFlightReview } from './support/flights';
 import { ADULT, fillTraveller } from './support/review';
 
@@ -75,4 +77,46 @@ test('an international booking with a passport that expires in 3 months shows an
   await expect(getGroup(page, 'Adult 1')).toContainText(
     'The passport must be valid for at least 6 months after the trip.',
   );
+});
+
+test('bookings on the 12th and 20th get dots, and each day opens its booking', async ({ page }) => {
+  const agency = await createAgency({ balancePaise: 10_000_000 });
+  const month = getFutureDate(45).slice(0, 7);
+  const bookings = [
+    await bookFlight(agency, [{ origin: 'BLR', destination: 'CCU', date: `${month}-12` }]),
+    await bookFlight(agency, [{ origin: 'CCU', destination: 'MAA', date: `${month}-20` }]),
+  ];
+  await openApp(page, agency);
+  await openTab(page, 'Bookings');
+
+  for (const booking of bookings) {
+    await pickDate(page, booking.travelDate);
+    await expect(getButton(page, /has bookings/)).toHaveText(['12', '20']);
+    await getButton(page, new RegExp(booking.title)).click();
+    await expect(getText(page, booking.reference)).toBeVisible();
+    await getButton(page, 'Back').click();
+  }
+});
+
+test('offline, a banner shows, search is disabled and an existing ticket opens', async ({
+  page,
+  context,
+}) => {
+  const agency = await createAgency({ balancePaise: 10_000_000 });
+  const booking = await bookFlight(agency, [
+    { origin: 'BLR', destination: 'DEL', date: getFutureDate(3) },
+  ]);
+  const ticketResponse = page.waitForResponse('**/preview/pdf');
+  await openApp(page, agency);
+  await (await ticketResponse).finished();
+
+  await context.setOffline(true);
+
+  await expect(getText(page, 'You’re offline.')).toBeVisible();
+  await getButton(page, 'Flights').click();
+  await expect(getButton(page, 'Search flights')).toBeDisabled();
+  await getButton(page, 'Back').click();
+  await getButton(page, new RegExp(booking.title)).click();
+  await getButton(page, 'Print ticket').click();
+  expect(await readPdfText(await downloadPdf(page))).toContain(booking.pnr);
 });
