@@ -154,6 +154,26 @@ test('a seat, a meal, baggage and insurance reach the supplier', async ({ page }
   ]);
 });
 
+test('GST details reach the airline', async ({ page }) => {
+  await openFlightReview(page, createLeg('BLR', 'CCU', 23));
+  await fillTraveller(page, 'Adult 1', ADULT);
+  await page.getByRole('checkbox', { name: /Claim GST input credit/ }).click();
+  const fields = {
+    GSTIN: '27aapfu0939f1zv',
+    'Company name': 'Iyer Textiles',
+    'Company address': '4 Marine Drive, Mumbai',
+    'Company mobile': '98765 43210',
+    'Company e-mail': 'accounts@example.com',
+  };
+  for (const [label, text] of Object.entries(fields)) {
+    await getField(page, label).fill(text);
+  }
+
+  await bookAndPay(page);
+
+  expect((await getOrder()).request.gst.gstin).toBe('27AAPFU0939F1ZV');
+});
+
 test('a fare change shows the difference and books once accepted', async ({ page }) => {
   const leg = createLeg('BLR', 'CCU', 17);
   await setFare({ scope: createFlightScope(leg), netPaise: 500_000 });

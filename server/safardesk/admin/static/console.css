@@ -47,6 +47,14 @@ header h1 { margin-right: auto; }
 .tile.waiting .muted { color: var(--muted-inverse); }
 
 .table { padding: 0; overflow-x: auto; }
+.table.wide td {
+  white-space: nowrap;
+}
+
+.notice.list {
+  white-space: normal;
+}
+
 table { width: 100%; border-collapse: collapse; }
 th { padding: 12px 16px; background: var(--primary); color: var(--accent); font-size: 12px; letter-spacing: 0.8px; text-align: left; text-transform: uppercase; }
 td { padding: 13px 16px; border-top: 1px solid var(--border); }

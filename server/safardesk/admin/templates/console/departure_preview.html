@@ -14,7 +14,7 @@
   {{ render_field(form.reason) }}
   <button class="button">Import</button>
 </form>
-<div class="card table">
+<div class="card table wide">
   <table>
     <thead><tr>{% for heading in cells %}<th>{{ heading }}</th>{% endfor %}</tr></thead>
     <tbody>

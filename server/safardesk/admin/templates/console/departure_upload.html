@@ -8,7 +8,7 @@
   <a class="button secondary" href="{{ url_for('.download_template') }}">Download the template</a>
 </header>
 {% if problems %}
-<section class="notice error" role="alert">
+<section class="notice error list" role="alert">
   <strong>Nothing was imported.</strong>
   <ul>{% for problem in problems[:max_row_count] %}<li>{{ problem }}</li>{% endfor %}</ul>
   {% if problems | length > max_row_count %}<p>And {{ problems | length - max_row_count }} more.</p>{% endif %}
