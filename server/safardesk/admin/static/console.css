@@ -33,6 +33,7 @@ header h1 { margin-right: auto; }
 .chip[aria-current] { border-color: var(--accent); background: var(--accent-surface); }
 .pill { padding: 3px 10px; border-radius: 99px; font-size: 12px; font-weight: 700; white-space: nowrap; }
 .notice { margin: 0 0 16px; padding: 12px 16px; border-radius: 12px; white-space: pre-line; }
+.notice.list { white-space: normal; }
 .success { background: #ddf5e7; color: #146c43; }
 .warning { background: #fef0c7; color: #8a4b00; }
 .error { background: #fee4e2; color: var(--error); }
@@ -47,14 +48,7 @@ header h1 { margin-right: auto; }
 .tile.waiting .muted { color: var(--muted-inverse); }
 
 .table { padding: 0; overflow-x: auto; }
-.table.wide td {
-  white-space: nowrap;
-}
-
-.notice.list {
-  white-space: normal;
-}
-
+.table.wide td { white-space: nowrap; }
 table { width: 100%; border-collapse: collapse; }
 th { padding: 12px 16px; background: var(--primary); color: var(--accent); font-size: 12px; letter-spacing: 0.8px; text-align: left; text-transform: uppercase; }
 td { padding: 13px 16px; border-top: 1px solid var(--border); }
