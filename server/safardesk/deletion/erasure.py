@@ -42,7 +42,6 @@ def _build_erasure_statements(agency_id: UUID) -> list[Update | Delete]:
         .filter_by(agency_id=agency_id)
         .values(request=BookingChange.request.concat({"nameCorrections": [], "contact": None})),
         delete(SupportRequest).filter_by(agency_id=agency_id),
-        update(BookingChange).filter_by(agency_id=agency_id).values(request={}),
         delete(SavedTraveller).filter_by(agency_id=agency_id),
         delete(GstProfile).filter_by(agency_id=agency_id),
     ]
