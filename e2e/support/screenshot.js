@@ -12,6 +12,8 @@ const VIEWPORTS = [
 export default async function saveScreenshot(page, name) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
+    // Components that measure themselves settle a frame or two after the resize.
+    await page.waitForTimeout(150);
     await page.screenshot({ path: `screenshots/${viewport.width}x${viewport.height}/${name}.png` });
   }
   const { violations } = await new AxeBuilder({ page })

@@ -6,8 +6,17 @@ import IconTile from './IconTile';
 import Text from './Text';
 import Touchable from './Touchable';
 
+/** Three columns, or four where that leaves no tile alone on the last row. */
+function getColumnCount(actionCount) {
+  return [4, 7, 8, 10].includes(actionCount) ? 4 : Math.min(3, actionCount);
+}
+
 /** A card of icon tiles. `actions` is `[{title, icon, onPress}]`. */
-export default function ActionGrid({ actions, columnCount = 3, tileSize = 40 }) {
+export default function ActionGrid({
+  actions,
+  columnCount = getColumnCount(actions.length),
+  tileSize = 40,
+}) {
   return (
     <Card style={styles.grid}>
       {actions.map(({ title, icon, onPress }) => (

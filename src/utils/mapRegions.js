@@ -1,5 +1,5 @@
 const MIN_REGION_DEGREES = 0.02;
-const REGION_PADDING = 1.3;
+const REGION_PADDING = 1.2;
 
 /** The map region that shows all of `positions`. */
 export function fitRegion(positions) {

@@ -39,10 +39,16 @@ export function allowBlank(schema) {
   );
 }
 
-export const nameSchema = createTextSchema(
+const nameRuleSchema = createTextSchema(
   collapseWhitespace,
   name => /^[A-Za-z ]{2,40}$/.test(name),
   FIELD_MESSAGES.invalid_name,
+);
+
+export const nameSchema = v.pipe(
+  v.string(),
+  v.regex(/\S/, 'Enter the name as it is on the ID.'),
+  nameRuleSchema,
 );
 
 export const mobileSchema = createTextSchema(

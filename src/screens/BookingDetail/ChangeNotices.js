@@ -14,6 +14,10 @@ export default function ChangeNotices({ booking }) {
   const acknowledgement = useAcknowledgeScheduleChange(booking.id);
   const { supplierNoun, formatDeadline } = getProduct(booking.product);
   const { scheduleChangedAt, freeCancelUntil } = booking;
+  // The tier has the same instant, with the UTC offset of the place.
+  const freeCancelTier = booking.terms.cancellationPolicy?.find(
+    tier => Date.parse(tier.startsAt) === Date.parse(freeCancelUntil),
+  );
   const change = booking.changes.at(-1);
 
   if (booking.status !== 'confirmed') {
@@ -55,7 +59,7 @@ export default function ChangeNotices({ booking }) {
       {Date.parse(freeCancelUntil) > getNow() && (
         <Notice tone="success" icon="calendar-check-outline">
           Free cancellation until{' '}
-          {formatDeadline?.(freeCancelUntil, booking.details) ??
+          {formatDeadline?.(freeCancelTier?.startsAt ?? freeCancelUntil, booking.details) ??
             `${formatIndiaTime(freeCancelUntil)} IST`}
         </Notice>
       )}

@@ -94,7 +94,11 @@ function Seat({ seat, columnEdges, sellPaise, isSelected, onToggle }) {
           style={styles.price}
         >
           {/* Whole rupees fit a seat; the footer has the exact total. */}
-          {isSelected ? seat.number : seat.isAvailable ? `₹${Math.ceil(sellPaise / 100)}` : 'Sold'}
+          {isSelected
+            ? seat.number
+            : seat.isAvailable
+              ? formatPaise(Math.ceil(sellPaise / 100) * 100)
+              : 'Sold'}
         </Text>
         {seat.isAvailable && seat.isWomenOnly && (
           <Icon name="gender-female" size={14} color={isSelected ? 'accent' : 'womenOnly'} />

@@ -6,6 +6,7 @@ import Column from '../../components/Column';
 import CustomerViewButton from '../../components/CustomerViewButton';
 import EmptyState from '../../components/EmptyState';
 import FilterChips from '../../components/FilterChips';
+import Notice from '../../components/Notice';
 import Screen, { useScreenContentStyle } from '../../components/Screen';
 import SearchStatus, { SearchPlaceholder } from '../../components/SearchStatus';
 import useRefreshControl from '../../hooks/useRefreshControl';
@@ -15,6 +16,8 @@ import { formatNights, formatStay } from './labels';
 import MapPanel from './MapPanel';
 import { FILTER_CATEGORIES, FILTER_SHORTCUTS, listHotelOffers, SORT_OPTIONS } from './results';
 
+// The server prices at most this many hotels in one search.
+const MAX_HOTEL_COUNT = 200;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 80 };
 
 function HotelResults({ navigation, criteria, selectFor }) {
@@ -127,6 +130,13 @@ function HotelResults({ navigation, criteria, selectFor }) {
               )}
             />
           </Column>
+        }
+        ListFooterComponent={
+          offers.length >= MAX_HOTEL_COUNT && (
+            <Notice tone="accent">
+              To see other stays, filter by stars or type, or move the map and search that area.
+            </Notice>
+          )
         }
         ListEmptyComponent={
           <SearchPlaceholder

@@ -11,8 +11,8 @@ const PRICE_BANDS = [
   { label: 'Over ₹25,000', maxPaise: Infinity },
 ];
 // About this many pins fit across and down the map without covering one another.
-const PIN_COLUMN_COUNT = 4;
-const PIN_ROW_COUNT = 5;
+const PIN_COLUMN_COUNT = 4.5;
+const PIN_ROW_COUNT = 7;
 
 const toOptions = labels => Object.entries(labels).map(([value, label]) => ({ value, label }));
 
