@@ -27,8 +27,9 @@ export function formatTitledName(traveller) {
   return `${traveller.title} ${formatName(traveller)}`;
 }
 
-/** `Meera Nair +1` */
-export function formatParty(travellers) {
+/** `Meera Nair +1`, without those who were cancelled. */
+export function formatParty(allTravellers) {
+  const travellers = allTravellers.filter(traveller => !traveller.isCancelled);
   const otherCount = travellers.length - 1;
   return formatName(travellers[0]) + (otherCount > 0 ? ` +${otherCount}` : '');
 }

@@ -91,7 +91,9 @@ def _raise_field_errors(path: str, errors: dict[str, str]) -> None:
 def _build_travellers(item: HoldItem, quote: Quote) -> list[Traveller]:
     slots = quote.supplier_quote.traveller_slots
     return [
-        Traveller(index=index, type=slot.type, label=slot.label, **dict(traveller))
+        Traveller(
+            index=index, type=slot.type, label=slot.label, part_index=slot.part_index, **dict(traveller)
+        )
         for index, (traveller, slot) in enumerate(zip(item.travellers, slots, strict=True))
     ]
 

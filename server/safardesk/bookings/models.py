@@ -181,6 +181,8 @@ class Traveller(Entity):
     type: Mapped[TravellerType]
     # The traveller's room or seat.
     label: Mapped[str | None]
+    # Set where the traveller is in one part only, such as a room.
+    part_index: Mapped[int | None]
     title: Mapped[str]
     first_name: Mapped[str]
     last_name: Mapped[str]

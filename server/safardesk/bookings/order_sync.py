@@ -72,6 +72,7 @@ def apply_order(locked: LockedGroup, booking: Booking, order: SupplierOrder) -> 
             refund_change(locked, booking, change, Actor.SUPPLIER)
 
     if order.version > booking.supplier_version:
+        _report_applied_rejections(booking, reports)
         _copy_order_update(locked, booking, order)
 
 
@@ -93,6 +94,16 @@ def _apply_unrequested_cancellation(locked: LockedGroup, booking: Booking, order
     else:
         description = f"{booking.supplier_id} cancelled {booking.reference} without stating a refund."
         open_case(CaseKind.ORDER_MISMATCH, booking.id, booking.agency_id, description)
+
+
+def _report_applied_rejections(booking: Booking, reports: dict[str, SupplierChange]) -> None:
+    for change in booking.changes:
+        report = reports.get(str(change.id))
+        if change.state is ChangeState.REJECTED and report and report.state == "completed":
+            description = (
+                f"{booking.supplier_id} applied a {change.kind} of {booking.reference} that we had rejected."
+            )
+            open_case(CaseKind.ORDER_MISMATCH, booking.id, booking.agency_id, description)
 
 
 def _copy_order_update(locked: LockedGroup, booking: Booking, order: SupplierOrder) -> None:

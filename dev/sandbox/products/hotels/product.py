@@ -73,9 +73,10 @@ class SandboxHotels(SandboxProduct):
             TravellerSlot(
                 type=TravellerType.ADULT if age is None else TravellerType.CHILD,
                 age=age,
-                label=f"Room {number}",
+                label=f"Room {room_index + 1}",
+                part_index=room_index,
             )
-            for number, room in enumerate(rate.rooms, 1)
+            for room_index, room in enumerate(rate.rooms)
             for age in [None] * room.adult_count + room.child_ages
         ]
         weights = {(None, room_index): 1 for room_index in range(len(rate.rooms))}

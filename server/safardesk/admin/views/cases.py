@@ -1,3 +1,4 @@
+from collections.abc import Callable
 from uuid import UUID
 
 from markupsafe import Markup
@@ -12,6 +13,7 @@ from safardesk.admin.cells import (
 from safardesk.admin.forms import ReasonForm, create_text_field
 from safardesk.admin.records import Action, RecordView
 from safardesk.bookings.changes.models import BookingChange
+from safardesk.bookings.changes.resolution import resolve_as_applied, resolve_as_refunded, resolve_as_rejected
 from safardesk.bookings.models import Booking, BookingStatus
 from safardesk.bookings.resolution import resolve_as_confirmed, resolve_as_failed
 from safardesk.extensions import db
@@ -21,6 +23,7 @@ from safardesk.wallet.settlement import find_top_up, settle_from_gateway
 
 PAYMENT_KINDS = {CaseKind.WEBHOOK_MISSING, CaseKind.PAYMENT_MISMATCH}
 PENDING_BOOKING_KINDS = {CaseKind.CONFIRM_UNRESOLVED, CaseKind.COMPENSATION_FAILED}
+PENDING_CHANGE_KINDS = {CaseKind.CHANGE_UNRESOLVED, CaseKind.REFUND_OVERDUE}
 
 
 class PnrForm(ReasonForm):
@@ -73,6 +76,23 @@ def refund_booking(case: ReconciliationCase, form: ReasonForm) -> None:
     record_resolution(case, form)
 
 
+def create_change_action(
+    name: str, label: str, kind: CaseKind, resolve_change: Callable[[UUID], None], description: str
+) -> Action:
+    def run_action(case: ReconciliationCase, form: ReasonForm) -> None:
+        # First, so that the case keeps the admin user's reason as its resolution.
+        record_resolution(case, form)
+        resolve_change(UUID(case.subject_reference))
+
+    return Action(
+        name,
+        label,
+        run_action,
+        is_available=lambda case: is_open(case) and case.kind is kind,
+        description=description,
+    )
+
+
 class CaseView(RecordView[ReconciliationCase]):
     title = "Reconciliation cases"
     slug = "cases"
@@ -114,12 +134,35 @@ class CaseView(RecordView[ReconciliationCase]):
             description="Use this only when the supplier says that no ticket exists.",
             is_destructive=True,
         ),
+        create_change_action(
+            "apply_change",
+            "Mark the change as applied",
+            CaseKind.CHANGE_UNRESOLVED,
+            resolve_as_applied,
+            "Use this when the supplier says that it made the change.",
+        ),
+        create_change_action(
+            "reject_change",
+            "Reject the change",
+            CaseKind.CHANGE_UNRESOLVED,
+            resolve_as_rejected,
+            "Refunds its debit. Use this only when the supplier says that the booking is unchanged.",
+        ),
+        create_change_action(
+            "credit_refund",
+            "Credit the refund",
+            CaseKind.REFUND_OVERDUE,
+            resolve_as_refunded,
+            "Credits the agency now. A later report from the supplier credits nothing more.",
+        ),
         Action(
             "close",
             "Close with a note",
             record_resolution,
             # Closing alone would leave the agency's money on a booking with no outcome.
-            is_available=lambda case: is_open(case) and not has_pending_booking(case),
+            is_available=lambda case: (
+                is_open(case) and not has_pending_booking(case) and case.kind not in PENDING_CHANGE_KINDS
+            ),
             description="Moves no money. If some must move, post a correction on the agency's page.",
         ),
     ]

@@ -48,7 +48,9 @@ def _remove_selection(booking: Booking, request: SupplierChangeQuoteRequest) -> 
         {*booking.cancelled_part_indexes, *selection.part_indexes} - remaining_part_indexes
     )
     for traveller in booking.travellers:
-        traveller.is_cancelled = not has_line(selection.remaining_lines, traveller.index)
+        traveller.is_cancelled = not has_line(
+            selection.remaining_lines, traveller.index, traveller.part_index
+        )
 
 
 def _replace_lines(booking: Booking, request: SupplierChangeQuoteRequest, quote: SupplierChangeQuote) -> None:

@@ -65,6 +65,9 @@ class TravellerSlot(Schema):
 
     type: TravellerType
     label: str | None = Field(None, description="The traveller's room or seat")
+    part_index: int | None = Field(
+        None, description="Set where the traveller is in one part only, such as a room"
+    )
     age: int | None = Field(None, description="The age that was priced, on the first travel date")
     gender: Gender | None = Field(None, description="Set where only one gender may take the slot")
 

@@ -11,7 +11,8 @@ from tests.support.changes import (
     submit_change,
 )
 from tests.support.factories import get_balance_paise
-from tests.support.flights import ADULT, INBOUND, OUTBOUND
+from tests.support.flights import ADULT, INBOUND, OUTBOUND, quote_offers
+from tests.support.hotels import find_refundable_offer, list_hotel_offers, store_city_hotels
 
 INFANT = {"title": "Mstr", "firstName": "Ved", "lastName": "Iyer", "gender": "male", "dob": "2026-09-01"}
 
@@ -78,6 +79,17 @@ def test_cancelled_direction_leaves_the_title_and_travel_date(client):
 
     assert (booking["title"], booking["travelDate"]) == ("Goa to Delhi", "2027-03-20")
     assert booking["cancelledPartIndexes"] == [0]
+
+
+def test_cancelled_room_cancels_its_guests(client):
+    store_city_hotels("goa")
+    hotel_id = list_hotel_offers(client)[0]["details"]["hotelId"]
+    offer = find_refundable_offer(client, hotel_id, rooms=[{"adultCount": 1}, {"adultCount": 1}])
+    booking = book_quote(client, quote_offers(client, offer), (ADULT, SECOND_ADULT))
+
+    booking = change_booking(client, booking, partIndexes=[0])
+
+    assert [traveller["isCancelled"] for traveller in booking["travellers"]] == [True, False]
 
 
 def test_infant_cannot_remain_without_an_adult(client):
