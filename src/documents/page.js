@@ -10,14 +10,14 @@ const STYLES = new Html(`
   body { margin: 0; color: ${colors.text}; font: 12px/1.45 -apple-system, Roboto, 'Noto Sans', Arial, sans-serif; overflow-wrap: anywhere; }
   h1, h2, p, ul { margin: 0; }
   h1 { font-size: 20px; line-height: 1.2; }
-  h2 { margin: 18px 0 6px; color: ${colors.accentText}; font-size: 11px; letter-spacing: 1px; text-transform: uppercase; break-after: avoid; }
+  h2 { margin: 14px 0 6px; color: ${colors.accentText}; font-size: 11px; letter-spacing: 1px; text-transform: uppercase; break-after: avoid; }
   ul { padding-left: 16px; color: ${colors.textMuted}; }
   header { padding-bottom: 14px; border-bottom: 3px solid ${colors.accent}; }
-  footer { margin-top: 20px; padding-top: 10px; border-top: 1px solid ${colors.border}; break-inside: avoid; }
+  footer { margin-top: 14px; padding-top: 10px; border-top: 1px solid ${colors.border}; break-inside: avoid; break-before: avoid; }
   table { width: 100%; border-collapse: collapse; }
   tr, .box, section { break-inside: avoid; }
   th { background: ${colors.background}; color: ${colors.textMuted}; font-size: 10px; letter-spacing: 0.5px; text-align: left; text-transform: uppercase; }
-  th, td { padding: 5px 10px; border-bottom: 1px solid ${colors.border}; vertical-align: top; }
+  th, td { padding: 4px 10px; border-bottom: 1px solid ${colors.border}; vertical-align: top; }
   .logo { max-width: 170px; max-height: 68px; }
   .row { display: flex; align-items: center; }
   .row > * + * { margin-left: 16px; }
