@@ -47,13 +47,17 @@ from safardesk.invoices import routes as invoice_routes
 from safardesk.messages.service import MESSAGE_JOB
 from safardesk.pricing import routes as pricing_routes
 from safardesk.products import catalog_commands
+from safardesk.products.activities.definition import ActivityDefinition
 from safardesk.products.buses import routes as bus_routes
 from safardesk.products.buses.definition import BusDefinition
 from safardesk.products.buses.tracking import handle_bus_position, register_tracking_handlers
+from safardesk.products.cabs.definition import CabDefinition
 from safardesk.products.flights import routes as flight_routes
 from safardesk.products.flights.definition import FlightDefinition
 from safardesk.products.hotels import routes as hotel_routes
 from safardesk.products.hotels.definition import HotelDefinition
+from safardesk.products.insurance.definition import InsuranceDefinition
+from safardesk.products.transfers.definition import TransferDefinition
 from safardesk.reports import accounting_routes, alerts, home, invariants
 from safardesk.search import routes as search_routes
 from safardesk.search.products import ProductDefinition
@@ -68,6 +72,10 @@ PRODUCTS: list[ProductDefinition[Any, Any]] = [
     FlightDefinition(),
     HotelDefinition(),
     BusDefinition(),
+    CabDefinition(),
+    TransferDefinition(),
+    ActivityDefinition(),
+    InsuranceDefinition(),
 ]
 
 # What the platform sells from its own tables.

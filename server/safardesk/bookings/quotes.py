@@ -52,7 +52,8 @@ class Quote(Schema):
         return get_product_definition(self.product).summarize_trip(self.parse_details())
 
     def count_markup_travellers(self) -> int:
-        return sum(slot.type is not TravellerType.INFANT for slot in self.supplier_quote.traveller_slots)
+        definition = get_product_definition(self.product)
+        return definition.count_quoted_travellers(self.parse_details(), self.supplier_quote.traveller_slots)
 
     def calculate_markup_paise(self, rule: MarkupRule | None) -> int:
         return calculate_markup_paise(rule, self.supplier_quote.net_paise, self.count_markup_travellers())

@@ -14,7 +14,7 @@ from safardesk.core.errors import InvalidFieldsError
 from safardesk.core.model import JsonObject
 from safardesk.core.product import Product
 from safardesk.core.schema import Schema
-from safardesk.integrations.supplier.offers import AddOn, PenaltyTier
+from safardesk.integrations.supplier.offers import AddOn, PenaltyTier, TravellerSlot, TravellerType
 from safardesk.integrations.supplier.orders import OrderTraveller
 from safardesk.search.schemas import Offer
 
@@ -55,6 +55,10 @@ class ProductDefinition(ABC, Generic[CriteriaT, DetailsT]):
     @abstractmethod
     def count_travellers(self, criteria: CriteriaT) -> int:
         """Count the adults and children that an offer's price covers, for a `per_pax` markup."""
+
+    def count_quoted_travellers(self, details: DetailsT, slots: list[TravellerSlot]) -> int:
+        """The same count for a quote. A product that names only a lead traveller overrides it."""
+        return sum(slot.type is not TravellerType.INFANT for slot in slots)
 
     @abstractmethod
     def summarize_trip(self, details: DetailsT) -> TripSummary: ...

@@ -4,8 +4,6 @@ from uuid import UUID
 
 from sqlalchemy import delete
 
-from safardesk.core.clock import get_india_date
-from safardesk.core.errors import InvalidFieldsError
 from safardesk.core.model import JsonObject
 from safardesk.core.product import Product
 from safardesk.extensions import db
@@ -13,6 +11,7 @@ from safardesk.integrations.supplier.offers import AddOn
 from safardesk.integrations.supplier.orders import OrderTraveller
 from safardesk.products.buses.models import BusTrip
 from safardesk.products.buses.schemas import BusCriteria, BusDetails, BusOptions
+from safardesk.products.travel_dates import require_bookable_date
 from safardesk.search.products import ProductDefinition, TripSummary
 
 BOOKING_HORIZON = timedelta(days=120)
@@ -43,9 +42,7 @@ class BusDefinition(ProductDefinition[BusCriteria, BusDetails]):
         )
 
     def build_supplier_criteria(self, criteria: BusCriteria, supplier_id: str) -> JsonObject:
-        if not get_india_date() <= criteria.date <= get_india_date() + BOOKING_HORIZON:
-            code = "date_in_past" if criteria.date < get_india_date() else "date_too_far"
-            raise InvalidFieldsError({"criteria.date": code})
+        require_bookable_date(criteria.date, "date", BOOKING_HORIZON)
         return criteria.to_json_object()
 
     def validate_hold(

@@ -1,4 +1,4 @@
-from datetime import datetime, time, timedelta
+from datetime import datetime, time
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -6,8 +6,6 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import delete, select
 
 from safardesk.bookings.models import Booking
-from safardesk.core.clock import get_india_date
-from safardesk.core.errors import InvalidFieldsError
 from safardesk.core.model import JsonObject
 from safardesk.core.product import Product
 from safardesk.extensions import db
@@ -22,12 +20,12 @@ from safardesk.products.hotels.schemas import (
     HotelRate,
     HotelRateCriteria,
 )
+from safardesk.products.travel_dates import require_bookable_date
 from safardesk.search.products import ProductDefinition, TripSummary
 from safardesk.search.schemas import Offer
 
 MAX_HOTEL_COUNT = 200
 BATCH_SIZE = 50
-BOOKING_HORIZON = timedelta(days=366)
 
 
 class HotelDefinition(ProductDefinition[HotelCriteria, HotelDetails]):
@@ -56,9 +54,7 @@ class HotelDefinition(ProductDefinition[HotelCriteria, HotelDetails]):
         return ZoneInfo(details.hotel.time_zone)
 
     def list_supplier_criteria(self, criteria: HotelCriteria, supplier_id: str) -> list[JsonObject]:
-        if not get_india_date() <= criteria.check_in <= get_india_date() + BOOKING_HORIZON:
-            code = "date_in_past" if criteria.check_in < get_india_date() else "date_too_far"
-            raise InvalidFieldsError({"criteria.checkIn": code})
+        require_bookable_date(criteria.check_in, "checkIn")
         hotel_ids = list_hotel_ids(criteria, MAX_HOTEL_COUNT)
         return [
             HotelRateCriteria(

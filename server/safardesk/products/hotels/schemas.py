@@ -11,6 +11,7 @@ from pydantic_core import PydanticCustomError
 
 from safardesk.core.fields import CountryCode, ShortText
 from safardesk.core.schema import Schema
+from safardesk.products.travel_dates import LocalTime
 
 MAX_ROOM_COUNT = 6
 MAX_NIGHT_COUNT = 30
@@ -78,8 +79,8 @@ class HotelContent(Schema):
     latitude: Latitude
     longitude: Longitude
     time_zone: TimeZoneName
-    check_in_time: str = Field("14:00", pattern=r"^([01]\d|2[0-3]):[0-5]\d$")
-    check_out_time: str = Field("11:00", pattern=r"^([01]\d|2[0-3]):[0-5]\d$")
+    check_in_time: LocalTime = "14:00"
+    check_out_time: LocalTime = "11:00"
     amenities: list[str] = []
     photo_urls: list[Annotated[str, Field(pattern=r"^https://")]] = []
 
