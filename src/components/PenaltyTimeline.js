@@ -1,18 +1,10 @@
-import { getNow } from '../utils/clock';
+import { listPenaltyPeriods } from '../utils/cancellation';
 import { formatIndiaTime } from '../utils/dates';
 import Price from './Price';
 import Text from './Text';
 import Timeline from './Timeline';
 
 const formatIndiaInstant = instant => `${formatIndiaTime(instant)} IST`;
-
-/** The periods of a penalty policy that have not ended, as `{startsAt, endsAt, penaltyPaise}`. */
-export function listPenaltyPeriods(policy) {
-  return [{ startsAt: null, penaltyPaise: 0 }, ...policy]
-    .map((tier, index) => ({ ...tier, endsAt: policy[index]?.startsAt ?? null }))
-    .filter(period => period.endsAt === null || Date.parse(period.endsAt) > getNow())
-    .filter((period, index, periods) => period.penaltyPaise !== periods[index + 1]?.penaltyPaise);
-}
 
 function describePeriod({ endsAt }, index, formatInstant) {
   if (endsAt) {

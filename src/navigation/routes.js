@@ -1,4 +1,7 @@
 // Each route maps to a function that returns its screen, so Metro loads a screen on first use.
+import ActivityOptionsScreen from '../screens/Activities/ActivityOptionsScreen';
+import ActivityResultsScreen from '../screens/Activities/ActivityResultsScreen';
+import ActivitySearchScreen from '../screens/Activities/ActivitySearchScreen';
 import AboutScreen from '../screens/Agency/AboutScreen';
 import AgencyScreen from '../screens/Agency/AgencyScreen';
 import BrandingScreen from '../screens/Agency/BrandingScreen';
@@ -34,12 +37,17 @@ import HomeScreen from '../screens/Home/HomeScreen';
 import HotelResultsScreen from '../screens/Hotels/HotelResultsScreen';
 import HotelSearchScreen from '../screens/Hotels/HotelSearchScreen';
 import RoomSelectScreen from '../screens/Hotels/RoomSelectScreen';
+import InsuranceResultsScreen from '../screens/Insurance/InsuranceResultsScreen';
+import InsuranceSearchScreen from '../screens/Insurance/InsuranceSearchScreen';
 import InvoicesScreen from '../screens/Invoices/InvoicesScreen';
 import NewInvoiceScreen from '../screens/Invoices/NewInvoiceScreen';
 import KycScreen from '../screens/Kyc/KycScreen';
 import GroupOutcomeScreen from '../screens/Payment/GroupOutcomeScreen';
 import PaymentScreen from '../screens/Payment/PaymentScreen';
 import ReviewScreen from '../screens/Review/ReviewScreen';
+import CabSearchScreen from '../screens/Rides/CabSearchScreen';
+import { CabResultsScreen, TransferResultsScreen } from '../screens/Rides/RideResults';
+import TransferSearchScreen from '../screens/Rides/TransferSearchScreen';
 import DepositClaimScreen from '../screens/Wallet/DepositClaimScreen';
 import DepositClaimsScreen from '../screens/Wallet/DepositClaimsScreen';
 import ExportScreen from '../screens/Wallet/ExportScreen';
@@ -104,4 +112,13 @@ export const SIGNED_IN_ROUTES = {
   BusSeats: () => BusSeatsScreen,
   BusStops: () => BusStopsScreen,
   BusTracking: () => BusTrackingScreen,
+  CabSearch: () => CabSearchScreen,
+  CabResults: () => CabResultsScreen,
+  TransferSearch: () => TransferSearchScreen,
+  TransferResults: () => TransferResultsScreen,
+  ActivitySearch: () => ActivitySearchScreen,
+  ActivityResults: () => ActivityResultsScreen,
+  ActivityOptions: () => ActivityOptionsScreen,
+  InsuranceSearch: () => InsuranceSearchScreen,
+  InsuranceResults: () => InsuranceResultsScreen,
 };

@@ -1,6 +1,9 @@
+import activity from './activity';
 import bus from './bus';
 import flight from './flight';
 import hotel from './hotel';
+import insurance from './insurance';
+import { cab, transfer } from './rides';
 
 /**
  * What a product gives the shared screens: Home, Review, Payment, Booking Detail and the documents.
@@ -58,6 +61,10 @@ const DEFINITIONS = {
   flight: () => flight,
   hotel: () => hotel,
   bus: () => bus,
+  cab: () => cab,
+  transfer: () => transfer,
+  activity: () => activity,
+  insurance: () => insurance,
 };
 
 /** The route that each Home tile opens, by product or `forexSim`. */
@@ -65,6 +72,10 @@ export const ENTRY_ROUTES = {
   flight: 'FlightSearch',
   hotel: 'HotelSearch',
   bus: 'BusSearch',
+  cab: 'CabSearch',
+  transfer: 'TransferSearch',
+  activity: 'ActivitySearch',
+  insurance: 'InsuranceSearch',
 };
 
 /** @returns {ProductDefinition} */

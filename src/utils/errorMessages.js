@@ -47,6 +47,7 @@ export const FIELD_MESSAGES = {
   book_as_adult:
     'This traveller is 12 or older on the last travel date. Search again with an adult.',
   age_differs_from_search: 'This does not match the age that you searched with.',
+  nominee_is_insured: 'The nominee must be someone other than the insured traveller.',
   female_only: 'This seat is for women only.',
   male_only: 'This seat is for men only.',
 };

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { Linking } from 'react-native';
 
 import { useBusOperator } from '../../api/buses';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
-import { showErrorToast } from '../../utils/toast';
+import useCallPhone from '../../hooks/useCallPhone';
 
 export default function BusBookingSection({ booking }) {
   const navigation = useNavigation();
+  const callPhone = useCallPhone();
   const { operatorId, operatorName, vehicleNo } = booking.details;
   const phone = useBusOperator(operatorId).data?.phone;
 
@@ -25,9 +25,7 @@ export default function BusBookingSection({ booking }) {
             icon="phone-outline"
             title={`Call ${operatorName}`}
             subtitle={phone}
-            onPress={() =>
-              Linking.openURL(`tel:${phone.replace(/[^+\d]/g, '')}`).catch(showErrorToast)
-            }
+            onPress={() => callPhone(phone)}
           />
         )}
       </ListCard>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useBusCities } from '../../api/buses';
 import ActionBar from '../../components/ActionBar';
 import ChipGroup from '../../components/ChipGroup';
-import DateSheet from '../../components/DateSheet';
+import DateField from '../../components/DateField';
 import Divider from '../../components/Divider';
 import FormCard from '../../components/FormCard';
 import IconButton from '../../components/IconButton';
@@ -11,8 +11,8 @@ import RemoteSearchSheet from '../../components/RemoteSearchSheet';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
-import { useLastSearchStore } from '../../store/lastSearches';
-import { addToDate, formatDate, formatRelativeDate, getToday } from '../../utils/dates';
+import useSearchCriteria from '../../hooks/useSearchCriteria';
+import { addToDate, formatRelativeDate, getToday } from '../../utils/dates';
 
 const BOOKING_HORIZON_DAYS = 120;
 
@@ -23,15 +23,6 @@ const describeCity = ({ id, name, stateName }) => ({
   subtitle: stateName,
 });
 
-function createInitialCriteria() {
-  const criteria = {
-    origin: null,
-    destination: null,
-    ...useLastSearchStore.getState().criteriaByProduct.bus,
-  };
-  return criteria.date >= getToday() ? criteria : { ...criteria, date: addToDate(getToday(), 1) };
-}
-
 function getErrors({ origin, destination }) {
   return {
     origin: !origin && 'Choose a city.',
@@ -41,24 +32,17 @@ function getErrors({ origin, destination }) {
   };
 }
 
-export default function BusSearchScreen({ navigation }) {
-  const saveCriteria = useLastSearchStore(state => state.saveCriteria);
-  const [criteria, setCriteria] = useState(createInitialCriteria);
+export default function BusSearchScreen() {
+  const { criteria, update, errors, submit } = useSearchCriteria('bus', {
+    defaults: { origin: null, destination: null },
+    defaultDates: { date: addToDate(getToday(), 1) },
+    getErrors,
+    getResultsRoute: () => 'BusResults',
+  });
   const [openSheet, setOpenSheet] = useState(null);
-  const [isSubmitted, setIsSubmitted] = useState(false);
   const { origin, destination, date } = criteria;
-  const errors = getErrors(criteria);
-  const update = changes => setCriteria({ ...criteria, ...changes });
   const closeSheet = () => setOpenSheet(null);
   const nearDates = [0, 1, 2].map(dayCount => addToDate(getToday(), dayCount));
-
-  function search() {
-    setIsSubmitted(true);
-    if (!errors.origin && !errors.destination) {
-      saveCriteria('bus', criteria);
-      navigation.navigate('BusResults', { criteria });
-    }
-  }
 
   const renderCityField = (field, label, align) => (
     <SearchField
@@ -66,7 +50,7 @@ export default function BusSearchScreen({ navigation }) {
       value={criteria[field]?.name}
       placeholder="Choose city"
       caption={criteria[field]?.stateName}
-      error={isSubmitted && errors[field]}
+      error={errors[field]}
       align={align}
       isFlexible
       onPress={() => setOpenSheet(field)}
@@ -76,7 +60,7 @@ export default function BusSearchScreen({ navigation }) {
   return (
     <Screen
       title="Buses"
-      footer={<ActionBar title="Search buses" icon="magnify" onPress={search} />}
+      footer={<ActionBar title="Search buses" icon="magnify" onPress={submit} />}
     >
       <FormCard title="Route" icon="map-marker-path">
         <Row>
@@ -90,11 +74,12 @@ export default function BusSearchScreen({ navigation }) {
           {renderCityField('destination', 'To', 'right')}
         </Row>
         <Divider />
-        <SearchField
+        <DateField
           label="Date"
-          value={formatDate(date)}
+          date={date}
+          maxDate={addToDate(getToday(), BOOKING_HORIZON_DAYS)}
           hasChevron
-          onPress={() => setOpenSheet('date')}
+          onChange={value => update({ date: value })}
         />
         <ChipGroup
           label="Near dates"
@@ -104,7 +89,7 @@ export default function BusSearchScreen({ navigation }) {
         />
       </FormCard>
 
-      {(openSheet === 'origin' || openSheet === 'destination') && (
+      {openSheet && (
         <RemoteSearchSheet
           title={openSheet === 'origin' ? 'Leaving from' : 'Going to'}
           subtitle={
@@ -115,15 +100,6 @@ export default function BusSearchScreen({ navigation }) {
           params={{ originId: openSheet === 'destination' ? origin?.id : undefined }}
           describeItem={describeCity}
           onSelect={city => update({ [openSheet]: city })}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'date' && (
-        <DateSheet
-          title="Travel date"
-          value={date}
-          maxDate={addToDate(getToday(), BOOKING_HORIZON_DAYS)}
-          onChange={value => update({ date: value })}
           onClose={closeSheet}
         />
       )}

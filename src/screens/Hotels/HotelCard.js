@@ -10,7 +10,8 @@ import Touchable from '../../components/Touchable';
 import spacing from '../../constants/spacing';
 import { joinParts } from '../../utils/text';
 import HotelPicture from './HotelPicture';
-import { describeCancellation, HOTEL_TYPE_LABELS, MEAL_PLAN_LABELS } from './labels';
+import { describeCancellation } from '../../utils/cancellation';
+import { HOTEL_TYPE_LABELS, MEAL_PLAN_LABELS } from './labels';
 import StarRating from './StarRating';
 
 function HotelCard({ offer, isSelected, onPress }) {

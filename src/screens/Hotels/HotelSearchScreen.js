@@ -3,15 +3,15 @@ import { useState } from 'react';
 import ActionBar from '../../components/ActionBar';
 import CountrySheet from '../../components/CountrySheet';
 import DateSheet from '../../components/DateSheet';
-import DestinationSheet from '../../components/DestinationSheet';
 import Divider from '../../components/Divider';
 import FormCard from '../../components/FormCard';
 import Notice from '../../components/Notice';
 import Pill from '../../components/Pill';
+import PlaceField from '../../components/PlaceField';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
-import { useLastSearchStore } from '../../store/lastSearches';
+import useSearchCriteria from '../../hooks/useSearchCriteria';
 import { getCountryName } from '../../utils/countries';
 import { addToDate, formatDate, getDateDifference, getToday } from '../../utils/dates';
 import { formatNights, formatOccupancy } from './labels';
@@ -19,21 +19,18 @@ import RoomsSheet, { DEFAULT_ROOM } from './RoomsSheet';
 
 const MAX_NIGHT_COUNT = 30;
 
-function createInitialCriteria() {
-  const lastCriteria = useLastSearchStore.getState().criteriaByProduct.hotel;
-  const criteria = { destination: null, rooms: [DEFAULT_ROOM], nationality: 'IN', ...lastCriteria };
-  return criteria.checkIn >= getToday()
-    ? criteria
-    : { ...criteria, checkIn: addToDate(getToday(), 1), checkOut: addToDate(getToday(), 2) };
-}
-
-export default function HotelSearchScreen({ navigation }) {
-  const saveCriteria = useLastSearchStore(state => state.saveCriteria);
-  const [criteria, setCriteria] = useState(createInitialCriteria);
+export default function HotelSearchScreen() {
+  const { criteria, update, errors, submit } = useSearchCriteria('hotel', {
+    defaults: { destination: null, rooms: [DEFAULT_ROOM], nationality: 'IN' },
+    defaultDates: { checkIn: addToDate(getToday(), 1), checkOut: addToDate(getToday(), 2) },
+    getErrors: ({ destination }) => ({
+      destination: !destination && 'Choose where the guests will stay.',
+    }),
+    getResultsRoute: ({ destination }) =>
+      destination.kind === 'hotel' ? 'RoomSelect' : 'HotelResults',
+  });
   const [openSheet, setOpenSheet] = useState(null);
-  const [isSubmitted, setIsSubmitted] = useState(false);
   const { destination, checkIn, checkOut, rooms, nationality } = criteria;
-  const update = changes => setCriteria({ ...criteria, ...changes });
   const closeSheet = () => setOpenSheet(null);
 
   function changeCheckIn(date) {
@@ -41,30 +38,18 @@ export default function HotelSearchScreen({ navigation }) {
     setOpenSheet('checkOut');
   }
 
-  function search() {
-    setIsSubmitted(true);
-    if (destination) {
-      saveCriteria('hotel', criteria);
-      navigation.navigate(destination.kind === 'hotel' ? 'RoomSelect' : 'HotelResults', {
-        criteria,
-      });
-    }
-  }
-
   return (
     <Screen
       title="Hotels"
-      footer={<ActionBar title="Search hotels" icon="magnify" onPress={search} />}
+      footer={<ActionBar title="Search hotels" icon="magnify" onPress={submit} />}
     >
       <FormCard title="Stay" icon="bed-king-outline">
-        <SearchField
+        <PlaceField
           label="Where"
-          value={destination?.name}
-          placeholder="City, area or hotel"
-          caption={destination?.parentName}
-          error={isSubmitted && !destination && 'Choose where the guests will stay.'}
+          place={destination}
+          error={errors.destination}
           isLarge={destination?.kind !== 'hotel'}
-          onPress={() => setOpenSheet('destination')}
+          onChange={place => update({ destination: place })}
         />
         <Divider />
         <Row>
@@ -102,12 +87,6 @@ export default function HotelSearchScreen({ navigation }) {
         Prices include all taxes. Any fee that a hotel collects itself is shown before you book.
       </Notice>
 
-      {openSheet === 'destination' && (
-        <DestinationSheet
-          onSelect={selected => update({ destination: selected })}
-          onClose={closeSheet}
-        />
-      )}
       {openSheet === 'checkIn' && (
         <DateSheet title="Check-in" value={checkIn} onChange={changeCheckIn} onClose={closeSheet} />
       )}

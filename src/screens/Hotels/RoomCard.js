@@ -13,7 +13,8 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import colors from '../../constants/colors';
 import spacing from '../../constants/spacing';
-import { describeCancellation, formatDeadline, formatFees, MEAL_PLAN_LABELS } from './labels';
+import { describeCancellation } from '../../utils/cancellation';
+import { formatDeadline, formatFees, MEAL_PLAN_LABELS } from './labels';
 
 const FEW_ROOMS_COUNT = 3;
 

@@ -9,7 +9,8 @@ import SearchStatus, { SearchPlaceholder } from '../../components/SearchStatus';
 import useOfferSelection from '../../hooks/useOfferSelection';
 import { joinParts } from '../../utils/text';
 import HotelOverview from './HotelOverview';
-import { describeCancellation, formatNights, formatStay, MEAL_PLAN_LABELS } from './labels';
+import { describeCancellation } from '../../utils/cancellation';
+import { formatNights, formatStay, MEAL_PLAN_LABELS } from './labels';
 import { keepCheapestOffers } from './results';
 import RoomCard from './RoomCard';
 

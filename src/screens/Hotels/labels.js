@@ -1,4 +1,3 @@
-import { listPenaltyPeriods } from '../../components/PenaltyTimeline';
 import {
   formatDate,
   formatDateRange,
@@ -58,21 +57,4 @@ export function formatDeadline(instant) {
   return hotelTime === indiaTime
     ? `${indiaTime} IST`
     : `${hotelTime} hotel time (${indiaTime} IST)`;
-}
-
-/** The `{text, color, isFree}` of an offer's cancellation terms as of now. */
-export function describeCancellation({ cancellationPolicy, netPaise }) {
-  if (cancellationPolicy === null) {
-    return { text: 'Cancellation terms not stated', color: 'textMuted', isFree: false };
-  }
-  const [{ penaltyPaise, endsAt }] = listPenaltyPeriods(cancellationPolicy);
-  if (penaltyPaise === 0) {
-    const text = endsAt
-      ? `Free cancellation until ${formatDate(endsAt, 'D MMM')}`
-      : 'Free cancellation';
-    return { text, color: 'success', isFree: true };
-  }
-  return penaltyPaise >= netPaise
-    ? { text: 'Non-refundable', color: 'error', isFree: false }
-    : { text: 'Partly refundable', color: 'warning', isFree: false };
 }

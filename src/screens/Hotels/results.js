@@ -1,7 +1,8 @@
 // Filters, sorts and places on the map the offers of a hotel search.
 import applyFilters from '../../utils/filters';
 import { getDateDifference } from '../../utils/dates';
-import { describeCancellation, HOTEL_TYPE_LABELS, MEAL_PLAN_LABELS } from './labels';
+import { describeCancellation } from '../../utils/cancellation';
+import { HOTEL_TYPE_LABELS, MEAL_PLAN_LABELS } from './labels';
 
 const PRICE_BANDS = [
   { label: 'Under ₹2,000', maxPaise: 200_000 },

@@ -3,7 +3,7 @@ import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
 import FormCard from '../../../components/FormCard';
 import { MAX_LEG_COUNT } from '../criteria';
-import DateField from './DateField';
+import DateField from '../../../components/DateField';
 import RouteFields from './RouteFields';
 import TravellersField from './TravellersField';
 

@@ -1,7 +1,7 @@
 import Divider from '../../../components/Divider';
 import FormCard from '../../../components/FormCard';
 import Row from '../../../components/Row';
-import DateField from './DateField';
+import DateField from '../../../components/DateField';
 import RouteFields from './RouteFields';
 import TravellersField from './TravellersField';
 

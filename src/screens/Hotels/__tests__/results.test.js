@@ -1,4 +1,5 @@
-import { describeCancellation, formatDeadline } from '../labels';
+import { describeCancellation } from '../../../utils/cancellation';
+import { formatDeadline } from '../labels';
 import { listHotelOffers, listPinnedOffers } from '../results';
 
 const FREE_POLICY = [{ startsAt: '2099-03-08T14:00:00+05:30', penaltyPaise: 100 }];

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import DateSheet from '../../../components/DateSheet';
-import SearchField from '../../../components/SearchField';
-import { formatDate } from '../../../utils/dates';
+import DateSheet from './DateSheet';
+import SearchField from './SearchField';
+import { formatDate } from '../utils/dates';
 
-/** `previousDate` is that of the leg before, which this one cannot precede. */
-export default function DateField({ label, date, previousDate, onChange, ...fieldProps }) {
+/** A date criterion of a search form. It cannot precede `previousDate`, such as an outbound date. */
+export default function DateField({ label, date, previousDate, maxDate, onChange, ...fieldProps }) {
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -23,6 +23,7 @@ export default function DateField({ label, date, previousDate, onChange, ...fiel
           value={date}
           rangeStart={previousDate ?? undefined}
           minDate={previousDate ?? undefined}
+          maxDate={maxDate}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
         />

@@ -1,0 +1,9 @@
+import html from './html';
+
+/** A titled table of `[label, text]` pairs. Those without text are left out. */
+export default function renderFactSection(title, facts) {
+  return html`<section><h2>${title}</h2>
+    <table>
+      ${facts.filter(([, text]) => text).map(([label, text]) => html`<tr><td class="muted nowrap">${label}</td><td class="right"><b>${text}</b></td></tr>`)}
+    </table></section>`;
+}
