@@ -21,7 +21,7 @@ from safardesk.integrations.supplier.offers import SupplierQuote
 from safardesk.integrations.supplier.orders import OrderState, SupplierOrder
 from safardesk.integrations.supplier.protocol import get_suppliers
 from safardesk.reconciliation.models import CaseKind
-from safardesk.reconciliation.service import close_case, open_case
+from safardesk.reconciliation.service import close_case, open_first_case
 from safardesk.wallet.models import LedgerEntryType
 
 FAILURE_CODES: dict[str | None, FailureCode] = {
@@ -111,6 +111,6 @@ def close_failed_order(booking: Booking) -> datetime | None:
         return calculate_retry_time(booking.created_at)
     if order.state is OrderState.CONFIRMED:
         description = f"{booking.reference} failed, but {booking.supplier_id} confirmed {order.supplier_ref}."
-        open_case(CaseKind.TICKET_AFTER_REFUND, booking.id, booking.agency_id, description)
+        open_first_case(CaseKind.TICKET_AFTER_REFUND, booking.id, booking.agency_id, description)
         db.session.commit()
     return None

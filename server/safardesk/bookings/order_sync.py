@@ -30,13 +30,17 @@ from safardesk.reconciliation.service import open_case
 from safardesk.search.products import get_product_definition
 
 
-def request_order_sync(supplier_id: str, client_reference: str) -> None:
-    """Make the booking's job read its order again. An unknown reference is ignored. The caller commits."""
+def find_order_booking(supplier_id: str, client_reference: str) -> Booking | None:
     try:
         booking_id = UUID(client_reference)
     except ValueError:
-        return
-    if booking := db.session.scalar(select(Booking).filter_by(id=booking_id, supplier_id=supplier_id)):
+        return None
+    return db.session.scalar(select(Booking).filter_by(id=booking_id, supplier_id=supplier_id))
+
+
+def request_order_sync(supplier_id: str, client_reference: str) -> None:
+    """Make the booking's job read its order again. An unknown reference is ignored. The caller commits."""
+    if booking := find_order_booking(supplier_id, client_reference):
         schedule_job(booking)
 
 

@@ -1,11 +1,15 @@
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from safardesk.core.clock import get_now
 from safardesk.extensions import db
 from safardesk.reconciliation.models import CaseKind, ReconciliationCase
+
+# Each daily run covers this period, so that two runs in a row may fail and nothing is missed.
+RECONCILIATION_PERIOD = timedelta(days=3)
 
 
 def open_case(
@@ -16,6 +20,19 @@ def open_case(
         kind=kind, subject_reference=str(subject_reference), agency_id=agency_id, description=description
     )
     db.session.execute(statement.on_conflict_do_nothing())
+
+
+def open_first_case(
+    kind: CaseKind, subject_reference: UUID | str, agency_id: UUID | None, description: str
+) -> None:
+    """Open a case, unless this finding already had one, so that a daily check reopens none."""
+    is_known = exists().where(
+        ReconciliationCase.subject_reference == str(subject_reference),
+        ReconciliationCase.kind == kind,
+        ReconciliationCase.description == description,
+    )
+    if not db.session.scalar(select(is_known)):
+        open_case(kind, subject_reference, agency_id, description)
 
 
 def close_case(kind: CaseKind, subject_reference: UUID | str, resolution: str) -> None:

@@ -83,12 +83,17 @@ def create_top_up(user: User, identity: RequestIdentity, request: TopUpRequest) 
     return top_up
 
 
-def _apply_polled_order(top_up_id: UUID, order: GatewayOrder) -> None:
-    _, top_up = lock_top_up(top_up_id)
+def report_uncredited_payments(top_up: TopUp, order: GatewayOrder) -> None:
+    """Open a case for a capture whose webhook is overdue. The caller holds the lock, and commits."""
     for payment in order.captured_payments:
         if payment.completed_at + WEBHOOK_TIMEOUT <= get_now() and not is_payment_credited(payment.id):
             description = f"Payment {payment.id} was captured, but no valid webhook arrived"
             open_case(CaseKind.WEBHOOK_MISSING, top_up.id, top_up.agency_id, description)
+
+
+def _apply_polled_order(top_up_id: UUID, order: GatewayOrder) -> None:
+    _, top_up = lock_top_up(top_up_id)
+    report_uncredited_payments(top_up, order)
     if order.captured_payments:
         return
     if order.payments:
