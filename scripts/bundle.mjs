@@ -8,6 +8,10 @@ const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const PLATFORMS = ['android', 'ios'];
 const REACT_NATIVE_CLI = 'node_modules/react-native/cli.js';
 const CODEGEN_SCRIPT = 'node_modules/react-native/scripts/generate-codegen-artifacts.js';
+const [, TEST_PASSWORD] = readFileSync(path.join(ROOT_DIRECTORY, 'dev/agencies.py'), 'utf8').match(
+  /^TEST_PASSWORD = "(.+)"$/m,
+);
+const DEV_ONLY_TEXTS = [TEST_PASSWORD, 'owner@example.com', 'admin@example.com', '/dev/agencies'];
 const HERMESC_PATHS = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -62,6 +66,14 @@ function assertNoDevModules(bundlePath) {
   }
 }
 
+function assertNoTestLogins(bundlePath) {
+  const bundle = readFileSync(bundlePath, 'utf8');
+  const foundText = DEV_ONLY_TEXTS.find(text => bundle.includes(text));
+  if (foundText) {
+    throw new Error(`${bundlePath} contains "${foundText}", which belongs in dev/`);
+  }
+}
+
 function compileBytecode(bundlePath) {
   const bytecodePath = `${bundlePath}.hbc`;
   const hermesc = path.join(
@@ -98,6 +110,7 @@ for (const platform of PLATFORMS) {
   );
   const bundlePath = createBundle(platform, outputDirectory);
   assertNoDevModules(bundlePath);
+  assertNoTestLogins(bundlePath);
   const { size } = statSync(compileBytecode(bundlePath));
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of Hermes bytecode`);
 }

@@ -1,5 +1,6 @@
 """The application factory, and the lists that register each feature."""
 
+import logging
 from datetime import timedelta
 from pathlib import Path
 from typing import Any
@@ -10,6 +11,7 @@ from flask_compress import Compress
 from flask_mail import Mail
 from flask_migrate import Migrate
 from redis import BlockingConnectionPool, Redis
+from socketio import RedisManager
 from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -25,6 +27,7 @@ from safardesk.bookings.changes import routes as booking_change_routes
 from safardesk.bookings.changes.tasks import BOOKING_CHANGE_JOB
 from safardesk.bookings.hold import HoldListener
 from safardesk.bookings.payment import pay_after_top_up
+from safardesk.bookings.reconciliation import reconcile_orders
 from safardesk.bookings.tasks import BOOKING_JOB
 from safardesk.config import Settings
 from safardesk.core.celery_app import Schedules, create_celery
@@ -45,6 +48,8 @@ from safardesk.inventory.products import InventoryProduct
 from safardesk.inventory.supplier import InventorySupplier
 from safardesk.invoices import routes as invoice_routes
 from safardesk.messages.service import MESSAGE_JOB
+from safardesk.monitoring import routes as monitoring_routes
+from safardesk.monitoring.requests import register_request_monitoring
 from safardesk.pricing import routes as pricing_routes
 from safardesk.products import catalog_commands
 from safardesk.products.activities.definition import ActivityDefinition
@@ -62,11 +67,15 @@ from safardesk.reports import accounting_routes, alerts, home, invariants
 from safardesk.search import routes as search_routes
 from safardesk.search.products import ProductDefinition
 from safardesk.support import routes as support_routes
+from safardesk.uploads.service import delete_unattached_uploads
 from safardesk.wallet import routes as wallet_routes
+from safardesk.wallet.reconciliation import reconcile_payments
 from safardesk.wallet.top_ups import create_top_up_job
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_BODY_BYTES = 1024 * 1024
+MAX_SOCKET_MESSAGE_BYTES = 16 * 1024
+REDIS_TIMEOUTS = {"socket_connect_timeout": 1, "socket_timeout": 2}
 
 PRODUCTS: list[ProductDefinition[Any, Any]] = [
     FlightDefinition(),
@@ -106,6 +115,7 @@ BLUEPRINTS: list[Blueprint] = [
     inventory_commands.blueprint,
     home.blueprint,
     invariants.blueprint,
+    monitoring_routes.blueprint,
 ]
 
 SUPPLIER_EVENT_HANDLERS: dict[str, supplier_webhooks.SupplierEventHandler] = {
@@ -125,6 +135,9 @@ JOBS: list[Job] = [
 
 SCHEDULES: Schedules = {
     invariants.verify_ledger: crontab(hour=3, minute=0),
+    reconcile_orders: crontab(hour=2, minute=0),
+    reconcile_payments: crontab(hour=2, minute=30),
+    delete_unattached_uploads: crontab(hour=4, minute=0),
     delete_expired_credentials: timedelta(hours=1),
 }
 
@@ -132,17 +145,18 @@ SCHEDULES: Schedules = {
 def create_app(settings: Settings) -> Flask:
     app = Flask("safardesk", static_folder=None)
     # The default pool raises when it is full; this one waits.
-    redis_pool = BlockingConnectionPool.from_url(
-        settings.redis_url, socket_connect_timeout=1, socket_timeout=2
-    )
+    redis_pool = BlockingConnectionPool.from_url(settings.redis_url, timeout=5, **REDIS_TIMEOUTS)
     app.config.update(
         SECRET_KEY=settings.secret_key.get_secret_value(),
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=make_url(settings.database_url).set(drivername="postgresql+psycopg"),
         SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_size": settings.database_pool_size,
+            "max_overflow": settings.database_pool_overflow,
+            "pool_timeout": 10,
             "pool_pre_ping": True,
             "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC -c lock_timeout=10s"},
+            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC -c lock_timeout=10s"},
         },
         RATELIMIT_STORAGE_URI=settings.redis_url,
         RATELIMIT_STORAGE_OPTIONS={"connection_pool": redis_pool},
@@ -165,12 +179,21 @@ def create_app(settings: Settings) -> Flask:
         products={definition.product: definition for definition in PRODUCTS},
     )
 
+    register_request_monitoring(app)
     db.init_app(app)
     jwt.init_app(app)
     limiter.init_app(app)
     # Redis channels ignore the database index, so the channel's name keeps deployments apart.
     channel = f"socketio:{make_url(settings.database_url).database}"
-    socketio.init_app(app, message_queue=settings.redis_url, channel=channel, async_mode="threading")
+    socketio.init_app(  # type: ignore[call-arg]
+        app,
+        client_manager=RedisManager(settings.redis_url, channel, redis_options=REDIS_TIMEOUTS),
+        async_mode="threading",
+        transports=["websocket"],
+        max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
+    )
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Compress(app)
     Mail(app)

@@ -46,6 +46,8 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: str
+    database_pool_size: int = Field(10, gt=0, description="Connections that each process keeps open")
+    database_pool_overflow: int = Field(5, ge=0, description="Extra connections of a busy process")
     redis_url: str
     secret_key: SecretStr = Field(min_length=32)
     upload_url: str = Field(description="fsspec URL of the directory or bucket that stores uploads")
@@ -68,6 +70,7 @@ class Settings(BaseSettings):
     auth_account_limit: str = "10/15 minutes"
     sms_code_limit: str = "5/hour"
     is_cookie_secure: bool = True
+    metrics_token: SecretStr | None = Field(None, min_length=32, description="Unlocks /metrics")
 
 
 def get_settings() -> Settings:

@@ -4,7 +4,9 @@ import gc
 
 from safardesk.app import create_app
 from safardesk.config import Settings
+from safardesk.monitoring.logs import configure_logging
 
+configure_logging()
 app = create_app(Settings())
 
 # Keeps start-up objects out of every later collection, which otherwise stalls large responses.

@@ -1,5 +1,8 @@
 """Authenticates Socket.IO connections, which then receive their agency's events."""
 
+import time
+from collections.abc import Callable
+from threading import Thread
 from typing import Any, cast
 
 from flask import request
@@ -11,7 +14,9 @@ from safardesk.accounts.models import SessionSocket
 from safardesk.accounts.sessions import authenticate_token
 from safardesk.core.errors import UnauthorizedError
 from safardesk.core.events import get_agency_room
-from safardesk.extensions import db
+from safardesk.extensions import db, socketio
+
+SHUTDOWN_CHECK_SECONDS = 0.5
 
 
 def get_socket_id() -> str:
@@ -35,6 +40,17 @@ def delete_socket(_reason: object = None) -> None:
     db.session.commit()
 
 
-def register_socket_handlers(socketio: SocketIO) -> None:
-    socketio.on_event("connect", accept_socket)
-    socketio.on_event("disconnect", delete_socket)
+def register_socket_handlers(server: SocketIO) -> None:
+    server.on_event("connect", accept_socket)
+    server.on_event("disconnect", delete_socket)
+
+
+def close_sockets_at_shutdown(is_running: Callable[[], bool]) -> None:
+    """Close this process's sockets once it stops, so that they reconnect elsewhere and do not delay it."""
+
+    def wait_and_close() -> None:
+        while is_running():
+            time.sleep(SHUTDOWN_CHECK_SECONDS)
+        socketio.server.eio.disconnect()  # type: ignore[attr-defined]
+
+    Thread(target=wait_and_close, daemon=True).start()

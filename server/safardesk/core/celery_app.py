@@ -5,6 +5,7 @@ from typing import Any
 from celery import Celery
 from celery.schedules import crontab
 from flask import Flask
+from structlog.contextvars import bound_contextvars
 
 from safardesk.core.jobs import enqueue_overdue_jobs, run_job
 
@@ -21,7 +22,7 @@ def create_celery(app: Flask, redis_url: str, schedules: Schedules) -> Celery:
         task_ignore_result=True,
         timezone="Asia/Kolkata",
         broker_pool_limit=50,
-        broker_transport_options={"socket_connect_timeout": 1, "max_retries": 0},
+        broker_transport_options={"socket_connect_timeout": 1, "socket_timeout": 5, "max_retries": 0},
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         worker_hijack_root_logger=False,
@@ -30,7 +31,7 @@ def create_celery(app: Flask, redis_url: str, schedules: Schedules) -> Celery:
     def register_task(function: Callable[..., object]) -> None:
         @celery.task(name=function.__name__, shared=False)
         def run_in_app_context(*arguments: Any) -> None:
-            with app.app_context():
+            with app.app_context(), bound_contextvars(task=function.__name__, task_arguments=arguments):
                 function(*arguments)
 
     register_task(run_job)

@@ -1,6 +1,8 @@
 """Row lookup, row locks and callbacks that wait for the commit."""
 
 from collections.abc import Callable
+from contextvars import copy_context
+from threading import Thread
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -14,6 +16,8 @@ from safardesk.extensions import db
 
 EntityT = TypeVar("EntityT", bound=Entity)
 SelectT = TypeVar("SelectT", bound=Select[Any])
+
+CALLBACK_WAIT_SECONDS = 1
 
 logger = structlog.get_logger()
 
@@ -54,7 +58,15 @@ def run_after_commit(callback: Callable[[], object]) -> None:
 def _run_commit_callbacks(session: Session) -> None:
     if session.in_nested_transaction():
         return
-    for callback in session.info.pop("commit_callbacks", []):
+    if callbacks := session.info.pop("commit_callbacks", []):
+        # Every callback calls Redis. If it hangs, they time out in the background, not in the request.
+        thread = Thread(target=copy_context().run, args=(_run_callbacks, callbacks), daemon=True)
+        thread.start()
+        thread.join(CALLBACK_WAIT_SECONDS)
+
+
+def _run_callbacks(callbacks: list[Callable[[], object]]) -> None:
+    for callback in callbacks:
         try:
             callback()
         except Exception:

@@ -8,7 +8,16 @@ from simple_websocket import Client
 from werkzeug.serving import make_server
 
 CONNECT, DISCONNECT, EVENT, CONNECT_ERROR = "40", "41", "42", "44"
+TRANSPORT_CLOSE = "1"
 TIMEOUT_SECONDS = 10
+
+
+def open_socket(port, token):
+    """Return the socket, and the type of the server's answer to the token."""
+    socket = Client.connect(f"ws://127.0.0.1:{port}/socket.io/?EIO=4&transport=websocket")
+    socket.send(CONNECT + json.dumps({"token": token}))
+    socket.receive(TIMEOUT_SECONDS)  # Engine.IO's handshake.
+    return socket, socket.receive(TIMEOUT_SECONDS)[:2]
 
 
 @pytest.fixture
@@ -18,11 +27,9 @@ def connect_socket(app):
     sockets = []
 
     def connect(token):
-        socket = Client.connect(f"ws://127.0.0.1:{server.port}/socket.io/?EIO=4&transport=websocket")
+        socket, packet_type = open_socket(server.port, token)
         sockets.append(socket)
-        socket.send(CONNECT + json.dumps({"token": token}))
-        socket.receive(TIMEOUT_SECONDS)  # Engine.IO's handshake.
-        return socket, socket.receive(TIMEOUT_SECONDS)[:2]
+        return socket, packet_type
 
     yield connect
     for socket in sockets:
