@@ -26,6 +26,8 @@ def create_celery(app: Flask, redis_url: str, schedules: Schedules) -> Celery:
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         worker_hijack_root_logger=False,
+        # Nothing uses `celery control`, and its listener crashes a greenlet when Redis restarts.
+        worker_enable_remote_control=False,
     )
 
     def register_task(function: Callable[..., object]) -> None:
