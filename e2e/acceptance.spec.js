@@ -6,6 +6,7 @@ import {
   setWebhookRule,
   startTopUp,
   submitRegistration,
+  uploadLogo,
 } from './support/agency';
 import {
   createAgency,
@@ -17,11 +18,14 @@ import {
   getText,
   openApp,
   pickDate,
+  sendApiRequest,
   test,
 } from './support/app';
-import { bookFlight, downloadPdf, readPdfText } from './support/bookings';
+import { bookFlight, downloadPdf, listPdfImageSizes, readPdfText } from './support/bookings';
 import { openFlightReview } from './support/flights';
-import { ADULT, fillTraveller } from './support/review';
+import { openHotelReview } from './support/hotels';
+import { ADULT, bookAndPay, fillTraveller, fillTwoAdults, swipeToPay } from './support/review';
+import { createFlightScope, failCalls, setFare, setHoldSeconds } from './support/sandbox';
 
 test('a new registration is pending KYC, and Book is disabled with the reason', async ({
   page,
@@ -39,6 +43,22 @@ test('a new registration is pending KYC, and Book is disabled with the reason', 
   await expect(
     getText(page, 'You can book once your PAN and GST documents are approved.'),
   ).toBeVisible();
+});
+
+test('an agency with no balance is asked to top up ₹5,000 for a ₹5,000 flight', async ({
+  page,
+}) => {
+  const leg = { origin: 'MAA', destination: 'PNQ', date: getFutureDate(12) };
+  await setFare({ scope: createFlightScope(leg), netPaise: 500_000 });
+  await openApp(page, await createAgency());
+  await openFlightReview(page, leg);
+  await expect(getText(page, 'Top up ₹5,000')).toBeVisible();
+
+  await fillTraveller(page, 'Adult 1', ADULT);
+  await getButton(page, 'Book').click();
+
+  await expect(getButton(page, 'Top up ₹5,000 and book')).toBeVisible();
+  await expect(getButton(page, /^Swipe to pay/)).toBeHidden();
 });
 
 test('a card top-up is pending until the webhook, then settled', async ({ page }) => {
@@ -61,6 +81,83 @@ test('a card top-up is pending until the webhook, then settled', async ({ page }
 
   await expect(entry).toContainText('+ ₹10,000');
   await expect(entry).not.toContainText('Pending');
+  await expect(getGroup(page, 'Balance')).toContainText('₹10,000');
+});
+
+test('a 5% flight markup on a net of ₹4,000 shows a selling price of ₹4,200', async ({ page }) => {
+  const leg = { origin: 'MAA', destination: 'JAI', date: getFutureDate(13) };
+  await setFare({ scope: createFlightScope(leg), netPaise: 400_000 });
+  const agency = await createAgency();
+  const rule = { type: 'percent', value: '5', appliesTo: 'per_booking' };
+  await sendApiRequest(agency, 'PUT', '/markup-rules/flight', rule);
+  await openApp(page, agency);
+
+  await openFlightReview(page, leg);
+
+  await expect(getGroup(page, 'Selling price')).toContainText('₹4,200');
+});
+
+test('a ticket printed with no price has the agency’s logo and no fare figures', async ({
+  page,
+}) => {
+  const leg = { origin: 'MAA', destination: 'AMD', date: getFutureDate(14) };
+  await setFare({ scope: createFlightScope(leg), netPaise: 432_100 });
+  await openApp(page, await createAgency({ balancePaise: 1_000_000 }));
+  await uploadLogo(page);
+  await openFlightReview(page, leg);
+  await fillTraveller(page, 'Adult 1', ADULT);
+  await bookAndPay(page);
+
+  await getButton(page, 'Print ticket').click();
+  await page.getByRole('radio', { name: /No price/ }).click();
+  const download = await downloadPdf(page);
+
+  const text = await readPdfText(download);
+  expect(text).toContain('Mr Rohan Iyer');
+  expect(text).not.toMatch(/₹|4,321|Total/);
+  expect(await listPdfImageSizes(download)).toEqual(['192x192']);
+});
+
+test('a hold that runs out fails the booking, and its debit is refunded', async ({ page }) => {
+  const leg = { origin: 'MAA', destination: 'LKO', date: getFutureDate(15) };
+  await setFare({ scope: createFlightScope(leg), netPaise: 500_000 });
+  const agency = await createAgency({ balancePaise: 1_000_000 });
+  // pytest covers the real 15 minutes. Here the supplier's hold is short, and it never confirms.
+  await setHoldSeconds({ scope: { email: agency.email }, seconds: 15 });
+  await failCalls({ scope: { email: agency.email }, operation: 'confirm_order' });
+  await openApp(page, agency);
+  await openFlightReview(page, leg);
+  await fillTraveller(page, 'Adult 1', ADULT);
+  await getButton(page, 'Book').click();
+
+  await swipeToPay(page);
+
+  await expect(page.getByRole('heading', { name: 'Failed' })).toBeVisible({ timeout: 45_000 });
+  await expect(getText(page, '₹5,000 is back in your balance.')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getGroup(page, 'Balance')).toContainText('₹10,000');
+});
+
+test('a hotel cancelled before its free-cancellation deadline is refunded in full', async ({
+  page,
+}) => {
+  await setFare({
+    scope: { details: { hotelId: 'udaipur-h0' } },
+    netPaise: 600_000,
+    commissionPaise: 60_000,
+  });
+  await openApp(page, await createAgency({ balancePaise: 1_000_000 }));
+  await openHotelReview(page, 'Udaipur');
+  await fillTwoAdults(page);
+  await bookAndPay(page);
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Cancel booking').click();
+
+  await expect(page.getByRole('heading', { name: 'Refunded' })).toBeVisible();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Wallet');
+  await expect(getButton(page, /Refund.*\+ ₹6,000/)).toBeVisible();
   await expect(getGroup(page, 'Balance')).toContainText('₹10,000');
 });
 

@@ -131,3 +131,19 @@ export async function bookFlightByApi(agency, leg, markupPaise = 0) {
   await expect.poll(async () => (await getBooking()).status).toBe('confirmed');
   return getBooking();
 }
+
+/** From any tab, and back to Home. The logo is 192 pixels square. */
+export async function uploadLogo(page) {
+  await openSetting(page, 'Logo and invoice header');
+  await uploadImage(page, 'Add your logo');
+  await expect(getButton(page, 'Change your logo')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Home');
+}
+
+/** Pays by the test card, on the gateway's checkout page. */
+export async function payByCard(checkout) {
+  await checkout.getByLabel('Card number').fill('4111 1111 1111 1111');
+  await getButton(checkout, /^Pay ₹/).click();
+  await expect(checkout.getByText('Payment successful')).toBeVisible();
+}

@@ -96,3 +96,11 @@ export async function downloadPdf(page) {
 export async function readPdfText(download) {
   return execFileSync('pdftotext', ['-layout', await download.path(), '-'], { encoding: 'utf8' });
 }
+
+/** The pixel size of each image in the PDF, such as `192x192`. Transparency masks are left out. */
+export async function listPdfImageSizes(download) {
+  const table = execFileSync('pdfimages', ['-list', await download.path()], { encoding: 'utf8' });
+  return [...table.matchAll(/ image +(\d+) +(\d+) /g)].map(
+    ([, width, height]) => `${width}x${height}`,
+  );
+}

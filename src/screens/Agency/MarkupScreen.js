@@ -13,6 +13,7 @@ import PriceRow from '../../components/PriceRow';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import PRODUCTS from '../../constants/products';
+import { calculatePercentPaise } from '../../utils/markup';
 import { formatAmountInput, formatPaise, parseRupees } from '../../utils/money';
 import { amountSchema, createParsedSchema } from '../../utils/validation';
 
@@ -62,7 +63,7 @@ function getInitialValues(rule) {
 function calculateExampleMarkupPaise({ type, appliesTo, value }) {
   const hundredths = parseHundredths(value) ?? 0;
   if (type === 'percent') {
-    return Math.round((EXAMPLE.netPaise * hundredths) / HUNDRED_PERCENT);
+    return calculatePercentPaise(EXAMPLE.netPaise, hundredths);
   }
   return hundredths * (appliesTo === 'per_pax' ? EXAMPLE.travellerCount : 1);
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Linking } from 'react-native';
 
 import { usePay, useReleaseHold } from '../../api/bookingGroups';
-import { useShortfallTopUp } from '../../api/shortfall';
+import { useCreateTopUp, useTopUp } from '../../api/wallet';
 import ActionBar from '../../components/ActionBar';
 import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
@@ -67,7 +67,8 @@ export default function PaymentForm({ group, wallet }) {
   const secondsLeft = useSecondsUntil(group.holdExpiresAt);
   const pay = usePay();
   const releaseHold = useReleaseHold();
-  const { creation: topUpCreation, topUp } = useShortfallTopUp();
+  const topUpCreation = useCreateTopUp();
+  const topUp = useTopUp(topUpCreation.data?.id).data;
   const [method, setMethod] = useState('upi');
   const [isReleaseOpen, setIsReleaseOpen] = useState(false);
 
@@ -76,6 +77,19 @@ export default function PaymentForm({ group, wallet }) {
   const disabledReason =
     secondsLeft === 0 ? getErrorMessage({ code: 'hold_expired' }) : restriction;
   const openCheckout = ({ checkoutUrl }) => Linking.openURL(checkoutUrl).catch(showErrorToast);
+
+  // The top-up names the group, so the server pays it even if the app is suspended by then.
+  function topUpShortfall() {
+    topUpCreation.mutate(
+      {
+        amountPaise: shortfallPaise,
+        method,
+        bookingGroupId: group.id,
+        expectedPayablePaise: group.payablePaise,
+      },
+      { onSuccess: openCheckout, onError: error => showErrorToast(error) },
+    );
+  }
 
   function renderFooter() {
     if (shortfallPaise > 0) {
@@ -86,12 +100,7 @@ export default function PaymentForm({ group, wallet }) {
           note={REFUND_NOTE}
           disabledReason={disabledReason}
           isLoading={topUpCreation.isPending}
-          onPress={() =>
-            topUpCreation.mutate(
-              { group, amountPaise: shortfallPaise, method },
-              { onSuccess: openCheckout, onError: error => showErrorToast(error) },
-            )
-          }
+          onPress={topUpShortfall}
         />
       );
     }
