@@ -50,6 +50,7 @@ from safardesk.invoices import routes as invoice_routes
 from safardesk.messages.service import MESSAGE_JOB
 from safardesk.monitoring import routes as monitoring_routes
 from safardesk.monitoring.requests import register_request_monitoring
+from safardesk.packages import routes as package_routes
 from safardesk.pricing import routes as pricing_routes
 from safardesk.products import catalog_commands
 from safardesk.products.activities.definition import ActivityDefinition
@@ -104,6 +105,7 @@ BLUEPRINTS: list[Blueprint] = [
     booking_routes.blueprint,
     booking_change_routes.blueprint,
     booking_management_routes.blueprint,
+    package_routes.blueprint,
     alerts.blueprint,
     invoice_routes.blueprint,
     support_routes.blueprint,

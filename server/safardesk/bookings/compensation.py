@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 
 from safardesk.bookings.failure import fail_booking
-from safardesk.bookings.locking import lock_booking
+from safardesk.bookings.locking import LockedGroup, lock_booking
 from safardesk.bookings.models import Actor, Booking, BookingStatus, FailureCode
 from safardesk.core.clock import get_now
 from safardesk.core.jobs import calculate_retry_time
@@ -34,7 +34,7 @@ def compensate_booking(booking: Booking) -> datetime | None:
     if booking.status is not BookingStatus.PENDING_PAYMENT:
         return get_now()
     if penalty_paise is None:
-        return _schedule_retry(booking)
+        return _schedule_retry(locked, booking)
     if penalty_paise:
         description = f"Cancelling package part {booking.reference} cost {format_paise(penalty_paise)}."
         open_case(CaseKind.COMPENSATION_PENALTY, booking.id, booking.agency_id, description)
@@ -47,6 +47,8 @@ def _cancel_order(booking: Booking) -> int | None:
     """Return the penalty once the order is cancelled, or None while it is not."""
     supplier = get_suppliers()[booking.supplier_id]
     order = supplier.get_order(booking.client_reference)
+    if order.cancellation:
+        return order.cancellation.penalty_paise
     if order.state is OrderState.CANCELLED:
         return sum(change.penalty_paise for change in order.changes if change.state == "completed")
     if any(change.state == "requested" for change in order.changes):
@@ -65,8 +67,9 @@ def _cancel_order(booking: Booking) -> int | None:
     return change.penalty_paise if change.state == "completed" else None
 
 
-def _schedule_retry(booking: Booking) -> datetime:
-    started_at = booking.supplier_confirmed_at or booking.created_at
+def _schedule_retry(locked: LockedGroup, booking: Booking) -> datetime:
+    failed_parts = [part for part in locked.bookings if part.status is BookingStatus.FAILED]
+    started_at = min(part.events[-1].created_at for part in failed_parts)
     if get_now() - started_at >= FAILED_CASE_DELAY:
         description = f"{booking.supplier_id} has not cancelled package part {booking.reference}."
         open_case(CaseKind.COMPENSATION_FAILED, booking.id, booking.agency_id, description)

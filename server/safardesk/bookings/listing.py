@@ -119,7 +119,9 @@ def list_upcoming_bookings(agency_id: UUID) -> Sequence[Booking]:
 
 def _build_conditions(filters: BookingFilters) -> list[ColumnElement[bool]]:
     conditions: list[ColumnElement[bool]] = [Booking.held_at.is_not(None)]
-    if filters.product:
+    if filters.product is Product.PACKAGE:
+        conditions.append(Booking.package_id.is_not(None))
+    elif filters.product:
         conditions.append(Booking.product == filters.product)
     if filters.status:
         conditions.append(Booking.status == filters.status)

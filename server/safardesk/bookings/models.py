@@ -62,6 +62,13 @@ class Booking(JobEntity):
         Index(None, "agency_id", "created_at", "id"),
         Index(None, "agency_id", "status", "created_at", "id"),
         Index(None, "agency_id", "product", "created_at", "id"),
+        Index(
+            "ix_bookings_package_items",
+            "agency_id",
+            "created_at",
+            "id",
+            postgresql_where=text("package_id IS NOT NULL"),
+        ),
         Index(None, "agency_id", "trip_fingerprint"),
         Index(None, "agency_id", "free_cancel_until", postgresql_where=text("free_cancel_until IS NOT NULL")),
         Index(

@@ -109,10 +109,11 @@ def _is_due(model: type[JobEntity]) -> ColumnElement[bool]:
 
 def _acquire_lease(model: type[JobEntity], row_id: UUID) -> datetime | None:
     lease_expires_at = get_now() + LEASE_DURATION
+    # This waits for a locked row: the job of each booking locks all the others of its group.
     due_row = select(model.id).where(model.id == row_id, _is_due(model))
     leased_id = db.session.scalar(
         update(model)
-        .where(model.id == due_row.with_for_update(key_share=True, skip_locked=True).scalar_subquery())
+        .where(model.id == due_row.with_for_update(key_share=True).scalar_subquery())
         .values(lease_expires_at=lease_expires_at, next_attempt_at=lease_expires_at)
         .returning(model.id),
         execution_options={"synchronize_session": False},

@@ -18,7 +18,7 @@ from safardesk.extensions import db
 from safardesk.invoices.drafts import build_credit_note, build_invoice
 from safardesk.invoices.models import Invoice, InvoiceKind
 from safardesk.invoices.numbers import issue_document
-from safardesk.invoices.sale import Sale, get_sale
+from safardesk.bookings.sale import Sale, get_sale
 from safardesk.invoices.schemas import CreditNoteRequest, InvoiceList, InvoiceRequest
 
 REPLACEMENT_REASON = "Cancelled and replaced by a new invoice"

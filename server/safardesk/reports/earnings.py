@@ -6,7 +6,8 @@ from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
 from pydantic import Field
-from sqlalchemy import SQLColumnExpression, Text, case, cast, func, select
+from sqlalchemy import SQLColumnExpression, Text, case, cast, func, or_, select
+from sqlalchemy.orm import aliased
 
 from safardesk.accounts.models import User
 from safardesk.bookings.models import Booking, BookingGroup, BookingStatus
@@ -42,12 +43,19 @@ class EarningsResponse(Schema):
 def _sum_earnings(
     agency_id: UUID, first_month: date, month_count: int, key: SQLColumnExpression[Any], *group_columns: Any
 ) -> list[EarningsRow]:
-    # A package's markup is on its group, and counts once.
-    group_markup_paise = case((Booking.item_index == 0, BookingGroup.markup_paise), else_=0)
+    # A package and its markup count once, on the first of its items that stands.
+    item = aliased(Booking)
+    first_item_index = (
+        select(func.min(item.item_index))
+        .where(item.group_id == Booking.group_id, item.status.in_(EARNING_STATUSES))
+        .scalar_subquery()
+    )
+    is_counted = or_(Booking.package_id.is_(None), Booking.item_index == first_item_index)
+    group_markup_paise = case((is_counted, BookingGroup.markup_paise), else_=0)
     statement = (
         select(
             cast(key, Text).label("key"),
-            func.count().label("booking_count"),
+            func.count().filter(is_counted).label("booking_count"),
             func.sum(Booking.markup_paise + group_markup_paise).label("markup_paise"),
             func.sum(Booking.commission_paise).label("commission_paise"),
         )

@@ -6,7 +6,7 @@ from safardesk.accounts.agencies import require_active_agency
 from safardesk.accounts.models import User
 from safardesk.bookings.changes.quotes import build_change, load_change_quote
 from safardesk.bookings.changes.validation import require_changeable
-from safardesk.bookings.locking import lock_booking
+from safardesk.bookings.locking import LockedGroup, lock_booking
 from safardesk.bookings.models import Actor, Booking, BookingStatus
 from safardesk.bookings.postings import post_booking_entry
 from safardesk.bookings.transitions import change_status, emit_booking_updated
@@ -21,10 +21,15 @@ from safardesk.wallet.models import LedgerEntryType
 def submit_change(user: User, booking_id: UUID, change_quote_id: UUID) -> Booking:
     """Start the quoted change once. A repeated call returns the booking as it stands."""
     booking = get_row(Booking, booking_id, agency_id=user.agency_id)
-    locked = lock_booking(booking)
+    start_change(user, lock_booking(booking), booking, change_quote_id)
+    db.session.commit()
+    return booking
+
+
+def start_change(user: User, locked: LockedGroup, booking: Booking, change_quote_id: UUID) -> None:
+    """Do nothing if the quote was already submitted. The caller commits."""
     if any(change.id == change_quote_id for change in booking.changes):
-        db.session.commit()
-        return booking
+        return
     require_changeable(booking)
 
     change = build_change(user, booking, load_change_quote(booking, change_quote_id))
@@ -40,5 +45,3 @@ def submit_change(user: User, booking_id: UUID, change_quote_id: UUID) -> Bookin
         emit_booking_updated(booking)
     booking.changes.append(change)
     schedule_job(change)
-    db.session.commit()
-    return booking

@@ -1,4 +1,4 @@
-"""What an invoice covers: one booking, or all of a package."""
+"""What the customer pays for: one booking, or all of a package."""
 
 from dataclasses import dataclass
 from datetime import datetime
