@@ -3,12 +3,12 @@
 from uuid import uuid4
 
 from safardesk.accounts.models import Agency
+from safardesk.bookings.sale import Sale
 from safardesk.core.clock import get_india_date
 from safardesk.core.errors import ConflictError, InvalidFieldsError
 from safardesk.core.product import Product
 from safardesk.invoices.gst import calculate_tax, get_sac, get_tax_percent
 from safardesk.invoices.models import Invoice, InvoiceKind, PriceMode
-from safardesk.bookings.sale import Sale
 from safardesk.invoices.schemas import InvoiceLine, InvoiceRequest, Party, TaxBreakdown, TaxScheme
 
 PENALTY_DESCRIPTION = "Change and cancellation charges"

@@ -10,6 +10,7 @@ from safardesk.accounts.agencies import lock_agency
 from safardesk.bookings.locking import lock_booking
 from safardesk.bookings.models import Booking, BookingStatus
 from safardesk.bookings.queries import get_booking
+from safardesk.bookings.sale import Sale, get_sale
 from safardesk.bookings.transitions import emit_booking_updated
 from safardesk.core.database import get_row
 from safardesk.core.errors import ConflictError, InvalidFieldsError, InvalidTransitionError
@@ -18,7 +19,6 @@ from safardesk.extensions import db
 from safardesk.invoices.drafts import build_credit_note, build_invoice
 from safardesk.invoices.models import Invoice, InvoiceKind
 from safardesk.invoices.numbers import issue_document
-from safardesk.bookings.sale import Sale, get_sale
 from safardesk.invoices.schemas import CreditNoteRequest, InvoiceList, InvoiceRequest
 
 REPLACEMENT_REASON = "Cancelled and replaced by a new invoice"

@@ -24,7 +24,9 @@ from tests.support.packages import (
 
 
 def save_markup_rule(client, product, rule_type, value, applies_to="per_booking"):
-    get_json(client.put(f"/markup-rules/{product}", {"type": rule_type, "value": value, "appliesTo": applies_to}))
+    get_json(
+        client.put(f"/markup-rules/{product}", {"type": rule_type, "value": value, "appliesTo": applies_to})
+    )
 
 
 def quote_cancellation(client, package):
