@@ -10,6 +10,7 @@ from sqlalchemy import select
 
 from dev.agencies import TEST_PASSWORD, SampleAgency, create_agency, create_user
 from dev.seed_departures import seed_departures
+from dev.seed_visas import seed_visa_types
 from dev.server import app
 from dev.settings import ADMIN_TOTP_SECRET, API_URL, DEV_HOST, PREVIEW_PORT, SANDBOX_URL
 from safardesk.accounts.models import KycStatus, Role, User
@@ -66,6 +67,7 @@ SEED_STEPS: list[Callable[[], object]] = [
     sync_airlines,
     seed_catalogs,
     seed_departures,
+    seed_visa_types,
 ]
 
 

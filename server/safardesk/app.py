@@ -38,6 +38,7 @@ from safardesk.customers.service import save_group_customers
 from safardesk.deletion import routes as deletion_routes
 from safardesk.deletion.service import DELETION_JOB
 from safardesk.extensions import db, jwt, limiter, socketio
+from safardesk.forex_sim import routes as forex_sim_routes
 from safardesk.integrations.gateway import HttpPaymentGateway
 from safardesk.integrations.sms import KannelSmsSender
 from safardesk.integrations.supplier.client import HttpSupplier
@@ -64,6 +65,9 @@ from safardesk.products.hotels import routes as hotel_routes
 from safardesk.products.hotels.definition import HotelDefinition
 from safardesk.products.insurance.definition import InsuranceDefinition
 from safardesk.products.transfers.definition import TransferDefinition
+from safardesk.products.visas import routes as visa_routes
+from safardesk.products.visas.definition import VisaDefinition
+from safardesk.products.visas.inventory import VisaInventory
 from safardesk.reports import accounting_routes, alerts, home, invariants
 from safardesk.search import routes as search_routes
 from safardesk.search.products import ProductDefinition
@@ -82,6 +86,7 @@ PRODUCTS: list[ProductDefinition[Any, Any]] = [
     FlightDefinition(),
     HotelDefinition(),
     BusDefinition(),
+    VisaDefinition(),
     CabDefinition(),
     TransferDefinition(),
     ActivityDefinition(),
@@ -91,6 +96,7 @@ PRODUCTS: list[ProductDefinition[Any, Any]] = [
 # What the platform sells from its own tables.
 INVENTORY_PRODUCTS: list[InventoryProduct] = [
     DepartureInventory(),
+    VisaInventory(),
 ]
 
 BLUEPRINTS: list[Blueprint] = [
@@ -113,6 +119,8 @@ BLUEPRINTS: list[Blueprint] = [
     flight_routes.blueprint,
     hotel_routes.blueprint,
     bus_routes.blueprint,
+    visa_routes.blueprint,
+    forex_sim_routes.blueprint,
     catalog_commands.blueprint,
     inventory_commands.blueprint,
     home.blueprint,

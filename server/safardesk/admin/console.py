@@ -21,9 +21,12 @@ from safardesk.admin.views.deletions import DeletionView
 from safardesk.admin.views.departure_import import DepartureImportView
 from safardesk.admin.views.departures import DepartureView
 from safardesk.admin.views.deposits import DepositClaimView
+from safardesk.admin.views.forex_sim import ForexSimView
 from safardesk.admin.views.kyc import KycView
 from safardesk.admin.views.ledger import LedgerView
 from safardesk.admin.views.support import SupportRequestView
+from safardesk.admin.views.visa_types import VisaTypeView
+from safardesk.admin.views.visas import VisaApplicationView
 from safardesk.config import Settings
 
 IDLE_TIMEOUT = timedelta(hours=2)
@@ -33,6 +36,8 @@ CONTENT_SECURITY_POLICY = "default-src 'self'; script-src 'none'; frame-ancestor
 VIEW_CLASSES: list[type[ConsoleView]] = [
     KycView,
     DepositClaimView,
+    VisaApplicationView,
+    ForexSimView,
     CaseView,
     SupportRequestView,
     DeletionView,
@@ -41,6 +46,7 @@ VIEW_CLASSES: list[type[ConsoleView]] = [
     LedgerView,
     DepartureView,
     DepartureImportView,
+    VisaTypeView,
     AirlineView,
     AuditView,
 ]

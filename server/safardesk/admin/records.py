@@ -10,6 +10,7 @@ from flask.typing import ResponseReturnValue
 from flask_admin import expose
 from flask_login import current_user
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, or_, select
+from werkzeug.datastructures import FileStorage
 
 from safardesk.admin.base import ConsoleView
 from safardesk.admin.forms import ReasonForm
@@ -47,6 +48,8 @@ class Action:
     is_destructive: bool = False
     # Fills each field from the row's attribute of the same name.
     is_prefilled: bool = False
+    # Raises the limit on the request's size, for a form with files.
+    max_request_bytes: int | None = None
 
 
 class RecordView(ConsoleView, Generic[RowT]):
@@ -141,6 +144,7 @@ class RecordView(ConsoleView, Generic[RowT]):
         )
 
     def _handle_action_form(self, action: Action, row: RowT | None, return_url: str) -> ResponseReturnValue:
+        request.max_content_length = action.max_request_bytes
         form = action.form_class(obj=row if action.is_prefilled else None)
         subject_label = self.describe_row(row) if row else self.title
         if form.validate_on_submit():
@@ -169,8 +173,14 @@ class RecordView(ConsoleView, Generic[RowT]):
             subject_label=label,
             agency_id=self.get_agency_id(row) if row else None,
             reason=form.reason.data,
-            parameters={field.label.text: ", ".join(map(str, field.raw_data or [])) for field in fields},
+            parameters={
+                field.label.text: ", ".join(map(_format_input, field.raw_data or [])) for field in fields
+            },
         )
+
+
+def _format_input(value: object) -> str:
+    return str(value.filename if isinstance(value, FileStorage) else value)
 
 
 def _get_action(actions: Sequence[Action], name: str) -> Action:

@@ -92,6 +92,8 @@ class Booking(JobEntity):
     product: Mapped[Product]
     status: Mapped[BookingStatus]
     failure_code: Mapped[FailureCode | None]
+    # See TripSummary.product_state.
+    product_state: Mapped[str | None]
 
     title: Mapped[str]
     caption: Mapped[str]

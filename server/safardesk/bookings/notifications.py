@@ -20,28 +20,28 @@ CHANGE_LABELS = {
 def notify_booking_failed(booking: Booking) -> None:
     if booking.group.is_atomic:
         text = "could not be confirmed. Its whole package is being refunded to your balance."
-        _notify_user(booking, "package_failed", "Package failed", text)
+        notify_user(booking, "package_failed", "Package failed", text)
     else:
         text = f"could not be confirmed. {format_paise(booking.payable_paise)} is back in your balance."
-        _notify_user(booking, "booking_failed", "Booking failed", text)
+        notify_user(booking, "booking_failed", "Booking failed", text)
 
 
 def notify_supplier_cancellation(booking: Booking, change: BookingChange) -> None:
     text = f"was cancelled by the supplier. Refund: {format_paise(change.refund_paise)}."
-    _notify_user(booking, "booking_cancelled", "Booking cancelled by the supplier", text)
+    notify_user(booking, "booking_cancelled", "Booking cancelled by the supplier", text)
 
 
 def notify_schedule_change(booking: Booking) -> None:
     text = "has new timings. Open it in Safardesk and tell your customer."
-    _notify_user(booking, "schedule_changed", "Schedule change", text)
+    notify_user(booking, "schedule_changed", "Schedule change", text)
 
 
 def notify_change_rejected(booking: Booking, change: BookingChange) -> None:
     text = f"stands as it was: the supplier refused the {CHANGE_LABELS[change.kind]}."
-    _notify_user(booking, "change_rejected", "Change refused", text)
+    notify_user(booking, "change_rejected", "Change refused", text)
 
 
-def _notify_user(booking: Booking, template_name: str, subject: str, predicate: str) -> None:
+def notify_user(booking: Booking, template_name: str, subject: str, predicate: str) -> None:
     """If the booking's user has left the agency, its owner is told."""
     users = select(User).filter_by(agency_id=booking.agency_id, removed_at=None)
     user = db.session.scalar(users.filter_by(id=booking.user_id)) or db.session.scalar(

@@ -42,6 +42,7 @@ class BookingSummary(Schema):
     product: Product
     status: BookingStatus
     failure_code: FailureCode | None
+    product_state: str | None
     title: str
     caption: str
     starts_at: datetime

@@ -14,6 +14,7 @@ def set_trip_details(booking: Booking, details: Any) -> None:
     booking.details = details.to_json_object()
     booking.title = trip.title
     booking.caption = trip.caption
+    booking.product_state = trip.product_state
     booking.starts_at = trip.starts_at
     booking.travel_date = trip.travel_dates[0]
     booking.last_travel_date = trip.last_travel_date

@@ -8,11 +8,17 @@ from safardesk.accounts.models import Agency, KycStatus, KycSubmission, User
 from safardesk.accounts.team import deactivate_user
 from safardesk.bookings.changes.models import BookingChange
 from safardesk.bookings.models import Booking, BookingSearchTerm, Traveller
+from safardesk.core.product import Product
 from safardesk.customers.models import GstProfile, SavedTraveller
 from safardesk.extensions import db
+from safardesk.forex_sim.models import ForexSimRequest
+from safardesk.inventory.models import InventoryOrder
+from safardesk.products.visas.models import VisaApplication
 from safardesk.support.models import SupportRequest
 from safardesk.uploads.models import Upload
 from safardesk.uploads.service import erase_upload_content
+
+ERASED_VISA_DETAILS: dict[str, object] = {"rejectionReason": None, "visaFileNames": []}
 
 
 def _build_erasure_statements(agency_id: UUID) -> list[Update | Delete]:
@@ -41,6 +47,16 @@ def _build_erasure_statements(agency_id: UUID) -> list[Update | Delete]:
         update(BookingChange)
         .filter_by(agency_id=agency_id)
         .values(request=BookingChange.request.concat({"nameCorrections": [], "contact": None})),
+        update(VisaApplication).filter_by(agency_id=agency_id).values(docs=[], visa_upload_ids=[]),
+        update(Booking)
+        .filter_by(agency_id=agency_id, product=Product.VISA)
+        .values(details=Booking.details.concat(ERASED_VISA_DETAILS)),
+        update(InventoryOrder)
+        .where(InventoryOrder.id.in_(select(VisaApplication.order_id).filter_by(agency_id=agency_id)))
+        .values(
+            {InventoryOrder.quote["details"]: InventoryOrder.quote["details"].concat(ERASED_VISA_DETAILS)}
+        ),
+        delete(ForexSimRequest).filter_by(agency_id=agency_id),
         delete(SupportRequest).filter_by(agency_id=agency_id),
         delete(SavedTraveller).filter_by(agency_id=agency_id),
         delete(GstProfile).filter_by(agency_id=agency_id),

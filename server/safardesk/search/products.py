@@ -38,6 +38,8 @@ class TripSummary:
     # Ages and passport validity are measured on this date.
     last_travel_date: date
     is_passport_required: bool = False
+    # The product's own progress after confirmation, such as a visa's `in_review`.
+    product_state: str | None = None
 
 
 class ProductDefinition(ABC, Generic[CriteriaT, DetailsT]):
