@@ -1,5 +1,6 @@
 import {
   createRegistration,
+  IMAGE_PATH,
   openTab,
   readSmsCode,
   releaseWebhooks,
@@ -26,6 +27,7 @@ import { openFlightReview } from './support/flights';
 import { openHotelReview } from './support/hotels';
 import { ADULT, bookAndPay, fillTraveller, fillTwoAdults, swipeToPay } from './support/review';
 import { createFlightScope, failCalls, setFare, setHoldSeconds } from './support/sandbox';
+import { openVisaDocuments } from './support/visas';
 
 test('a new registration is pending KYC, and Book is disabled with the reason', async ({
   page,
@@ -216,4 +218,21 @@ test('offline, a banner shows, search is disabled and an existing ticket opens',
   await getButton(page, new RegExp(booking.title)).click();
   await getButton(page, 'Print ticket').click();
   expect(await readPdfText(await downloadPdf(page))).toContain(booking.pnr);
+});
+
+test('with the camera denied, the visa flow offers the file picker and the upload succeeds', async ({
+  page,
+}) => {
+  await openApp(page, await createAgency());
+  await page.evaluate(() => localStorage.setItem('preview.camera', 'denied'));
+  await openVisaDocuments(page);
+  await getButton(page, 'Add a photo').click();
+
+  await getButton(page, 'Camera').click();
+
+  await expect(getText(page, /Camera access is off/)).toBeVisible();
+  const chooserPromise = page.waitForEvent('filechooser');
+  await getButton(page, 'Files').click();
+  await (await chooserPromise).setFiles(IMAGE_PATH);
+  await expect(getButton(page, /^Photo.*Uploaded/)).toBeVisible();
 });

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import {
   bookFlightByApi,
   claimDeposit,
@@ -20,6 +22,13 @@ import {
   test,
 } from './support/app';
 import { openConsole, openRecord, runAction } from './support/console';
+import {
+  issueVisa,
+  openVisaDocuments,
+  requestDelivery,
+  submitVisa,
+  VISA_PDF,
+} from './support/visas';
 
 async function openNewAgency(page, fields) {
   const name = createUniqueName('Sharma Tours');
@@ -134,4 +143,39 @@ test('a deletion waits for the balance, and runs after a payout', async ({ page 
   await runAction(consolePage, 'Delete now');
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
+});
+
+test('a visa is reviewed and issued, and the agent shares it', async ({ page }) => {
+  const { name } = await openNewAgency(page, { balancePaise: 10_000_000 });
+  await openVisaDocuments(page);
+  await submitVisa(page);
+  await expect(getButton(page, 'Cancel')).toBeVisible();
+  const consolePage = await openConsole(page);
+
+  await openRecord(consolePage, 'Visa applications', name);
+  await runAction(consolePage, 'Start the review');
+  await expect(page.getByRole('heading', { name: 'In review' })).toBeVisible();
+  await expect(getButton(page, 'Cancel')).toBeHidden();
+  await issueVisa(consolePage, VISA_PDF);
+
+  const downloadPromise = page.waitForEvent('download');
+  await getButton(page, 'Share visa.pdf').click();
+  expect(await readFile(await (await downloadPromise).path())).toEqual(VISA_PDF);
+});
+
+test('a currency request is dispatched and delivered', async ({ page }) => {
+  const { name } = await openNewAgency(page);
+  await getButton(page, 'Forex/SIM').click();
+  await requestDelivery(page, 'forex');
+  const consolePage = await openConsole(page);
+
+  await openRecord(consolePage, 'Forex and SIM', name);
+  await consolePage.getByRole('link', { name: 'Dispatch', exact: true }).click();
+  await consolePage.getByLabel('Courier and tracking number').fill('Blue Dart 123');
+  await getButton(consolePage, 'Dispatch').click();
+  await expect(getButton(page, /^THB 2,500.*Dispatched/)).toBeVisible();
+  await runAction(consolePage, 'Mark as delivered');
+
+  await getButton(page, /^THB 2,500.*Delivered/).click();
+  await expect(getText(page, 'Blue Dart 123')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { downloadPdf, readPdfText } from './support/bookings';
 import { searchActivities, searchCabs, searchInsurance, searchTransfers } from './support/products';
 import { ADULT, bookAndPay, fillTraveller } from './support/review';
 import { updateOrders } from './support/sandbox';
+import { openVisaDocuments, requestDelivery, submitVisa } from './support/visas';
 
 async function openFundedApp(page) {
   const agency = await createAgency({ balancePaise: 10_000_000 });
@@ -98,4 +99,36 @@ test('a policy is issued with its nominee and covers', async ({ page }) => {
   expect(await readDocument(page, 'Print policy')).toMatch(
     /Lakshmi Iyer \(Spouse\)[\s\S]*USD 100,000/,
   );
+});
+
+test('an express visa’s voucher has the agency and the delivery speed', async ({ page }) => {
+  await openFundedApp(page);
+  await openVisaDocuments(page);
+  await submitVisa(page);
+
+  const text = await readDocument(page, 'Print voucher');
+
+  expect(text).toContain('Mehta Travels');
+  expect(text).toContain('Express · 2 working days');
+});
+
+test('a currency request is listed, and cancelled before dispatch', async ({ page }) => {
+  await openFundedApp(page);
+  await getButton(page, 'Forex/SIM').click();
+  await requestDelivery(page, 'forex');
+
+  await getButton(page, /^THB 2,500.*Requested/).click();
+  await getButton(page, 'Cancel request').click();
+  await getButton(page, 'Yes, cancel').click();
+
+  await expect(page.getByRole('dialog').getByText('Cancelled')).toBeVisible();
+});
+
+test('a SIM request is listed with its plan', async ({ page }) => {
+  await openFundedApp(page);
+  await getButton(page, 'Forex/SIM').click();
+
+  await requestDelivery(page, 'sim');
+
+  await expect(getButton(page, /^SIM, 10 GB · 15 days.*Thailand.*Requested/)).toBeVisible();
 });

@@ -53,7 +53,7 @@ export async function openSetting(page, title) {
   await getButton(page, title).click();
 }
 
-const IMAGE_PATH = 'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png';
+export const IMAGE_PATH = 'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png';
 
 /** Fills the upload box that is titled `title`, through Files. */
 export async function uploadImage(page, title) {

@@ -16,6 +16,7 @@ export function connectSocket({ apiUrl, token, queryClient }) {
 
   socket.on('booking:updated', () => refreshQueries('bookings'));
   socket.on('wallet:updated', () => refreshQueries('wallet'));
+  socket.on('forex_sim:updated', () => refreshQueries('forexSim'));
   socket.on('agency:updated', () => refreshQueries('account'));
   // The server closes the socket of a revoked session. The refresh then gets the 401 that signs out.
   socket.on('disconnect', reason => {
@@ -25,7 +26,9 @@ export function connectSocket({ apiUrl, token, queryClient }) {
     }
   });
   // Events sent while the socket was down are lost.
-  socket.io.on('reconnect', () => ['bookings', 'wallet', 'account'].forEach(refreshQueries));
+  socket.io.on('reconnect', () =>
+    ['bookings', 'wallet', 'account', 'forexSim'].forEach(refreshQueries),
+  );
   useSocketStore.setState({ socket });
 
   return () => {

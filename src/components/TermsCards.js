@@ -3,20 +3,25 @@ import Icon from './Icon';
 import PenaltyTimeline from './PenaltyTimeline';
 import Row from './Row';
 import Text from './Text';
+import Timeline from './Timeline';
 
 /** The `terms` of a quote or booking: cancellation and date-change charges, and other rules. */
-export default function TermsCards({ terms, netPaise, formatInstant }) {
+export default function TermsCards({ terms, netPaise, cancellationSteps, formatInstant }) {
   return (
     <>
       <Card>
         <Text role="heading" variant="heading">
           Cancellation charge
         </Text>
-        <PenaltyTimeline
-          policy={terms.cancellationPolicy}
-          netPaise={netPaise}
-          formatInstant={formatInstant}
-        />
+        {cancellationSteps ? (
+          <Timeline steps={cancellationSteps} />
+        ) : (
+          <PenaltyTimeline
+            policy={terms.cancellationPolicy}
+            netPaise={netPaise}
+            formatInstant={formatInstant}
+          />
+        )}
       </Card>
       {terms.allowedChanges.includes('reissue') && (
         <Card>

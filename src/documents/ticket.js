@@ -3,6 +3,7 @@ import createQrCode from 'qrcode-generator';
 
 import { getProduct } from '../products';
 import { listActiveTravellers } from '../utils/bookings';
+import { describeStatus } from '../utils/bookingStatus';
 import { formatFullDate, formatIndiaTime } from '../utils/dates';
 import { formatPaise } from '../utils/money';
 import { capitalize, formatTitledName } from '../utils/text';
@@ -50,7 +51,7 @@ export default function renderTicket({ booking, branding, priceMode }) {
 
   const body = html`<div class="banner row">
       <div class="grow">
-        <p class="label">Confirmed</p>
+        <p class="label">${describeStatus({ ...booking, status: 'confirmed' }).title}</p>
         <p class="large">${booking.title}</p>
         <p>${formatFullDate(booking.travelDate)}</p>
       </div>

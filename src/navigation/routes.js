@@ -32,6 +32,8 @@ import BusTrackingScreen from '../screens/Buses/BusTrackingScreen';
 import AirlineContactsScreen from '../screens/Flights/AirlineContactsScreen';
 import FlightResultsScreen from '../screens/Flights/FlightResultsScreen';
 import FlightSearchScreen from '../screens/Flights/FlightSearchScreen';
+import ForexSimScreen from '../screens/ForexSim/ForexSimScreen';
+import NewForexSimScreen from '../screens/ForexSim/NewForexSimScreen';
 import HelpScreen from '../screens/Help/HelpScreen';
 import HomeScreen from '../screens/Home/HomeScreen';
 import HotelResultsScreen from '../screens/Hotels/HotelResultsScreen';
@@ -48,6 +50,9 @@ import ReviewScreen from '../screens/Review/ReviewScreen';
 import CabSearchScreen from '../screens/Rides/CabSearchScreen';
 import { CabResultsScreen, TransferResultsScreen } from '../screens/Rides/RideResults';
 import TransferSearchScreen from '../screens/Rides/TransferSearchScreen';
+import VisaApplicationScreen from '../screens/Visas/VisaApplicationScreen';
+import VisaResultsScreen from '../screens/Visas/VisaResultsScreen';
+import VisaSearchScreen from '../screens/Visas/VisaSearchScreen';
 import DepositClaimScreen from '../screens/Wallet/DepositClaimScreen';
 import DepositClaimsScreen from '../screens/Wallet/DepositClaimsScreen';
 import ExportScreen from '../screens/Wallet/ExportScreen';
@@ -107,6 +112,11 @@ export const SIGNED_IN_ROUTES = {
   HotelResults: () => HotelResultsScreen,
   HotelSearch: () => HotelSearchScreen,
   RoomSelect: () => RoomSelectScreen,
+  VisaSearch: () => VisaSearchScreen,
+  VisaResults: () => VisaResultsScreen,
+  VisaApplication: () => VisaApplicationScreen,
+  ForexSim: () => ForexSimScreen,
+  NewForexSim: () => NewForexSimScreen,
   BusResults: () => BusResultsScreen,
   BusSearch: () => BusSearchScreen,
   BusSeats: () => BusSeatsScreen,

@@ -4,6 +4,7 @@ import flight from './flight';
 import hotel from './hotel';
 import insurance from './insurance';
 import { cab, transfer } from './rides';
+import visa from './visa';
 
 /**
  * What a product gives the shared screens: Home, Review, Payment, Booking Detail and the documents.
@@ -21,6 +22,7 @@ import { cab, transfer } from './rides';
  *   Names a direction, room or segment, such as "DEL to BOM".
  * @property {string} [rulesTitle] Replaces "Rules", as "Fare rules" does.
  * @property {(instant: string, details) => string} [formatDeadline] Replaces IST in penalty tiers.
+ * @property {object[]} [cancellationSteps] <Timeline> steps, where cancellation does not go by time.
  * @property {(refusal, navigation) => boolean} [handleUnavailable] Returns true if it has taken
  *   the agent somewhere better than fresh results, such as a refreshed seat map.
  * @property {import('react').ComponentType<SeatPickerProps>} [SeatPicker]
@@ -61,6 +63,7 @@ const DEFINITIONS = {
   flight: () => flight,
   hotel: () => hotel,
   bus: () => bus,
+  visa: () => visa,
   cab: () => cab,
   transfer: () => transfer,
   activity: () => activity,
@@ -72,6 +75,8 @@ export const ENTRY_ROUTES = {
   flight: 'FlightSearch',
   hotel: 'HotelSearch',
   bus: 'BusSearch',
+  visa: 'VisaSearch',
+  forexSim: 'ForexSim',
   cab: 'CabSearch',
   transfer: 'TransferSearch',
   activity: 'ActivitySearch',

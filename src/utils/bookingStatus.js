@@ -8,6 +8,14 @@ export const STATUSES = {
   failed: { title: 'Failed', tone: 'error' },
 };
 
+/** A confirmed booking shows its product's own state, which a visa has, in place of its status. */
+const PRODUCT_STATES = {
+  submitted: { title: 'Submitted', tone: 'info' },
+  in_review: { title: 'In review', tone: 'warning' },
+  issued: { title: 'Issued', tone: 'success' },
+  rejected: { title: 'Rejected', tone: 'error' },
+};
+
 const FAILURE_REASONS = {
   hold_expired: 'The time ran out before this was booked.',
   hold_released: 'You released this before paying.',
@@ -18,7 +26,10 @@ const FAILURE_REASONS = {
 };
 
 /** The `{title, tone}` of a booking's status. */
-export function describeStatus({ status, failureCode }) {
+export function describeStatus({ status, failureCode, productState }) {
+  if (status === 'confirmed' && productState in PRODUCT_STATES) {
+    return PRODUCT_STATES[productState];
+  }
   return status === 'failed' && failureCode === 'group_failed'
     ? STATUSES.cancelled
     : STATUSES[status];

@@ -40,6 +40,11 @@ const BLOCKERS = {
     title: 'Open trips',
     subtitle: 'They must be travelled, or cancelled and refunded',
   },
+  open_deliveries: {
+    icon: 'truck-outline',
+    title: 'Forex and SIM requests',
+    subtitle: 'They must be delivered or cancelled',
+  },
   positive_balance: {
     icon: 'wallet-outline',
     title: 'Money in your balance',

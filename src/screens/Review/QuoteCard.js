@@ -9,7 +9,12 @@ import { getProduct } from '../../products';
 /** What one quote covers, with a link to its rules. */
 export default function QuoteCard({ quote }) {
   const [isRulesOpen, setIsRulesOpen] = useState(false);
-  const { Itinerary, rulesTitle = 'Rules', formatDeadline } = getProduct(quote.product);
+  const {
+    Itinerary,
+    rulesTitle = 'Rules',
+    formatDeadline,
+    cancellationSteps,
+  } = getProduct(quote.product);
 
   return (
     <Card>
@@ -22,6 +27,7 @@ export default function QuoteCard({ quote }) {
           <TermsCards
             terms={quote.terms}
             netPaise={quote.netPaise}
+            cancellationSteps={cancellationSteps}
             formatInstant={formatDeadline && (instant => formatDeadline(instant, quote.details))}
           />
         </Sheet>

@@ -9,6 +9,7 @@ import useForm from '../../components/form/useForm';
 import { useBookingRestriction } from '../../components/KycNotice';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
+import Stepper from '../../components/Stepper';
 import { getProduct } from '../../products';
 import { useIsTradePriceHidden } from '../../store/preferences';
 import { useReviewDraftStore } from '../../store/reviewDraft';
@@ -30,16 +31,21 @@ import {
 import TravellerCard from './TravellerCard';
 import { getSlotName } from './travellerRules';
 import useHoldFlow from './useHoldFlow';
+import useReviewSteps, { STEP_COUNT } from './useReviewSteps';
 
 /**
  * The one review form of every product. `children` describe what is being booked.
  * @param {{slots, indexesByItem}} props.party See `createSharedParty`.
  * @param {{paise: number, rule: object | null}} props.defaultMarkup
+ * @param {string[]} [props.stepTitles] Splits the form into steps. The last three titles name the
+ *   travellers, the extras and the rest; earlier ones are screens that came before.
  * @param {string} [props.holdUrl] With `extendRequest`, lets a package hold through its own route.
  * @param {(request: object, markupPaise: number) => object} [props.extendRequest]
  */
 export default function ReviewForm({
+  title = 'Review and book',
   subtitle,
+  stepTitles,
   quotes,
   party,
   defaultMarkup,
@@ -68,6 +74,7 @@ export default function ReviewForm({
         extendRequest(buildHoldRequest({ quotes, party, values, markupPaise }), markupPaise),
       ),
   });
+  const steps = useReviewSteps(form, Boolean(stepTitles));
 
   const { travellers, contact, hasGst, gst, addOns, markupOverridePaise } = form.values;
   const netPaise = sumField(quotes, 'netPaise');
@@ -93,7 +100,7 @@ export default function ReviewForm({
     form.resetForm({ values: createInitialValues({ quotes, party, user, draft: null }) });
   }
 
-  const footer = (
+  const bookBar = (
     <ActionBar
       title="Book"
       totalPaise={payablePaise + markupPaise}
@@ -108,14 +115,29 @@ export default function ReviewForm({
 
   return (
     <Screen
-      title="Review and book"
+      key={steps.stepIndex}
+      title={title}
+      headerContent={
+        stepTitles && (
+          <Stepper
+            steps={stepTitles}
+            activeIndex={stepTitles.length - STEP_COUNT + steps.stepIndex}
+          />
+        )
+      }
       subtitle={subtitle}
       actions={<CustomerViewButton />}
-      footer={footer}
+      footer={
+        steps.isLast ? (
+          bookBar
+        ) : (
+          <ActionBar title="Continue" isAvailableOffline onPress={steps.openNextStep} />
+        )
+      }
     >
       <Form form={form}>
-        {children}
-        {draft?.travellers.some(traveller => traveller.firstName) && (
+        {steps.isLast && children}
+        {steps.hasTravellers && draft?.travellers.some(traveller => traveller.firstName) && (
           <Notice
             tone="info"
             icon="account-check-outline"
@@ -124,42 +146,48 @@ export default function ReviewForm({
             We kept the travellers that you last typed.
           </Notice>
         )}
-        {party.slots.map((slot, index) => (
-          <TravellerCard
-            key={index}
-            name={`travellers.${index}`}
-            title={getSlotName(party.slots, index)}
-            slot={slot}
-          />
-        ))}
-        {quotes.map((quote, index) => {
-          const ExtrasFields = getProduct(quote.product).extras?.Fields;
-          return (
-            ExtrasFields && <ExtrasFields key={index} name={`extras.${index}`} quote={quote} />
-          );
-        })}
-        <AddOnTiles
-          sources={quotes}
-          travellers={party.slots.map(({ type }, index) => ({
-            index,
-            type,
-            name: formatName(travellers[index]) || getSlotName(party.slots, index),
-          }))}
-          selections={addOns}
-          onChange={selections => form.setFieldValue('addOns', selections)}
-        />
-        <PriceCard
-          netPaise={netPaise}
-          commissionPaise={sumField(quotes, 'commissionPaise')}
-          markupPaise={markupPaise}
-          markupPercent={isDefaultPercent && Number(defaultMarkup.rule.value)}
-          addOns={addOns}
-          onChangeMarkup={paise => form.setFieldValue('markupOverridePaise', paise)}
-        />
-        {!restriction && <FundingNotice payablePaise={payablePaise} />}
-        <ContactCard />
-        {(isGstRequired || isGstOffered) && (
-          <GstCard isRequired={isGstRequired} isClaimAllowed={isGstOffered} />
+        {steps.hasTravellers &&
+          party.slots.map((slot, index) => (
+            <TravellerCard
+              key={index}
+              name={`travellers.${index}`}
+              title={getSlotName(party.slots, index)}
+              slot={slot}
+            />
+          ))}
+        {steps.hasExtras &&
+          quotes.map((quote, index) => {
+            const ExtrasFields = getProduct(quote.product).extras?.Fields;
+            return (
+              ExtrasFields && <ExtrasFields key={index} name={`extras.${index}`} quote={quote} />
+            );
+          })}
+        {steps.isLast && (
+          <>
+            <AddOnTiles
+              sources={quotes}
+              travellers={party.slots.map(({ type }, index) => ({
+                index,
+                type,
+                name: formatName(travellers[index]) || getSlotName(party.slots, index),
+              }))}
+              selections={addOns}
+              onChange={selections => form.setFieldValue('addOns', selections)}
+            />
+            <PriceCard
+              netPaise={netPaise}
+              commissionPaise={sumField(quotes, 'commissionPaise')}
+              markupPaise={markupPaise}
+              markupPercent={isDefaultPercent && Number(defaultMarkup.rule.value)}
+              addOns={addOns}
+              onChangeMarkup={paise => form.setFieldValue('markupOverridePaise', paise)}
+            />
+            {!restriction && <FundingNotice payablePaise={payablePaise} />}
+            <ContactCard />
+            {(isGstRequired || isGstOffered) && (
+              <GstCard isRequired={isGstRequired} isClaimAllowed={isGstOffered} />
+            )}
+          </>
         )}
       </Form>
       {holdFlow.refusal && (

@@ -64,6 +64,8 @@ input:not([type='checkbox']), select, textarea { width: 100%; padding: 10px 12px
 .field { margin: 16px 0; }
 .field label { display: block; margin-bottom: 4px; font-size: 13px; font-weight: 700; }
 .field p { margin: 4px 0 0; }
+.field ul { margin: 0; padding: 0; list-style: none; }
+.field li label { display: inline; font-weight: 400; }
 .field-error { color: var(--error); font-size: 13px; }
 .action { max-width: 560px; }
 .action > p:first-child { margin-top: 0; }

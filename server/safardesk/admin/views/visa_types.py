@@ -1,7 +1,7 @@
 from typing import Any
 
 from sqlalchemy import SQLColumnExpression
-from wtforms import BooleanField, IntegerField, SelectMultipleField, StringField
+from wtforms import BooleanField, IntegerField, SelectChoice, SelectMultipleField, StringField
 from wtforms.validators import DataRequired, InputRequired, NumberRange, Optional, Regexp
 from wtforms.widgets import CheckboxInput, ListWidget
 
@@ -29,7 +29,9 @@ class VisaTypeForm(ReasonForm):
     extra_document_kinds = SelectMultipleField(
         "Documents besides the passport and photo",
         choices=[
-            (kind.value, format_label(kind)) for kind in DocumentKind if kind not in MANDATORY_DOCUMENT_KINDS
+            SelectChoice(kind.value, format_label(kind))
+            for kind in DocumentKind
+            if kind not in MANDATORY_DOCUMENT_KINDS
         ],
         widget=ListWidget(prefix_label=False),
         option_widget=CheckboxInput(),

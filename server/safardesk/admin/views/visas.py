@@ -61,7 +61,8 @@ def format_traveller_name(traveller: Traveller) -> str:
 def render_travellers(application: VisaApplication) -> Markup:
     return Markup("<br>").join(
         f"{format_traveller_name(traveller)} · {traveller.gender} · born {traveller.dob:%d %b %Y} · "
-        f"{traveller.nationality} passport {traveller.passport_no}, expires {traveller.passport_expiry:%d %b %Y}"
+        f"{traveller.nationality} passport {traveller.passport_no}, "
+        f"expires {traveller.passport_expiry:%d %b %Y}"
         for traveller in application.booking.travellers
         # A deleted traveller has none.
         if traveller.passport_no

@@ -1,0 +1,27 @@
+import { useFormField } from '../../components/form/Form';
+import FormUploadField from '../../components/form/FormUploadField';
+import FormCard from '../../components/FormCard';
+import { formatName } from '../../utils/text';
+import { DOCUMENTS } from './labels';
+
+/** Each traveller's uploads, under `<name>.documents`. */
+export default function DocumentCards({ name, quote }) {
+  const travellers = useFormField('travellers').value;
+
+  return travellers.map((traveller, index) => (
+    <FormCard
+      key={index}
+      title={formatName(traveller.hasNoLastName ? { ...traveller, lastName: '' } : traveller)}
+      icon="passport"
+      note={travellers.length > 1 && `${index + 1} of ${travellers.length}`}
+    >
+      {quote.details.documentKinds.map(kind => (
+        <FormUploadField
+          key={kind}
+          name={`${name}.documents.${index}.${kind}`}
+          {...DOCUMENTS[kind]}
+        />
+      ))}
+    </FormCard>
+  ));
+}
