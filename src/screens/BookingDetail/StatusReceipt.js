@@ -8,7 +8,7 @@ import Text from '../../components/Text';
 import { useDevice } from '../../device/DeviceContext';
 import { getProduct } from '../../products';
 import { describeStatus } from '../../utils/bookingStatus';
-import { formatFullDate } from '../../utils/dates';
+import { formatDate, formatFullDate } from '../../utils/dates';
 import { capitalize, formatTitledName } from '../../utils/text';
 import { showToast } from '../../utils/toast';
 import { listInclusions, listTicketNumbers } from '../../utils/travellers';
@@ -82,7 +82,12 @@ export default function StatusReceipt({ booking }) {
     <Receipt
       tone={tone}
       title={isPending ? `Confirming with the ${supplierNoun}` : title}
-      subtitle={formatFullDate(booking.travelDate)}
+      // Under “Issued”, a bare date would read as the date of issue.
+      subtitle={
+        booking.productState
+          ? `Travel ${formatDate(booking.travelDate)}`
+          : formatFullDate(booking.travelDate)
+      }
       isPending={isPending}
       trailing={
         Boolean(booking.pnr) && !isPending && <Reference label={referenceLabel} pnr={booking.pnr} />

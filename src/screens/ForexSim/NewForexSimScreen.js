@@ -17,7 +17,6 @@ import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import SelectField from '../../components/SelectField';
 import { addToDate, formatFullDate, getToday } from '../../utils/dates';
-import { showToast } from '../../utils/toast';
 import { KIND_ICONS, SIM_PLAN_OPTIONS } from './labels';
 import {
   DESTINATION_OPTIONS,
@@ -68,7 +67,6 @@ export default function NewForexSimScreen({ navigation }) {
     messages: MESSAGES,
     async onSubmit(request) {
       await createRequest.mutateAsync(request);
-      showToast('Request sent');
       navigation.popTo('ForexSim');
     },
   });

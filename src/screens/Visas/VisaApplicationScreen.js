@@ -4,6 +4,7 @@ import { useQuotes } from '../../api/quotes';
 import QuotePlaceholder from '../../components/QuotePlaceholder';
 import Screen from '../../components/Screen';
 import useSearchAgain from '../../hooks/useSearchAgain';
+import { joinParts } from '../../utils/text';
 import QuoteCard from '../Review/QuoteCard';
 import ReviewForm from '../Review/ReviewForm';
 import { createSharedParty } from '../Review/reviewValues';
@@ -29,8 +30,8 @@ export default function VisaApplicationScreen({ route }) {
   const quote = query.data[quoteIndex];
   return (
     <ReviewForm
-      title={quote.title}
-      subtitle={formatStay(quote.details)}
+      title={quote.details.countryName}
+      subtitle={joinParts(quote.details.name, formatStay(quote.details))}
       stepTitles={STEP_TITLES}
       quotes={[quote]}
       party={createSharedParty([quote])}
