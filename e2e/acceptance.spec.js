@@ -25,8 +25,16 @@ import {
 import { bookFlight, downloadPdf, listPdfImageSizes, readPdfText } from './support/bookings';
 import { openFlightReview } from './support/flights';
 import { openHotelReview } from './support/hotels';
+import { buildHotelPackage, createStayScope } from './support/packages';
 import { ADULT, bookAndPay, fillTraveller, fillTwoAdults, swipeToPay } from './support/review';
-import { createFlightScope, failCalls, setFare, setHoldSeconds } from './support/sandbox';
+import {
+  createFlightScope,
+  failCalls,
+  listOrders,
+  refuseCalls,
+  setFare,
+  setHoldSeconds,
+} from './support/sandbox';
 import { openVisaDocuments } from './support/visas';
 
 test('a new registration is pending KYC, and Book is disabled with the reason', async ({
@@ -218,6 +226,30 @@ test('offline, a banner shows, search is disabled and an existing ticket opens',
   await getButton(page, new RegExp(booking.title)).click();
   await getButton(page, 'Print ticket').click();
   expect(await readPdfText(await downloadPdf(page))).toContain(booking.pnr);
+});
+
+test('when a package’s second hotel fails, the first is cancelled and the balance is restored', async ({
+  page,
+}) => {
+  const agency = await createAgency({ balancePaise: 50_000_000 });
+  const [firstScope, secondScope] = [25, 27].map(dayCount => ({
+    email: agency.email,
+    ...createStayScope(dayCount),
+  }));
+  await refuseCalls({ scope: secondScope, operation: 'confirm_order' });
+  await openApp(page, agency);
+  await buildHotelPackage(page, 25);
+  await getButton(page, 'Review').click();
+  await fillTwoAdults(page);
+
+  await getButton(page, 'Book').click();
+  await swipeToPay(page);
+
+  await expect(page.getByRole('alert')).toContainText('Munnar: This sold out');
+  await expect(getButton(page, /Kochi.*Cancelled/)).toBeVisible();
+  expect(await listOrders(firstScope)).toMatchObject([{ state: 'cancelled', issueCount: 1 }]);
+  await getButton(page, 'Back').click();
+  await expect(getGroup(page, 'Balance')).toContainText('₹5,00,000');
 });
 
 test('with the camera denied, the visa flow offers the file picker and the upload succeeds', async ({

@@ -23,8 +23,11 @@ import {
   sendApiRequest,
   test,
 } from './support/app';
+import { readPdfText } from './support/bookings';
 import { searchFlights, selectFare, waitForAllFlights } from './support/flights';
-import { swipeToPay } from './support/review';
+import { searchHotels, waitForAllOffers } from './support/hotels';
+import { addHotel, createStayScope, startPackage } from './support/packages';
+import { ADULT, fillTraveller, swipeToPay } from './support/review';
 import { createFlightScope, setFare } from './support/sandbox';
 
 const getHomeTab = page => page.getByRole('tab', { name: 'Home' });
@@ -209,4 +212,117 @@ test('a deletion with nothing open signs the user out for good', async ({ page }
   await signIn(page, agency.email, agency.password);
 
   await expect(getText(page, /password is not right/)).toBeVisible();
+});
+
+async function openAppWithMarkup(page, product) {
+  const agency = await createAgency({ balancePaise: 7_777_700 });
+  const rule = { type: 'fixed', value: '26300', appliesTo: 'per_booking' };
+  await sendApiRequest(agency, 'PUT', `/markup-rules/${product}`, rule);
+  await openApp(page, agency);
+}
+
+async function chooseProposalOptions(page, optionCount) {
+  await getButton(page, 'Share quote').click();
+  for (let index = 0; index < optionCount; index += 1) {
+    await page.getByRole('dialog').getByRole('checkbox').nth(index).click();
+  }
+}
+
+async function readSharedPdf(page) {
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Share PDF').click();
+  return readPdfText(await download);
+}
+
+const listAmounts = text => text.match(/₹[\d,]+/g);
+
+test('flights are shared as text with selling prices only', async ({ page }) => {
+  const leg = { origin: 'DEL', destination: 'BLR', date: getFutureDate(57) };
+  await setFare({ scope: createFlightScope(leg), netPaise: 411_100, commissionPaise: 13_700 });
+  await openAppWithMarkup(page, 'flight');
+  await searchFlights(page, leg);
+  await waitForAllFlights(page);
+
+  await chooseProposalOptions(page, 2);
+  await getButton(page, 'Share text').click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  const text = await page.evaluate(() => localStorage.getItem('preview.sharedText'));
+  expect(listAmounts(text)).toEqual(['₹4,374', '₹4,374']);
+});
+
+test('hotels are shared as a branded PDF with selling prices only', async ({ page }) => {
+  const scope = { criteria: { checkIn: getFutureDate(111), checkOut: getFutureDate(114) } };
+  await setFare({ scope, netPaise: 411_100, commissionPaise: 13_700 });
+  await openAppWithMarkup(page, 'hotel');
+  await searchHotels(page, 'Goa', { dayCount: 111 });
+  await waitForAllOffers(page);
+
+  await chooseProposalOptions(page, 3);
+  const text = await readSharedPdf(page);
+
+  expect(text).toContain('Mehta Travels');
+  expect(listAmounts(text)).toEqual(['₹4,374', '₹4,374', '₹4,374']);
+});
+
+test('a package is shared day by day with one price', async ({ page }) => {
+  await setFare({ scope: createStayScope(120), netPaise: 411_100, penaltyPaise: 0 });
+  await openAppWithMarkup(page, 'package');
+  await startPackage(page, ['Kochi'], 120);
+  await addHotel(page, 'Kochi');
+
+  await getButton(page, 'Share quote').click();
+  const text = await readSharedPdf(page);
+
+  expect(text).toContain('Check in at');
+  expect(listAmounts(text)).toEqual(['₹4,374']);
+});
+
+test('customer view shows no net, commission, markup or balance from search to ledger', async ({
+  page,
+}) => {
+  // The net, commission and markup, the balance before and after, and the refund.
+  const tradePattern =
+    /₹(4,111|137|263|77,777|73,666|73,803|3,111)|\b(net|comm\.|commission|markup|earn)/i;
+  async function expectNoTradePrice(visibleText) {
+    await expect(getText(page, visibleText).first()).toBeVisible();
+    expect(await page.locator('body').ariaSnapshot()).not.toMatch(tradePattern);
+  }
+  const leg = { origin: 'DEL', destination: 'BLR', date: getFutureDate(58) };
+  const fare = { netPaise: 411_100, commissionPaise: 13_700, penaltyPaise: 100_000 };
+  await setFare({ scope: createFlightScope(leg), ...fare });
+  await openAppWithMarkup(page, 'flight');
+
+  await getButton(page, 'Turn on customer view').click();
+  await expectNoTradePrice('Credit limit');
+  await searchFlights(page, leg);
+  await selectFare(page);
+  await expectNoTradePrice('₹4,374');
+  await getButton(page, /^Sort/).click();
+  await expectNoTradePrice('Earliest arrival');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Continue').click();
+  await fillTraveller(page, 'Adult 1', ADULT);
+  await expectNoTradePrice('Selling price');
+  await getButton(page, 'Book').click();
+  await expectNoTradePrice('Balance after paying');
+  await swipeToPay(page);
+  await expectNoTradePrice('Print ticket');
+  await getButton(page, 'Print ticket').click();
+  await expectNoTradePrice('Which price should it show?');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Cancel').click();
+  await expectNoTradePrice('Refund to your balance');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Invoice').click();
+  await getButton(page, 'New invoice').click();
+  await expectNoTradePrice('Statement without prices');
+
+  await page.reload();
+  await openTab(page, 'Bookings');
+  await expectNoTradePrice('Any status');
+  await openTab(page, 'Wallet');
+  await expectNoTradePrice('Opening deposit');
+  await openTab(page, 'Agency');
+  await expectNoTradePrice('Change password');
 });

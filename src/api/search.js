@@ -65,3 +65,31 @@ export function useOffers(product, criteria, reissuedBookingId) {
 export function resetSearches(queryClient) {
   return queryClient.resetQueries({ queryKey: ['search'] });
 }
+
+async function fetchSourceOffers(sourceId, signal) {
+  const { offers, isComplete } = await sendRequest({ url: `/searches/${sourceId}/offers`, signal });
+  if (isComplete) {
+    return offers;
+  }
+  await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+  return fetchSourceOffers(sourceId, signal);
+}
+
+/**
+ * Waits for every supplier, and resolves to the cheapest offer that passes `isMatch`, or to null.
+ * With no match, it throws the error of a supplier that failed, since that one may have had it.
+ */
+export async function findCheapestOffer({ product, criteria, isMatch, signal }) {
+  const data = { product, criteria };
+  const { sourceIds } = await sendRequest({ method: 'POST', url: '/searches', data, signal });
+  const results = await Promise.allSettled(sourceIds.map(id => fetchSourceOffers(id, signal)));
+  const [offer = null] = results
+    .flatMap(result => result.value ?? [])
+    .filter(isMatch)
+    .sort((first, second) => first.netPaise - second.netPaise);
+  const failure = results.find(result => result.status === 'rejected');
+  if (!offer && failure) {
+    throw failure.reason;
+  }
+  return offer;
+}

@@ -23,6 +23,7 @@ export default function BookingRow({ booking, subtitle, hasPrice }) {
           formatRelativeDate(booking.travelDate),
           booking.caption,
           formatParty(booking.travellers),
+          booking.packageId && 'Package',
         )
       }
       trailing={

@@ -33,6 +33,8 @@ const STYLES = new Html(`
   .lines { white-space: pre-line; }
   .muted { color: ${colors.textMuted}; }
   .label { color: ${colors.textMuted}; font-size: 10px; letter-spacing: 0.5px; text-transform: uppercase; }
+  .time { width: 92px; }
+  .lead { font-size: 14px; font-weight: 700; }
   .large { font-size: 20px; font-weight: 700; line-height: 1.25; }
   .box { margin-bottom: 8px; padding: 12px 14px; border: 1px solid ${colors.border}; border-radius: 10px; }
   .banner { margin-top: 14px; padding: 14px 16px; border-radius: 10px; background: ${colors.primary}; color: ${colors.textInverse}; }

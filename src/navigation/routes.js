@@ -44,6 +44,9 @@ import InsuranceSearchScreen from '../screens/Insurance/InsuranceSearchScreen';
 import InvoicesScreen from '../screens/Invoices/InvoicesScreen';
 import NewInvoiceScreen from '../screens/Invoices/NewInvoiceScreen';
 import KycScreen from '../screens/Kyc/KycScreen';
+import PackageBuilderScreen from '../screens/Packages/PackageBuilderScreen';
+import PackageDetailScreen from '../screens/Packages/PackageDetailScreen';
+import PackageReviewScreen from '../screens/Packages/PackageReviewScreen';
 import GroupOutcomeScreen from '../screens/Payment/GroupOutcomeScreen';
 import PaymentScreen from '../screens/Payment/PaymentScreen';
 import ReviewScreen from '../screens/Review/ReviewScreen';
@@ -97,6 +100,9 @@ export const SIGNED_IN_ROUTES = {
   About: () => AboutScreen,
   Review: () => ReviewScreen,
   Payment: () => PaymentScreen,
+  PackageBuilder: () => PackageBuilderScreen,
+  PackageReview: () => PackageReviewScreen,
+  PackageDetail: () => PackageDetailScreen,
   GroupOutcome: () => GroupOutcomeScreen,
   BookingDetail: () => BookingDetailScreen,
   BookingSearch: () => BookingSearchScreen,

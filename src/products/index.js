@@ -77,6 +77,7 @@ export const ENTRY_ROUTES = {
   bus: 'BusSearch',
   visa: 'VisaSearch',
   forexSim: 'ForexSim',
+  package: 'PackageBuilder',
   cab: 'CabSearch',
   transfer: 'TransferSearch',
   activity: 'ActivitySearch',

@@ -15,8 +15,8 @@ export function RefundRows({ change, supplierNoun, label }) {
         label={`${capitalize(supplierNoun)} penalty`}
         paise={change.refundPaise - change.paidPaise}
         isSigned
-        // A penalty that leaves no refund equals what the agency paid.
-        isTrade={change.refundPaise === 0}
+        // A penalty that leaves no refund equals what the agency paid, also for one item of a package.
+        isTrade={change.refundPaise === 0 || change.isPackageTotal}
       />
       <Divider isDashed />
       <PriceRow label={label} variant="total" color="success" paise={change.refundPaise} isTrade />

@@ -8,6 +8,7 @@ import BookingActions from './BookingActions';
 import ChangeNotices from './ChangeNotices';
 import ContactDetailsCard from './ContactDetailsCard';
 import HistoryCard from './HistoryCard';
+import PackageLink from './PackageLink';
 import PriceCard from './PriceCard';
 import RefundTrackers from './RefundTrackers';
 import StatusNotice from './StatusNotice';
@@ -20,6 +21,7 @@ function BookingContent({ booking }) {
     <>
       <StatusReceipt booking={booking} />
       <StatusNotice booking={booking} />
+      {booking.packageId && <PackageLink packageId={booking.packageId} />}
       <ChangeNotices booking={booking} />
       {BookingSection && <BookingSection booking={booking} />}
       <RefundTrackers booking={booking} />

@@ -11,7 +11,7 @@ import { useIsTradePriceHidden } from '../../store/preferences';
 import { isPackageItem, isTicketed, wasConfirmed } from '../../utils/bookings';
 import { showToast } from '../../utils/toast';
 
-function MarkupEditor({ booking, onClose }) {
+export function MarkupEditor({ booking, onClose }) {
   const { mutate, isPending, error } = useUpdateMarkup(booking.id);
   const invoices = useInvoices(booking.id).data;
   const invoice = invoices?.items.find(item => item.creditablePaise > 0);

@@ -19,7 +19,10 @@ function FailureNotice({ booking }) {
   ];
 
   return (
-    <Notice tone="error" action={{ title: 'Rebook', onPress: () => searchAgain(booking) }}>
+    <Notice
+      tone="error"
+      action={!booking.packageId && { title: 'Rebook', onPress: () => searchAgain(booking) }}
+    >
       {sentences.filter(Boolean).join(' ')}
     </Notice>
   );

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useOffers } from '../../api/search';
 import CustomerViewButton from '../../components/CustomerViewButton';
@@ -6,6 +6,8 @@ import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import useOfferSelection from '../../hooks/useOfferSelection';
 import { joinParts } from '../../utils/text';
+import { createFlightProposal } from '../Proposals/proposals';
+import ProposalSheet from '../Proposals/ProposalSheet';
 import { setLegDate } from './criteria';
 import {
   CABIN_LABELS,
@@ -60,6 +62,7 @@ function Results({ criteria, navigation }) {
   const { selectFor, selectOffers } = useOfferSelection();
   const search = useOffers('flight', criteria, selectFor?.bookingId);
   const trip = useTripSelection(legs, search);
+  const [proposal, setProposal] = useState(null);
   const hasSteps = trip.selection.length > 1;
   const lowestPaise = useMemo(() => getLowestPaise(trip.eligibleOffers), [trip.eligibleOffers]);
 
@@ -108,8 +111,10 @@ function Results({ criteria, navigation }) {
         search={search}
         trip={trip}
         emptyState={<NoFlights criteria={criteria} trip={trip} navigation={navigation} />}
+        onShare={!selectFor && (offers => setProposal(createFlightProposal(criteria, offers)))}
         onContinue={hasSteps ? undefined : continueWith}
       />
+      {proposal && <ProposalSheet proposal={proposal} onClose={() => setProposal(null)} />}
     </Screen>
   );
 }

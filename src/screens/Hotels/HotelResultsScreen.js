@@ -11,6 +11,8 @@ import Screen, { useScreenContentStyle } from '../../components/Screen';
 import SearchStatus, { SearchPlaceholder } from '../../components/SearchStatus';
 import useRefreshControl from '../../hooks/useRefreshControl';
 import { formatCount, joinParts } from '../../utils/text';
+import { createHotelProposal } from '../Proposals/proposals';
+import ProposalSheet from '../Proposals/ProposalSheet';
 import HotelCard from './HotelCard';
 import { formatNights, formatStay } from './labels';
 import MapPanel from './MapPanel';
@@ -26,6 +28,7 @@ function HotelResults({ navigation, criteria, selectFor }) {
   const [filters, setFilters] = useState({});
   const [sortKey, setSortKey] = useState('popular');
   const [selectedHotelId, setSelectedHotelId] = useState(null);
+  const [proposal, setProposal] = useState(null);
   const search = useOffers('hotel', {
     ...criteria,
     starCounts: filters.starCounts ?? [],
@@ -128,6 +131,13 @@ function HotelResults({ navigation, criteria, selectFor }) {
                 formatCount(offers.length, 'stay'),
                 `total for ${formatNights(criteria)}, taxes included`,
               )}
+              action={
+                !selectFor &&
+                offers.length > 0 && {
+                  title: 'Share quote',
+                  onPress: () => setProposal(createHotelProposal(criteria, offers)),
+                }
+              }
             />
           </Column>
         }
@@ -146,6 +156,7 @@ function HotelResults({ navigation, criteria, selectFor }) {
           />
         }
       />
+      {proposal && <ProposalSheet proposal={proposal} onClose={() => setProposal(null)} />}
     </>
   );
 }

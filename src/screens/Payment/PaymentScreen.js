@@ -5,11 +5,15 @@ import { useBookingGroup } from '../../api/bookingGroups';
 import { QueryPlaceholder } from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import { CardsSkeleton } from '../../components/Skeleton';
+import { usePackageDraftStore } from '../../store/packageDraft';
 import { useReviewDraftStore } from '../../store/reviewDraft';
 import PaymentForm from './PaymentForm';
 
 /** The route that replaces Review and Payment once `group` is no longer held. */
 function getFollowUpRoute(group) {
+  if (group.isAtomic) {
+    return { name: 'PackageDetail', params: { packageId: group.id } };
+  }
   const [booking] = group.bookings;
   return group.bookings.length === 1
     ? { name: 'BookingDetail', params: { bookingId: booking.id } }
@@ -27,6 +31,7 @@ export default function PaymentScreen({ navigation, route }) {
     if (isHoldOver) {
       if (group.paidAt) {
         useReviewDraftStore.getState().archiveDraft();
+        usePackageDraftStore.getState().discardPaidDraft(group.id);
       }
       navigation.reset({ routes: [navigation.getState().routes[0], getFollowUpRoute(group)] });
     }

@@ -1,6 +1,7 @@
 import Card from '../../components/Card';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import Divider from '../../components/Divider';
+import { TradeOnly } from '../../components/Price';
 import PriceRow from '../../components/PriceRow';
 import { getErrorMessage } from '../../utils/errorMessages';
 
@@ -18,9 +19,11 @@ function FareChangeSheet({ previousQuote, quote, onAccept, onSearchAgain, onClos
       onClose={onClose}
     >
       <Card gap="sm">
-        <PriceRow label="Net when you searched" paise={previousQuote.netPaise} isTrade />
-        <PriceRow label="Net now" paise={quote.netPaise} isTrade />
-        <Divider isDashed />
+        <TradeOnly>
+          <PriceRow label="Net when you searched" paise={previousQuote.netPaise} />
+          <PriceRow label="Net now" paise={quote.netPaise} />
+          <Divider isDashed />
+        </TradeOnly>
         <PriceRow
           label="Difference"
           variant="total"

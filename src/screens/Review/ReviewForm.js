@@ -39,6 +39,8 @@ import useReviewSteps, { STEP_COUNT } from './useReviewSteps';
  * @param {{paise: number, rule: object | null}} props.defaultMarkup
  * @param {string[]} [props.stepTitles] Splits the form into steps. The last three titles name the
  *   travellers, the extras and the rest; earlier ones are screens that came before.
+ * @param {object[]} [props.knownExtras] By quote: values that replace the product's initial ones.
+ * @param {(group: object) => void} [props.onHold]
  * @param {string} [props.holdUrl] With `extendRequest`, lets a package hold through its own route.
  * @param {(request: object, markupPaise: number) => object} [props.extendRequest]
  */
@@ -49,8 +51,10 @@ export default function ReviewForm({
   quotes,
   party,
   defaultMarkup,
+  knownExtras,
   holdUrl,
   extendRequest = request => request,
+  onHold,
   onReplaceQuote,
   onRefreshQuotes,
   onSearchAgain,
@@ -59,14 +63,14 @@ export default function ReviewForm({
   const { user } = useAccount().data ?? {};
   const restriction = useBookingRestriction();
   const isTradePriceHidden = useIsTradePriceHidden();
-  const holdFlow = useHoldFlow(holdUrl);
+  const holdFlow = useHoldFlow(holdUrl, onHold);
   const [draft, setDraft] = useState(useReviewDraftStore.getState().draft);
   const [acceptedQuoteId, setAcceptedQuoteId] = useState(null);
   const isGstRequired = user?.role === 'corporate';
   const isGstOffered = quotes.some(quote => quote.terms.isGstClaimAllowed);
 
   const form = useForm({
-    initialValues: createInitialValues({ quotes, party, user, draft }),
+    initialValues: createInitialValues({ quotes, party, user, draft, knownExtras }),
     schema: createReviewSchema({ quotes, party, isGstRequired, isGstOffered }),
     mapFieldPath: path => mapHoldFieldPath(path, party),
     onSubmit: values =>
@@ -97,7 +101,9 @@ export default function ReviewForm({
 
   function clearTravellers() {
     setDraft(null);
-    form.resetForm({ values: createInitialValues({ quotes, party, user, draft: null }) });
+    form.resetForm({
+      values: createInitialValues({ quotes, party, user, draft: null, knownExtras }),
+    });
   }
 
   const bookBar = (

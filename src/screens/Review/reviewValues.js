@@ -38,7 +38,7 @@ export function createSharedParty(quotes) {
 }
 
 /** Fills each slot from the draft's traveller of the same type and position, if it has one. */
-export function createInitialValues({ quotes, party, user, draft }) {
+export function createInitialValues({ quotes, party, user, draft, knownExtras = [] }) {
   const contact = { mobile: user?.mobile ?? '', email: user?.email ?? '' };
   return {
     contact,
@@ -51,7 +51,10 @@ export function createInitialValues({ quotes, party, user, draft }) {
         sameTypeTravellers[getIndexWithinType(party.slots, index)] ?? createBlankTraveller(slot)
       );
     }),
-    extras: quotes.map(quote => getProduct(quote.product).extras?.getInitialValues(quote) ?? {}),
+    extras: quotes.map((quote, index) => ({
+      ...getProduct(quote.product).extras?.getInitialValues(quote),
+      ...knownExtras[index],
+    })),
     addOns: [],
     markupOverridePaise: null,
   };
@@ -80,7 +83,7 @@ export function createReviewSchema({ quotes, party, isGstRequired, isGstOffered 
 }
 
 /** Splits an amount among the quotes in proportion to their net. The first takes the remainder. */
-function splitByNet(amountPaise, quotes) {
+export function splitByNet(amountPaise, quotes) {
   const netPaise = sumField(quotes, 'netPaise');
   const laterShares = quotes
     .slice(1)

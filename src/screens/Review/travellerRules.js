@@ -47,6 +47,10 @@ export function createBlankTraveller(slot) {
   };
 }
 
+export function getTypeByAge(age) {
+  return age < CHILD_MIN_AGE ? 'infant' : age < ADULT_MIN_AGE ? 'child' : 'adult';
+}
+
 function getAgeError(dob, slot, { travelDate, lastTravelDate }) {
   if (dob > getToday()) {
     return FIELD_MESSAGES.invalid_dob;
@@ -56,8 +60,7 @@ function getAgeError(dob, slot, { travelDate, lastTravelDate }) {
       ? null
       : FIELD_MESSAGES.age_differs_from_search;
   }
-  const age = getDateDifference(dob, lastTravelDate, 'years');
-  const type = age < CHILD_MIN_AGE ? 'infant' : age < ADULT_MIN_AGE ? 'child' : 'adult';
+  const type = getTypeByAge(getDateDifference(dob, lastTravelDate, 'years'));
   return type === slot.type ? null : FIELD_MESSAGES[`book_as_${type}`];
 }
 

@@ -14,7 +14,7 @@ const DECISION_CODES = [
 ];
 
 /** Places the hold and opens Payment. `placeHold` throws only errors that the form shows. */
-export default function useHoldFlow(holdUrl) {
+export default function useHoldFlow(holdUrl, onHold) {
   const navigation = useNavigation();
   const hold = useHold(holdUrl);
   const releaseHold = useReleaseHold();
@@ -34,6 +34,7 @@ export default function useHoldFlow(holdUrl) {
         isDuplicateAccepted: isDuplicateAccepted.current,
       });
       heldGroupId.current = group.id;
+      onHold?.(group);
       navigation.navigate('Payment', { groupId: group.id });
     } catch (error) {
       if (!DECISION_CODES.includes(error.code)) {

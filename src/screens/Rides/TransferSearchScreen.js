@@ -13,9 +13,9 @@ import SegmentedControl from '../../components/SegmentedControl';
 import useSearchCriteria from '../../hooks/useSearchCriteria';
 import { getAirport } from '../../utils/airportSearch';
 import { addToDate, getToday } from '../../utils/dates';
+import { MAX_TRAVELLER_COUNT } from './facts';
 import PickupTimeFields from './PickupTimeFields';
 
-const MAX_TRAVELLER_COUNT = 12;
 const DIRECTIONS = [
   { value: 'from_airport', label: 'From the airport' },
   { value: 'to_airport', label: 'To the airport' },

@@ -3,6 +3,8 @@ import { formatDate, formatDuration, formatLocalTime } from '../../utils/dates';
 import { formatPaise } from '../../utils/money';
 import { formatCount, joinParts } from '../../utils/text';
 
+export const MAX_TRAVELLER_COUNT = 12;
+
 function formatExtraRates({ extraKmPaise, extraHourPaise }) {
   return joinParts(
     extraKmPaise && `${formatPaise(extraKmPaise)} a km`,

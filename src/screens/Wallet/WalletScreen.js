@@ -11,7 +11,9 @@ import IconButton from '../../components/IconButton';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import PagedList from '../../components/PagedList';
+import { TradeOnly } from '../../components/Price';
 import Screen from '../../components/Screen';
+import { useIsTradePriceHidden } from '../../store/preferences';
 import {
   formatFullDate,
   formatIndiaTime,
@@ -36,10 +38,15 @@ function getDayTitle(entry) {
 }
 
 function TypeChips({ type, onChange }) {
+  const isTradePriceHidden = useIsTradePriceHidden();
+  const types = Object.entries(ENTRY_TYPES).filter(
+    ([, { isTrade }]) => !(isTrade && isTradePriceHidden),
+  );
+
   return (
     <ChipRow>
       <Chip role="radio" title="All" isSelected={!type} onPress={() => onChange(undefined)} />
-      {Object.entries(ENTRY_TYPES).map(([value, { filterLabel }]) => (
+      {types.map(([value, { filterLabel }]) => (
         <Chip
           key={value}
           role="radio"
@@ -76,12 +83,14 @@ export default function WalletScreen({ navigation }) {
         hasBadge={Boolean(state || range)}
         onPress={() => setIsFilterOpen(true)}
       />
-      <IconButton
-        icon="tray-arrow-down"
-        label="Export"
-        variant="onPrimary"
-        onPress={() => navigation.navigate('Export')}
-      />
+      <TradeOnly>
+        <IconButton
+          icon="tray-arrow-down"
+          label="Export"
+          variant="onPrimary"
+          onPress={() => navigation.navigate('Export')}
+        />
+      </TradeOnly>
     </>
   );
   const header = (

@@ -13,7 +13,7 @@ import { isPaired } from './combinations';
 import FareRulesSheet from './FareRulesSheet';
 import { filterFlights } from './filters';
 import FlightCard from './FlightCard';
-import { groupFlights, sortFlights, SORTS } from './flights';
+import { getLeadOffer, groupFlights, sortFlights, SORTS } from './flights';
 import ResultControls from './ResultControls';
 
 const RETURN_MODES = [
@@ -21,8 +21,11 @@ const RETURN_MODES = [
   { value: false, label: 'Each way' },
 ];
 
-/** The open leg's flights. Each leg keeps its own filters. `onContinue` puts a button on the open card. */
-export default function FlightList({ search, trip, emptyState, onContinue }) {
+/**
+ * The open leg's flights. Each leg keeps its own filters. `onContinue` puts a button on the open
+ * card. `onShare` takes one offer for each listed flight.
+ */
+export default function FlightList({ search, trip, emptyState, onShare, onContinue }) {
   const contentStyle = useScreenContentStyle();
   const refreshControl = useRefreshControl(search.refresh);
   const isTradePriceHidden = useIsTradePriceHidden();
@@ -41,6 +44,12 @@ export default function FlightList({ search, trip, emptyState, onContinue }) {
   );
   const selectedOffer = trip.selection[legIndex];
   const legSearch = { ...search, offers: eligibleOffers };
+
+  function shareFlights() {
+    const getShownOffer = flight =>
+      flight.offers.includes(selectedOffer) ? selectedOffer : getLeadOffer(flight, sortKey);
+    onShare(flights.map(getShownOffer));
+  }
 
   function renderFlight({ item: flight }) {
     return (
@@ -75,7 +84,11 @@ export default function FlightList({ search, trip, emptyState, onContinue }) {
           onSort={setSortKey}
         />
       )}
-      <SearchStatus search={legSearch} summary={formatCount(flights.length, 'flight')} />
+      <SearchStatus
+        search={legSearch}
+        summary={formatCount(flights.length, 'flight')}
+        action={onShare && flights.length > 0 && { title: 'Share quote', onPress: shareFlights }}
+      />
       {trip.previousOffer && isPaired(trip.previousOffer) && (
         <Notice tone="info" icon="link-variant">
           Your first fare is sold as a return pair, so only its matching fares are shown.
