@@ -30,15 +30,17 @@ def send_confirmation_email(user: User, booking_id: UUID, request: ConfirmationE
         raise InvalidFieldsError({"uploadId": "not_pdf"})
 
     trip = f"{booking.title}, {booking.travel_date:%a, %d %b %Y}"
+    # A confirmed visa booking may be undecided or rejected.
+    state = (booking.product_state or "confirmed").replace("_", " ")
     paragraphs = [
         "Hello,",
-        f"Your booking is confirmed: {trip}. Its confirmation number is {booking.pnr or booking.reference}.",
+        f"Your booking is {state}: {trip}. Its confirmation number is {booking.pnr or booking.reference}.",
         "Please check the names and dates in the attached document, and reply to us if anything is wrong.",
         "\n".join(line for line in (agency.name, agency.phone) if line),
     ]
     queue_email(
         request.recipient,
-        f"Booking confirmed: {trip}",
+        f"Booking {state}: {trip}",
         "\n\n".join(paragraphs),
         sender_name=agency.name,
         reply_to=agency.email or user.email,

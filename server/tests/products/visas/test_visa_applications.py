@@ -9,7 +9,7 @@ from tests.support.changes import change_booking, quote_change, read_booking, su
 from tests.support.console import open_console
 from tests.support.factories import create_agency, create_user, get_balance_paise
 from tests.support.inbox import list_messages
-from tests.support.uploads import PDF_BYTES
+from tests.support.uploads import PDF_BYTES, create_upload_id
 from tests.support.visas import (
     book_visa,
     create_visa_type,
@@ -127,3 +127,13 @@ def test_moves_are_audited(console):
     issue_visa(console)
 
     assert "Visa applications: Issue the visa" in console.get("/admin/audit/").text
+
+
+def test_customer_email_does_not_call_a_rejected_visa_confirmed(funded_client, sandbox, booking, console):
+    reject_visa(console)
+    read_booking(funded_client, booking)
+    request = {"recipient": "rohan@example.com", "uploadId": create_upload_id(funded_client, PDF_BYTES)}
+
+    get_json(funded_client.post(f"/bookings/{booking['id']}/emails", request))
+
+    assert "Your booking is rejected" in list_messages(sandbox, "rohan@example.com")[0]["text"]
