@@ -17,15 +17,22 @@ def add_redis_index_offset(redis_url: str, offset: int) -> str:
     return url._replace(path=f"/{int(url.path.lstrip('/') or 0) + offset}").geturl()
 
 
+def _connect_to_server(database_url: str) -> psycopg.Connection:
+    url = make_url(database_url).set(drivername="postgresql", database="postgres")
+    return psycopg.connect(url.render_as_string(hide_password=False), autocommit=True)
+
+
+def drop_database(database_url: str) -> None:
+    name = sql.Identifier(str(make_url(database_url).database))
+    with _connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
 def create_database(database_url: str, *, is_replaced: bool = False) -> None:
     """Create the database if it is missing. With `is_replaced`, drop an existing one first."""
-    url = make_url(database_url)
-    name = sql.Identifier(str(url.database))
-    maintenance_url = url.set(drivername="postgresql", database="postgres")
-    with psycopg.connect(
-        maintenance_url.render_as_string(hide_password=False), autocommit=True
-    ) as connection:
-        if is_replaced:
-            connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
-        if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [url.database]).fetchone():
-            connection.execute(sql.SQL("CREATE DATABASE {}").format(name))
+    if is_replaced:
+        drop_database(database_url)
+    name = str(make_url(database_url).database)
+    with _connect_to_server(database_url) as connection:
+        if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
+            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
