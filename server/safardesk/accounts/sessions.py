@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 from datetime import timedelta
-from functools import wraps
+from functools import lru_cache, wraps
 from typing import Any, cast
 from uuid import UUID, uuid4
 
@@ -10,7 +10,7 @@ from flask import g, request
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 
 from safardesk.accounts.models import Role, SessionSocket, User, UserSession
 from safardesk.core.api import View
@@ -20,6 +20,17 @@ from safardesk.core.events import disconnect_after_commit
 from safardesk.extensions import db
 
 SESSION_DURATION = timedelta(days=30)
+
+# Built once, because every request runs it.
+SELECT_SESSION_USER = (
+    select(User)
+    .join(UserSession)
+    .where(
+        UserSession.id == bindparam("session_id"),
+        UserSession.expires_at > bindparam("now"),
+        User.removed_at.is_(None),
+    )
+)
 
 
 def create_session_token(user: User) -> str:
@@ -52,13 +63,16 @@ def decode_token_id(token: str) -> UUID:
         raise UnauthorizedError("session token is missing, malformed or expired") from error
 
 
+# A signature needs checking only once, since the session's row decides expiry and revocation.
+_decode_session_id = lru_cache(maxsize=10_000)(decode_token_id)
+
+
 def authenticate_token(token: str) -> tuple[User, UUID]:
     """Return the token's user and session id, or raise a 401."""
-    session_id = decode_token_id(token)
-    statement = select(User).join(UserSession).where(UserSession.id == session_id, User.removed_at.is_(None))
-    user = db.session.scalar(statement)
+    session_id = _decode_session_id(token)
+    user = db.session.scalar(SELECT_SESSION_USER, {"session_id": session_id, "now": get_now()})
     if user is None:
-        raise UnauthorizedError("session was revoked")
+        raise UnauthorizedError("session was revoked or has expired")
     return user, session_id
 
 

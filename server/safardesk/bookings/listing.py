@@ -8,9 +8,10 @@ from uuid import UUID
 from pydantic import Field
 from sqlalchemy import ColumnElement, Date, Select, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import defer, joinedload, selectinload
+from sqlalchemy.orm import joinedload, selectinload
 
 from safardesk.bookings.models import Booking, BookingDate, BookingSearchTerm, BookingStatus
+from safardesk.bookings.queries import SELECT_SUMMARIES
 from safardesk.bookings.schemas import BookingResponse, BookingSummary
 from safardesk.bookings.search_terms import parse_search_text
 from safardesk.core.clock import get_india_date
@@ -23,7 +24,6 @@ MAX_SEARCH_WORD_COUNT = 4
 MAX_UPCOMING_COUNT = 300
 LAST_CHARACTER = "\U0010ffff"
 TICKETED_STATUSES = (BookingStatus.CONFIRMED, BookingStatus.CANCEL_REQUESTED)
-UNLISTED_COLUMNS = (Booking.criteria, Booking.details, Booking.extras, Booking.terms, Booking.tickets)
 
 
 class BookingFilters(Schema):
@@ -55,7 +55,7 @@ class UpcomingBookingList(Schema):
 
 
 def list_bookings(agency_id: UUID, query: BookingListQuery) -> BookingPage:
-    statement = select(Booking).where(*_build_conditions(query))
+    statement = SELECT_SUMMARIES.where(*_build_conditions(query))
     if query.travel_date:
         statement = statement.join(BookingDate).where(
             *_build_date_conditions(agency_id, query, query.travel_date)
@@ -69,7 +69,6 @@ def list_bookings(agency_id: UUID, query: BookingListQuery) -> BookingPage:
         statement = statement.where(
             *(Booking.id.in_(_select_matches(agency_id, prefix)) for prefix in prefixes)
         )
-    statement = statement.options(selectinload(Booking.travellers), *map(defer, UNLISTED_COLUMNS))
     bookings, next_cursor = fetch_page(statement, Booking, query)
     return BookingPage(items=bookings, next_cursor=next_cursor)
 

@@ -1,7 +1,9 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm.attributes import set_committed_value
 
 from safardesk.accounts.agencies import lock_agency
 from safardesk.accounts.models import Agency
@@ -9,6 +11,14 @@ from safardesk.bookings.models import Booking, BookingGroup
 from safardesk.core.database import add_row_lock
 from safardesk.core.errors import NotFoundError
 from safardesk.extensions import db
+
+LOCK_GROUP_BOOKINGS = add_row_lock(
+    select(Booking)
+    .join(Booking.group)
+    .options(contains_eager(Booking.group))
+    .where(BookingGroup.id == bindparam("group_id"), BookingGroup.agency_id == bindparam("agency_id"))
+    .order_by(Booking.item_index)
+)
 
 
 @dataclass(frozen=True)
@@ -19,15 +29,14 @@ class LockedGroup:
 
 
 def lock_group(agency_id: UUID, group_id: UUID) -> LockedGroup:
-    """Lock and refresh the agency, the group and its bookings, always in that order."""
+    """Lock and refresh the agency, then the group with its bookings."""
     agency = lock_agency(agency_id)
-    group = db.session.scalar(add_row_lock(select(BookingGroup).filter_by(id=group_id, agency_id=agency_id)))
-    if group is None:
+    bookings = list(db.session.scalars(LOCK_GROUP_BOOKINGS, {"agency_id": agency_id, "group_id": group_id}))
+    if not bookings:
         raise NotFoundError(f"booking_groups has no row with id={group_id}")
-    bookings = db.session.scalars(
-        add_row_lock(select(Booking).filter_by(group_id=group_id).order_by(Booking.id))
-    )
-    return LockedGroup(agency, group, sorted(bookings, key=lambda booking: booking.item_index))
+    group = bookings[0].group
+    set_committed_value(group, "bookings", bookings)
+    return LockedGroup(agency, group, bookings)
 
 
 def lock_booking(booking: Booking) -> LockedGroup:

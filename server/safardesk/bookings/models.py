@@ -69,6 +69,7 @@ class Booking(JobEntity):
             "id",
             postgresql_where=text("package_id IS NOT NULL"),
         ),
+        Index(None, "agency_id", "status", "travel_date", "starts_at"),
         Index(None, "agency_id", "trip_fingerprint"),
         Index(None, "agency_id", "free_cancel_until", postgresql_where=text("free_cancel_until IS NOT NULL")),
         Index(
@@ -79,7 +80,7 @@ class Booking(JobEntity):
             None,
             "agency_id",
             "confirmed_at",
-            postgresql_include=["status", "markup_paise", "commission_paise"],
+            postgresql_include=["status", "markup_paise", "commission_paise", "package_id", "item_index"],
         ),
     )
 

@@ -1,8 +1,30 @@
 from uuid import UUID
 
-from safardesk.bookings.models import Booking, BookingGroup
-from safardesk.bookings.schemas import BookingGroupResponse
+from sqlalchemy import select
+from sqlalchemy.orm import load_only, selectinload
+
+from safardesk.bookings.models import Booking, BookingGroup, Traveller
+from safardesk.bookings.schemas import BookingGroupResponse, BookingSummary, TravellerResponse
 from safardesk.core.database import get_row
+
+# Bookings with only the columns that a BookingSummary reads.
+SELECT_SUMMARIES = select(Booking).options(
+    load_only(
+        *(
+            getattr(Booking, name)
+            for name in BookingSummary.model_fields
+            if name in Booking.__table__.columns
+        ),
+        Booking.created_at,
+        Booking.net_paise,
+        Booking.add_ons_paise,
+        Booking.markup_paise,
+        Booking.penalty_paise,
+    ),
+    selectinload(Booking.travellers).load_only(
+        *(getattr(Traveller, name) for name in TravellerResponse.model_fields)
+    ),
+)
 
 
 def get_booking(agency_id: UUID, booking_id: UUID) -> Booking:

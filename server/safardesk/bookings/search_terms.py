@@ -40,7 +40,7 @@ def add_search_terms(booking: Booking, texts: Iterable[str]) -> None:
         for term in sorted(terms - {"sd"})
     ]
     if rows:
-        db.session.execute(insert(BookingSearchTerm).values(rows).on_conflict_do_nothing())
+        db.session.execute(insert(BookingSearchTerm).on_conflict_do_nothing(), rows)
 
 
 def index_booking(booking: Booking) -> None:

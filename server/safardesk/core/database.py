@@ -2,12 +2,13 @@
 
 from collections.abc import Callable
 from contextvars import copy_context
+from functools import cache
 from threading import Thread
 from typing import Any, TypeVar
 from uuid import UUID
 
 import structlog
-from sqlalchemy import Select, event, select
+from sqlalchemy import Select, bindparam, event, select
 from sqlalchemy.orm import Session
 
 from safardesk.core.errors import NotFoundError
@@ -38,8 +39,14 @@ def add_row_lock(statement: SelectT) -> SelectT:
     return statement.with_for_update(key_share=True).execution_options(populate_existing=True)
 
 
+@cache
+def _build_lock_statement(model: type[Entity]) -> Select[Any]:
+    return add_row_lock(select(model).where(model.id == bindparam("row_id")))
+
+
 def lock_row(model: type[EntityT], row_id: UUID) -> EntityT:
-    return db.session.scalars(add_row_lock(select(model).filter_by(id=row_id))).one()
+    row: EntityT = db.session.scalars(_build_lock_statement(model), {"row_id": row_id}).one()
+    return row
 
 
 def require_no_transaction() -> None:

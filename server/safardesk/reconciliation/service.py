@@ -40,5 +40,6 @@ def close_case(kind: CaseKind, subject_reference: UUID | str, resolution: str) -
     db.session.execute(
         update(ReconciliationCase)
         .filter_by(kind=kind, subject_reference=str(subject_reference), resolved_at=None)
-        .values(resolved_at=get_now(), resolution=resolution)
+        .values(resolved_at=get_now(), resolution=resolution),
+        execution_options={"synchronize_session": False},
     )

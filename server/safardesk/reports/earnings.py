@@ -6,7 +6,7 @@ from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
 from pydantic import Field
-from sqlalchemy import SQLColumnExpression, Text, case, cast, func, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, case, cast, func, or_, select
 from sqlalchemy.orm import aliased
 
 from safardesk.accounts.models import User
@@ -18,6 +18,21 @@ from safardesk.extensions import db
 
 CHART_MONTH_COUNT = 12
 EARNING_STATUSES = (BookingStatus.CONFIRMED, BookingStatus.CANCEL_REQUESTED)
+
+# A package, whose id is its group's, counts once with its markup: on the first of its items that stands.
+ITEM = aliased(Booking)
+FIRST_ITEM_INDEX = (
+    select(func.min(ITEM.item_index))
+    .where(ITEM.group_id == Booking.package_id, ITEM.status.in_(EARNING_STATUSES))
+    .scalar_subquery()
+)
+PACKAGE_MARKUP_PAISE = (
+    select(BookingGroup.markup_paise).where(BookingGroup.id == Booking.package_id).scalar_subquery()
+)
+IS_COUNTED = or_(Booking.package_id.is_(None), Booking.item_index == FIRST_ITEM_INDEX)
+MARKUP_PAISE = case(
+    (Booking.package_id.is_(None), Booking.markup_paise), (IS_COUNTED, PACKAGE_MARKUP_PAISE), else_=0
+)
 
 
 class EarningsQuery(Schema):
@@ -40,34 +55,28 @@ class EarningsResponse(Schema):
     users: list[EarningsRow]
 
 
+def _build_conditions(agency_id: UUID, first_month: date, month_count: int) -> list[ColumnElement[bool]]:
+    return [
+        Booking.agency_id == agency_id,
+        Booking.status.in_(EARNING_STATUSES),
+        Booking.confirmed_at >= get_india_day_start(first_month),
+        Booking.confirmed_at < get_india_day_start(first_month + relativedelta(months=month_count)),
+    ]
+
+
 def _sum_earnings(
     agency_id: UUID, first_month: date, month_count: int, key: SQLColumnExpression[Any], *group_columns: Any
 ) -> list[EarningsRow]:
-    # A package and its markup count once, on the first of its items that stands.
-    item = aliased(Booking)
-    first_item_index = (
-        select(func.min(item.item_index))
-        .where(item.group_id == Booking.group_id, item.status.in_(EARNING_STATUSES))
-        .scalar_subquery()
-    )
-    is_counted = or_(Booking.package_id.is_(None), Booking.item_index == first_item_index)
-    group_markup_paise = case((is_counted, BookingGroup.markup_paise), else_=0)
     statement = (
         select(
             cast(key, Text).label("key"),
-            func.count().filter(is_counted).label("booking_count"),
-            func.sum(Booking.markup_paise + group_markup_paise).label("markup_paise"),
+            func.count().filter(IS_COUNTED).label("booking_count"),
+            func.sum(MARKUP_PAISE).label("markup_paise"),
             func.sum(Booking.commission_paise).label("commission_paise"),
         )
         .select_from(Booking)
-        .join(Booking.group)
         .join(User, User.id == Booking.user_id)
-        .where(
-            Booking.agency_id == agency_id,
-            Booking.status.in_(EARNING_STATUSES),
-            Booking.confirmed_at >= get_india_day_start(first_month),
-            Booking.confirmed_at < get_india_day_start(first_month + relativedelta(months=month_count)),
-        )
+        .where(*_build_conditions(agency_id, first_month, month_count))
         .group_by("key", *group_columns)
     )
     rows = [EarningsRow.model_validate(row) for row in db.session.execute(statement)]
@@ -82,8 +91,10 @@ def _list_monthly_earnings(agency_id: UUID, last_month: date) -> list[EarningsRo
 
 
 def sum_month_earnings_paise(agency_id: UUID) -> int:
-    rows = _sum_earnings(agency_id, get_india_date().replace(day=1), 1, Booking.product)
-    return sum(row.markup_paise + row.commission_paise for row in rows)
+    conditions = _build_conditions(agency_id, get_india_date().replace(day=1), month_count=1)
+    return int(
+        db.session.scalar(select(func.sum(MARKUP_PAISE + Booking.commission_paise)).where(*conditions)) or 0
+    )
 
 
 def build_earnings_report(agency_id: UUID, query: EarningsQuery) -> EarningsResponse:

@@ -1,15 +1,12 @@
 """What the app's Home screen shows about bookings."""
 
-from collections.abc import Sequence
-
 from flask import Blueprint
 from pydantic import Field
-from sqlalchemy import Select, select
-from sqlalchemy.orm import selectinload
 
 from safardesk.accounts.models import Role, User
 from safardesk.accounts.sessions import get_current_user, require_user
 from safardesk.bookings.models import Booking, BookingStatus
+from safardesk.bookings.queries import SELECT_SUMMARIES
 from safardesk.bookings.schemas import BookingSummary
 from safardesk.core.api import validate_endpoint
 from safardesk.core.clock import get_india_date, get_now
@@ -29,12 +26,8 @@ class HomeResponse(Schema):
     earned_paise: int | None = Field(description="Markup plus commission this month; for the owner only")
 
 
-def _fetch_summaries(statement: Select[Booking]) -> Sequence[Booking]:
-    return db.session.scalars(statement.options(selectinload(Booking.travellers))).all()
-
-
 def build_home(user: User) -> HomeResponse:
-    bookings = select(Booking).where(Booking.agency_id == user.agency_id)
+    bookings = SELECT_SUMMARIES.where(Booking.agency_id == user.agency_id)
     upcoming_bookings = bookings.where(
         Booking.status == BookingStatus.CONFIRMED, Booking.travel_date >= get_india_date()
     ).order_by(Booking.travel_date, Booking.starts_at)
@@ -45,8 +38,8 @@ def build_home(user: User) -> HomeResponse:
         Booking.item_index == 0,
     ).order_by(Booking.hold_expires_at)
     return HomeResponse(
-        upcoming_bookings=_fetch_summaries(upcoming_bookings.limit(UPCOMING_BOOKING_COUNT)),
-        held_bookings=_fetch_summaries(held_bookings.limit(HELD_BOOKING_COUNT)),
+        upcoming_bookings=db.session.scalars(upcoming_bookings.limit(UPCOMING_BOOKING_COUNT)).all(),
+        held_bookings=db.session.scalars(held_bookings.limit(HELD_BOOKING_COUNT)).all(),
         earned_paise=sum_month_earnings_paise(user.agency_id) if user.role is Role.OWNER else None,
     )
 
