@@ -7,9 +7,9 @@ from random import choice
 from threading import Event
 
 import httpx
-import psycopg
 from redis import Redis
 
+from dev.database import drop_connections
 from dev.faults.stack import SETTINGS, Stack
 
 FAULT_INTERVAL_SECONDS = 3
@@ -57,12 +57,7 @@ def restart_redis(stack: Stack) -> None:
 
 
 def drop_database_connections(_stack: Stack) -> None:
-    with psycopg.connect(SETTINGS.database_url) as connection:
-        connection.execute(
-            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-            " WHERE datname = current_database() AND backend_type = 'client backend'"
-            " AND pid <> pg_backend_pid()"
-        )
+    drop_connections(SETTINGS.database_url)
 
 
 FAULTS: list[Callable[[Stack], None]] = [

@@ -37,6 +37,7 @@ from safardesk.customers import routes as customer_routes
 from safardesk.customers.service import save_group_customers
 from safardesk.deletion import routes as deletion_routes
 from safardesk.deletion.service import DELETION_JOB
+from safardesk.deletion.uploads import delete_unattached_uploads
 from safardesk.extensions import db, jwt, limiter, socketio
 from safardesk.forex_sim import routes as forex_sim_routes
 from safardesk.integrations.gateway import HttpPaymentGateway
@@ -72,7 +73,6 @@ from safardesk.reports import accounting_routes, alerts, home, invariants
 from safardesk.search import routes as search_routes
 from safardesk.search.products import ProductDefinition
 from safardesk.support import routes as support_routes
-from safardesk.uploads.service import delete_unattached_uploads
 from safardesk.wallet import routes as wallet_routes
 from safardesk.wallet.reconciliation import reconcile_payments
 from safardesk.wallet.top_ups import create_top_up_job

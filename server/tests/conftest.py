@@ -2,13 +2,12 @@
 
 import pytest
 from flask_migrate import upgrade
-from sqlalchemy import text
 
 from dev.database import add_database_suffix, add_redis_index_offset, create_database
 from dev.settings import DATABASE_URL, REDIS_URL, create_settings
 from safardesk.app import create_app
-from safardesk.extensions import db, get_redis
 from tests.support.api import ApiClient
+from tests.support.backends import reset_backends
 from tests.support.changes import MONDAY
 from tests.support.factories import create_agency, create_user, credit_agency
 from tests.support.sandbox import Sandbox
@@ -44,12 +43,8 @@ def app(tmp_path_factory, sandbox):
 @pytest.fixture(autouse=True)
 def app_context(app, sandbox):
     """Give each test an empty database, Redis and sandbox, and a session of its own."""
-    sandbox.reset()
     with app.app_context():
-        tables = reversed(db.metadata.sorted_tables)
-        db.session.execute(text(";".join(f"DELETE FROM {table.name}" for table in tables)))
-        db.session.commit()
-        get_redis().flushdb()
+        reset_backends(sandbox)
         yield
 
 

@@ -7,7 +7,10 @@ from safardesk.core.model import Entity
 
 
 class Upload(Entity):
-    """A private file of an agency. The feature that refers to it authorises access."""
+    """A private file of an agency. The feature that refers to it authorises access.
+
+    Refer to it by a foreign key, or `deletion/uploads.py` deletes it as unattached.
+    """
 
     __tablename__ = "uploads"
 

@@ -1,19 +1,17 @@
 """Private file storage, in the directory or bucket that `upload_url` names."""
 
-from datetime import timedelta
 from io import BytesIO
 from pathlib import PureWindowsPath
 from uuid import UUID, uuid4
 
 import fsspec
 from flask import Response, send_file
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from werkzeug.datastructures import FileStorage
 from werkzeug.exceptions import RequestEntityTooLarge
 from werkzeug.utils import secure_filename
 
 from safardesk.config import get_settings
-from safardesk.core.clock import get_now
 from safardesk.core.concurrency import run_in_native_thread
 from safardesk.core.errors import InvalidFieldsError, NotFoundError
 from safardesk.extensions import db
@@ -23,9 +21,6 @@ from safardesk.uploads.models import Upload
 MAX_UPLOAD_BYTES = 15 * 1024 * 1024
 MAX_UPLOAD_REQUEST_BYTES = MAX_UPLOAD_BYTES + 64 * 1024
 MAX_FILE_STEM_LENGTH = 80
-# Long enough for a form that is left as a draft on the phone.
-UNATTACHED_UPLOAD_LIFETIME = timedelta(days=30)
-DELETION_BATCH_SIZE = 500
 
 
 def _get_storage_url(upload: Upload) -> str:
@@ -74,24 +69,6 @@ def erase_upload_content(upload: Upload) -> None:
         file_system.rm_file(path)
     upload.file_name = "erased"
     upload.size_bytes = 0
-
-
-def delete_unattached_uploads() -> None:
-    """Delete old uploads to which no foreign key refers."""
-    is_unreferenced = [
-        ~exists().where(foreign_key.parent == Upload.id)
-        for table in db.metadata.tables.values()
-        for foreign_key in table.foreign_keys
-        if foreign_key.column.table is Upload.__table__
-    ]
-    is_old = Upload.created_at < get_now() - UNATTACHED_UPLOAD_LIFETIME
-    # FOR UPDATE blocks a request that attaches the upload now, until the row is gone.
-    statement = select(Upload).where(is_old, *is_unreferenced).with_for_update(skip_locked=True)
-    while uploads := db.session.scalars(statement.limit(DELETION_BATCH_SIZE)).all():
-        for upload in uploads:
-            erase_upload_content(upload)
-            db.session.delete(upload)
-        db.session.commit()
 
 
 def send_upload(upload: Upload) -> Response:

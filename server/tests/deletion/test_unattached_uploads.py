@@ -4,10 +4,12 @@ from pathlib import Path
 from sqlalchemy import select
 
 from safardesk.config import get_settings
+from safardesk.deletion.uploads import delete_unattached_uploads
 from safardesk.extensions import db
 from safardesk.uploads.models import Upload
-from safardesk.uploads.service import delete_unattached_uploads
+from tests.support.console import open_console
 from tests.support.uploads import create_upload_id
+from tests.support.visas import book_visa, create_visa_type, issue_visa
 from tests.support.wallet import post_deposit_claim
 
 
@@ -41,3 +43,14 @@ def test_attached_upload_is_kept(funded_client, agency, time_machine):
     delete_unattached_uploads()
 
     assert count_rows_and_files(agency) == (1, 1)
+
+
+def test_documents_and_issued_file_of_a_visa_are_kept(funded_client, agency, time_machine):
+    create_visa_type()
+    book_visa(funded_client)
+    issue_visa(open_console())
+    time_machine.shift(timedelta(days=31))
+
+    delete_unattached_uploads()
+
+    assert count_rows_and_files(agency) == (3, 3)
