@@ -142,3 +142,16 @@ test('a booking of a package leads to the package', async ({ page }) => {
 
   await expect(getGroup(page, 'Customer pays')).toContainText('₹15,400');
 });
+
+test('customer view shows a package’s total, and no item’s net', async ({ page }) => {
+  await openFundedApp(page);
+  await bookHotelPackage(page, 130);
+
+  await getButton(page, 'Turn on customer view').click();
+  const screenText = await page.locator('body').ariaSnapshot();
+  await getButton(page, /Munnar.*Confirmed/).click();
+  await expect(getButton(page, 'Print voucher')).toBeVisible();
+
+  expect(screenText.match(/₹[\d,]+/g)).toEqual(['₹15,400']);
+  expect(await page.locator('body').ariaSnapshot()).not.toContain('₹');
+});

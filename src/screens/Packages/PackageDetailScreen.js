@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { usePackage } from '../../api/packages';
 import ActionGrid from '../../components/ActionGrid';
 import BookingRow from '../../components/BookingRow';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import CustomerViewButton from '../../components/CustomerViewButton';
 import ListCard from '../../components/ListCard';
@@ -87,7 +88,11 @@ function PackageContent({ tripPackage }) {
           <BookingRow key={booking.id} booking={booking} subtitle={describeItem(booking).caption} />
         ))}
       </ListCard>
-      <ActionGrid actions={actions} />
+      {actions.length > 1 ? (
+        <ActionGrid actions={actions} />
+      ) : (
+        <Button variant="secondary" isSmall {...actions[0]} />
+      )}
       {(hasTickets || ['held', 'pending_payment'].includes(status)) && (
         <PackagePriceCard tripPackage={tripPackage} />
       )}

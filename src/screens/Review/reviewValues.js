@@ -87,7 +87,7 @@ export function splitByNet(amountPaise, quotes) {
   const netPaise = sumField(quotes, 'netPaise');
   const laterShares = quotes
     .slice(1)
-    .map(quote => Math.floor(amountPaise * (quote.netPaise / netPaise)));
+    .map(quote => Math.floor((amountPaise * quote.netPaise) / netPaise));
   return [laterShares.reduce((rest, share) => rest - share, amountPaise), ...laterShares];
 }
 

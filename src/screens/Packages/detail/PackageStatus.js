@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { isUnfinished } from '../../../api/bookingGroups';
 import { resetSearches } from '../../../api/search';
 import Button from '../../../components/Button';
+import Column from '../../../components/Column';
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import Notice from '../../../components/Notice';
 import Receipt from '../../../components/Receipt';
@@ -107,8 +108,10 @@ export default function PackageStatus({ tripPackage, subtitle, travellers }) {
       subtitle={subtitle}
       isPending={['pending_payment', 'cancel_requested'].includes(status)}
     >
-      <Text variant="heading">{formatParty(travellers)}</Text>
-      <Text color="textMuted">{joinParts(...stayTexts)}</Text>
+      <Column>
+        <Text variant="heading">{formatParty(travellers)}</Text>
+        <Text color="textMuted">{joinParts(...stayTexts)}</Text>
+      </Column>
       {status in MESSAGES && <Notice tone="info">{MESSAGES[status]}</Notice>}
       {status === 'held' && (
         <Button title="Pay" onPress={() => navigation.navigate('Payment', { groupId: id })} />

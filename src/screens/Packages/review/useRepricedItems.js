@@ -70,7 +70,10 @@ export default function useRepricedItems() {
     async queryFn({ signal }) {
       const { draft, saveDraft } = usePackageDraftStore.getState();
       const repriced = await repriceDraft(draft, signal);
-      saveDraft(repriced.draft);
+      // The agent may have gone back and edited the draft in the meantime.
+      if (usePackageDraftStore.getState().draft === draft) {
+        saveDraft(repriced.draft);
+      }
       return repriced;
     },
     staleTime: Infinity,
