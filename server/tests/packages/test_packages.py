@@ -2,10 +2,11 @@ from uuid import uuid4
 
 import pytest
 
+from safardesk.accounts.passwords import hash_password
 from tests.support.api import ApiClient, get_json
 from tests.support.bookings import pay_group
 from tests.support.changes import book_trip, change_booking
-from tests.support.factories import create_agency, create_user, credit_agency, get_balance_paise
+from tests.support.factories import create_agency, create_user, credit_agency, get_balance_paise, save_row
 from tests.support.invoices import get_invoice_list, issue_invoice, list_amounts
 from tests.support.packages import (
     DESTINATIONS,
@@ -218,3 +219,13 @@ def test_package_has_one_invoice_of_one_line(client):
 
     [invoice] = get_invoice_list(client, package["bookings"][0])["items"]
     assert list_amounts(invoice) == [1_050_000]
+
+
+def test_agency_deletion_waits_for_a_booked_package(client, owner):
+    owner.password_hash = hash_password("correct horse")
+    save_row(owner)
+    book_package(client)
+
+    deletion = get_json(client.put("/me/deletion", {"password": "correct horse"}))
+
+    assert "open_trips" in deletion["blockers"]
