@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 // Formik validates and submits in promises, which the asynchronous `act` waits for.
 
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
+export async function pressButton(name, role = 'button') {
+  const button = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(button));
 }
 

@@ -4,7 +4,7 @@ import { getBookingQuery } from './bookings';
 import { sendRequest } from './client';
 import { BOOKING_KEY } from './queryClient';
 
-export const MAX_STORED_COUNT = 500;
+const MAX_STORED_COUNT = 500;
 // The rest of the room is for recently opened bookings.
 const MAX_UPCOMING_COUNT = 300;
 const MAX_RECHECK_COUNT = 20;

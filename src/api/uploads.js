@@ -1,7 +1,7 @@
 import ApiError from './ApiError';
 import { sendUpload } from './client';
 
-export const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
+const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
 
 /** @returns {Promise<import('./schema').components['schemas']['UploadResponse']>} */
 export async function uploadFile({ file, onProgress }) {

@@ -4,13 +4,14 @@ import TicketIllustration from '../assets/illustrations/TicketIllustration';
 import colors from '../constants/colors';
 import spacing, { radius } from '../constants/spacing';
 import Button from './Button';
+import FadeIn from './FadeIn';
 import Icon from './Icon';
 import Text from './Text';
 
 /** Fills a body that has nothing to show. Without `icon` it draws a ticket. `action` is Button props. */
 export default function EmptyState({ icon, title, message, action }) {
   return (
-    <View style={styles.state}>
+    <FadeIn style={styles.state}>
       {icon ? (
         <View style={styles.disc}>
           <Icon name={icon} size={44} color="accentText" />
@@ -27,7 +28,7 @@ export default function EmptyState({ icon, title, message, action }) {
         </Text>
       )}
       {action && <Button {...action} />}
-    </View>
+    </FadeIn>
   );
 }
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import FieldError from './FieldError';
 import Text from './Text';
 
 /** A field's label above it, and its error, warning or hint below. */
@@ -17,9 +18,7 @@ export default function FieldFrame({
       {Boolean(label) && <Text variant="captionStrong">{label}</Text>}
       {children}
       {error ? (
-        <Text role="alert" variant="caption" color="error">
-          {error}
-        </Text>
+        <FieldError message={error} />
       ) : (
         Boolean(warning || hint) && (
           <Text variant="caption" color={warning ? 'warning' : 'textMuted'}>

@@ -15,7 +15,7 @@ const MODES = [
 const MAX_PERCENT_HUNDREDTHS = 10_000;
 
 /** The markup in paise that `text` means, rounded half up, or null if it is invalid. */
-export function parseMarkupPaise(text, mode, netPaise) {
+function parseMarkupPaise(text, mode, netPaise) {
   if (mode === 'fixed') {
     return parseRupees(text);
   }

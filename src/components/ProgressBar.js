@@ -9,6 +9,7 @@ export default function ProgressBar({ label, progress }) {
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -4,6 +4,7 @@ import colors from '../constants/colors';
 import spacing from '../constants/spacing';
 import Card from './Card';
 import Column from './Column';
+import FadeIn from './FadeIn';
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
@@ -21,29 +22,31 @@ export default function Receipt({ tone, icon, title, subtitle, trailing, isPendi
   const banner = BANNERS[tone];
 
   return (
-    <Card isFlush>
-      <Row style={[styles.banner, { backgroundColor: banner.fill }]}>
-        {isPending ? (
-          <ActivityIndicator aria-hidden color={colors.textInverse} style={styles.spinner} />
-        ) : (
-          <Icon name={icon ?? banner.icon} size={28} color="textInverse" />
-        )}
-        <Column isFlexible aria-live="polite">
-          <Text role="heading" variant="heading" color="textInverse">
-            {title}
-          </Text>
-          {Boolean(subtitle) && (
-            <Text variant="caption" color="textInverse">
-              {subtitle}
-            </Text>
+    <FadeIn>
+      <Card isFlush>
+        <Row style={[styles.banner, { backgroundColor: banner.fill }]}>
+          {isPending ? (
+            <ActivityIndicator aria-hidden color={colors.textInverse} style={styles.spinner} />
+          ) : (
+            <Icon name={icon ?? banner.icon} size={28} color="textInverse" />
           )}
+          <Column isFlexible aria-live="polite">
+            <Text role="heading" variant="heading" color="textInverse">
+              {title}
+            </Text>
+            {Boolean(subtitle) && (
+              <Text variant="caption" color="textInverse">
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          {trailing}
+        </Row>
+        <Column gap="md" style={styles.body}>
+          {children}
         </Column>
-        {trailing}
-      </Row>
-      <Column gap="md" style={styles.body}>
-        {children}
-      </Column>
-    </Card>
+      </Card>
+    </FadeIn>
   );
 }
 

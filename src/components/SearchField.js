@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import spacing, { MIN_TOUCH_SIZE } from '../constants/spacing';
 import Column from './Column';
+import FieldError from './FieldError';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -42,11 +43,7 @@ export default function SearchField({
             {caption}
           </Text>
         )}
-        {Boolean(error) && (
-          <Text role="alert" variant="caption" color="error" align={align}>
-            {error}
-          </Text>
-        )}
+        {Boolean(error) && <FieldError message={error} align={align} />}
       </Column>
       {hasChevron && <Icon name="chevron-down" />}
     </Touchable>

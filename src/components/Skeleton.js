@@ -39,7 +39,12 @@ export default function Skeleton({ children }) {
   }, [isMotionReduced, opacity]);
 
   return (
-    <Animated.View role="progressbar" aria-label="Loading" style={[styles.stack, { opacity }]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[styles.stack, { opacity }]}
+    >
       {children}
     </Animated.View>
   );

@@ -19,10 +19,11 @@ function renderQrCode(text) {
 }
 
 function renderTraveller(booking, traveller) {
+  const { hasTicketNumbers } = getProduct(booking.product);
   return html`<tr>
     <td><b>${formatTitledName(traveller)}</b></td>
     <td class="nowrap">${capitalize(traveller.type)}</td>
-    <td>${listTicketNumbers(booking, traveller).join(', ') || '—'}</td>
+    ${hasTicketNumbers && html`<td>${listTicketNumbers(booking, traveller).join(', ') || '—'}</td>`}
     <td>${listInclusions(booking, traveller).join(', ') || '—'}</td>
   </tr>`;
 }
@@ -67,7 +68,7 @@ export default function renderTicket({ booking, branding, priceMode }) {
     ${product.renderDocumentSection(booking)}
     <h2>Travellers</h2>
     <table>
-      <tr><th>Name</th><th>Type</th><th>${product.documentName} no.</th><th>Includes</th></tr>
+      <tr><th>Name</th><th>Type</th>${product.hasTicketNumbers && html`<th>${product.documentName} no.</th>`}<th>Includes</th></tr>
       ${listActiveTravellers(booking).map(traveller => renderTraveller(booking, traveller))}
     </table>
     ${priceMode !== 'none' && renderPrice(booking, priceMode)}`;

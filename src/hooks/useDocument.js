@@ -19,11 +19,15 @@ export function useSaveDocument(saveDocument) {
   };
 }
 
-/** A mutation that saves a PDF and runs `fileAction`, `open` or `share`, on it. */
-export default function useDocument(saveDocument) {
+/**
+ * A mutation that saves a PDF and runs `fileAction`, `open` or `share`, on it. A sheet must stay
+ * open after `open`: iOS presents the viewer from the sheet, and would dismiss it with the sheet.
+ */
+export default function useDocument(saveDocument, { onShared } = {}) {
   const { files } = useDevice();
   const save = useSaveDocument(saveDocument);
   return useMutation({
     mutationFn: async ({ fileAction, ...options }) => files[fileAction](await save(options)),
+    onSuccess: (_, { fileAction }) => fileAction === 'share' && onShared?.(),
   });
 }

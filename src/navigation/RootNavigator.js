@@ -17,6 +17,9 @@ const Stack = createNativeStackNavigator();
 
 export const navigationRef = createNavigationContainerRef();
 
+// From iOS 26 a rightward swipe anywhere goes back by default, which would cancel <SwipeToPay>.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: colors.background },
@@ -34,7 +37,7 @@ export default function RootNavigator({ apiUrl }) {
 
   return (
     <NavigationContainer ref={navigationRef} theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {Object.entries(routes).map(([name, getComponent]) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}

@@ -16,6 +16,7 @@ export default {
   resultsRoute: 'BusResults',
   supplierNoun: 'operator',
   documentName: 'Ticket',
+  hasTicketNumbers: true,
   referenceLabel: 'PNR',
   Itinerary: BusItinerary,
   BookingSection: BusBookingSection,

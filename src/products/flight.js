@@ -29,6 +29,7 @@ export default {
   resultsRoute: 'FlightResults',
   supplierNoun: 'airline',
   documentName: 'Ticket',
+  hasTicketNumbers: true,
   referenceLabel: 'PNR',
   rulesTitle: 'Fare rules',
   Itinerary: FlightItinerary,

@@ -14,6 +14,7 @@ import visa from './visa';
  *   offers to `useOfferSelection`.
  * @property {string} supplierNoun As in "Confirming with the airline".
  * @property {string} documentName "Ticket", "Voucher" or "Policy".
+ * @property {boolean} [hasTicketNumbers] Whether each traveller's own number is shown.
  * @property {string} referenceLabel What its `pnr` is called.
  * @property {import('react').ComponentType<{details, extras?, booking?, action?}>} Itinerary The
  *   content of the trip's card in Review and Booking Detail. `action` is a node for its top right.

@@ -16,6 +16,7 @@ export default {
   resultsRoute: 'InsuranceResults',
   supplierNoun: 'insurer',
   documentName: 'Policy',
+  hasTicketNumbers: true,
   referenceLabel: 'Policy',
   rulesTitle: 'Terms',
   Itinerary: InsuranceItinerary,

@@ -3,7 +3,7 @@ import { createContext, useContext, useEffect, useEffectEvent, useRef, useState 
 import { Keyboard, View } from 'react-native';
 
 import Notice from '../Notice';
-import { useScrollToViews } from '../ScrollArea';
+import { useScrollArea } from '../ScrollArea';
 
 const FieldViewsContext = createContext(null);
 
@@ -11,12 +11,14 @@ const FieldViewsContext = createContext(null);
 export function useFormField(name) {
   const form = useFormikContext();
   const fieldViews = useContext(FieldViewsContext);
+  const { revealView } = useScrollArea();
 
   return {
     value: getIn(form.values, name),
     error: form.submitCount > 0 || getIn(form.touched, name) ? getIn(form.errors, name) : undefined,
     setValue: value => form.setFieldValue(name, value),
     markTouched: () => form.setFieldTouched(name),
+    reveal: () => revealView(fieldViews.get(name)),
     frameRef(view) {
       fieldViews.set(name, view);
       return () => fieldViews.delete(name);
@@ -28,7 +30,7 @@ export function useFormField(name) {
 export default function Form({ form, children }) {
   const [fieldViews] = useState(() => new Map());
   const failureRef = useRef(null);
-  const scrollToViews = useScrollToViews();
+  const { scrollToViews } = useScrollArea();
 
   const revealErrors = useEffectEvent(() => {
     const invalidViews = [...fieldViews]

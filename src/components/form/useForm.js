@@ -49,5 +49,5 @@ export default function useForm({
     },
   });
 
-  return { ...formik, failure };
+  return { ...formik, failure, hasUnsavedChanges: formik.dirty && !formik.isSubmitting };
 }

@@ -4,7 +4,7 @@ import { io } from 'socket.io-client';
 import { createBooking, createBookingReplies } from '../../../dev/testing/bookings';
 import { NETWORK_FAILURE } from '../../../dev/testing/createFakeApi';
 import createMemoryDevice from '../../../dev/testing/createMemoryDevice';
-import press from '../../../dev/testing/press';
+import { pressButton } from '../../../dev/testing/interactions';
 import renderApp from '../../../dev/testing/renderApp';
 import { useSessionStore } from '../../store/session';
 
@@ -32,8 +32,8 @@ test('after an offline cold start, a booking that was never opened prints its ti
   const { device } = await syncBooking(createBooking());
   const { api } = await restartOffline(device, DETAIL_ROUTE);
 
-  await press('Print ticket');
-  await press('Open PDF');
+  await pressButton('Print ticket');
+  await pressButton('Open PDF');
 
   await waitFor(() =>
     expect(device.state.openedPaths).toEqual([expect.stringMatching(/Ticket-K7XQ2M\.pdf$/)]),
@@ -41,11 +41,22 @@ test('after an offline cold start, a booking that was never opened prints its ti
   expect(api.requests).toEqual([]);
 });
 
+test('the print sheet stays open under the viewer, which iOS would dismiss with it', async () => {
+  const { device } = await syncBooking(createBooking());
+  await restartOffline(device, DETAIL_ROUTE);
+  await pressButton('Print ticket');
+
+  await pressButton('Open PDF');
+
+  await waitFor(() => expect(device.state.openedPaths).toHaveLength(1));
+  expect(await screen.findByRole('button', { name: 'Open PDF', busy: false })).toBeOnTheScreen();
+});
+
 test('offline, the list shows the stored bookings under the banner', async () => {
   const { device } = await syncBooking(createBooking());
   await restartOffline(device, ['Bookings']);
 
-  await press('Show list');
+  await pressButton('Show list');
 
   expect(await screen.findByText('Delhi to Mumbai')).toBeOnTheScreen();
   expect(screen.getByText(/Saved bookings and tickets still open/)).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { useBranding } from '../../api/account';
 import { useSaveBranding } from '../../api/agency';
 import ActionBar from '../../components/ActionBar';
+import DiscardGuard from '../../components/DiscardGuard';
 import Form from '../../components/form/Form';
 import FormAddressFields, { ADDRESS_SCHEMAS } from '../../components/form/FormAddressFields';
 import FormTextField from '../../components/form/FormTextField';
@@ -72,6 +73,7 @@ function BrandingForm({ branding }) {
           />
         </FormCard>
       </Form>
+      <DiscardGuard hasChanges={form.hasUnsavedChanges} />
     </Screen>
   );
 }

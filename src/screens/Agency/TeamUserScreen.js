@@ -8,6 +8,7 @@ import Button from '../../components/Button';
 import ChoiceRow from '../../components/ChoiceRow';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import DetailRow from '../../components/DetailRow';
+import DiscardGuard from '../../components/DiscardGuard';
 import Form from '../../components/form/Form';
 import FormTextField from '../../components/form/FormTextField';
 import useForm from '../../components/form/useForm';
@@ -115,6 +116,7 @@ export default function TeamUserScreen({ navigation, route }) {
           ))}
         </ListCard>
       </Form>
+      <DiscardGuard hasChanges={!user && form.hasUnsavedChanges} />
       {user && <RemoveUserButton user={user} />}
     </Screen>
   );

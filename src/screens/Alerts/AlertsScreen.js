@@ -4,7 +4,6 @@ import ListRow from '../../components/ListRow';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import { formatIndiaTime } from '../../utils/dates';
-import { joinParts } from '../../utils/text';
 
 const KINDS = {
   hold_expiring: { heading: 'Unpaid holds', icon: 'timer-sand', tone: 'warning', lead: 'Pay by' },
@@ -55,7 +54,7 @@ export default function AlertsScreen({ navigation }) {
         icon={icon}
         tone={tone}
         title={alert.title}
-        subtitle={joinParts(`${lead} ${formatIndiaTime(alert.instant)} IST`, alert.reference)}
+        subtitle={`${lead} ${formatIndiaTime(alert.instant)} IST\n${alert.reference}`}
         onPress={() => openAlert(alert)}
       />
     );

@@ -6,6 +6,7 @@ import { useBooking } from '../../api/bookings';
 import ActionBar from '../../components/ActionBar';
 import AddOnTiles from '../../components/AddOnTiles';
 import Card from '../../components/Card';
+import DiscardGuard from '../../components/DiscardGuard';
 import Form from '../../components/form/Form';
 import FormTextField from '../../components/form/FormTextField';
 import useForm from '../../components/form/useForm';
@@ -150,6 +151,7 @@ export default function ModifyScreen({ navigation, route }) {
         ))}
         <ContactCard />
       </Form>
+      <DiscardGuard hasChanges={!request && (form.dirty || selections.length > 0)} />
       {request && (
         <ChangeQuoteSheet
           booking={booking}

@@ -8,7 +8,7 @@ import PriceModeChoices from './PriceModeChoices';
 /** Asks which price the PDF shows, then runs the `fileAction` on it. */
 function DocumentSheet({ booking, fileAction, onClose, ...sheetProps }) {
   const [priceMode, setPriceMode] = useState('none');
-  const { mutate, isPending, error } = useDocument(saveTicket);
+  const { mutate, isPending, error } = useDocument(saveTicket, { onShared: onClose });
 
   return (
     <ConfirmSheet
@@ -16,7 +16,7 @@ function DocumentSheet({ booking, fileAction, onClose, ...sheetProps }) {
       cancelTitle="Cancel"
       isLoading={isPending}
       error={error}
-      onConfirm={() => mutate({ fileAction, booking, priceMode }, { onSuccess: onClose })}
+      onConfirm={() => mutate({ fileAction, booking, priceMode })}
       onClose={onClose}
       {...sheetProps}
     >

@@ -45,6 +45,7 @@ function Reference({ label, pnr }) {
 const COPY_BUTTON_STYLE = { marginRight: -12 };
 
 function TravellerLine({ booking, traveller }) {
+  const { hasTicketNumbers } = getProduct(booking.product);
   const ticketNumbers = listTicketNumbers(booking, traveller);
   const tags = traveller.isCancelled ? ['Cancelled'] : listInclusions(booking, traveller);
 
@@ -56,7 +57,7 @@ function TravellerLine({ booking, traveller }) {
           {capitalize(traveller.type)}
         </Text>
       </Text>
-      {ticketNumbers.length > 0 && (
+      {hasTicketNumbers && ticketNumbers.length > 0 && (
         <Text variant="caption" color="textMuted" selectable>
           No. {ticketNumbers.join(', ')}
         </Text>

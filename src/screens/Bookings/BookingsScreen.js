@@ -43,7 +43,7 @@ export default function BookingsScreen({ navigation }) {
       <Screen {...screenProps} onRefresh={anyBookingQuery.refetch}>
         <EmptyState
           title="No bookings yet — search a flight"
-          message="Every trip you book shows here, on its travel date."
+          message="Each trip shows here on its travel date."
           action={{
             title: 'Search flights',
             isDisabled: !isOnline,

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { useOffers } from '../../api/search';
 import Card from '../../components/Card';
-import Column from '../../components/Column';
 import CustomerViewButton from '../../components/CustomerViewButton';
 import Divider from '../../components/Divider';
 import FilterChips from '../../components/FilterChips';
@@ -31,16 +30,16 @@ function BusCard({ offer, onPress }) {
             hasTracking && <Pill tone="info" icon="map-marker-radius" title="Live tracking" />
           }
         />
+        {amenities.length > 0 && (
+          <Text variant="caption" color="textMuted">
+            {joinParts(...amenities)}
+          </Text>
+        )}
         <Divider />
         <Row>
-          <Column isFlexible>
-            {seatsLeft !== null && (
-              <Text variant="strong">{formatCount(seatsLeft, 'seat')} left</Text>
-            )}
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
-              {joinParts(...amenities)}
-            </Text>
-          </Column>
+          <Text variant="strong" isFlexible>
+            {seatsLeft !== null && `${formatCount(seatsLeft, 'seat')} left`}
+          </Text>
           <OfferPrice offer={offer} />
         </Row>
       </Card>

@@ -88,15 +88,11 @@ export default function BusSeatsScreen({ navigation, route }) {
     [navigation, refetch],
   );
 
-  const { originName, destinationName, departsAt, coachName } = offer.details;
+  const { originName, destinationName, departsAt } = offer.details;
   const quote = query.data?.[0];
   const screenProps = {
     title: 'Choose seats',
-    subtitle: joinParts(
-      `${originName} to ${destinationName}`,
-      formatLocalTime(departsAt),
-      coachName,
-    ),
+    subtitle: joinParts(`${originName} to ${destinationName}`, formatLocalTime(departsAt)),
     actions: <CustomerViewButton />,
     onRefresh: query.refetch,
   };

@@ -36,7 +36,7 @@ const LOOKS = {
 };
 
 /** The left edge of each column, and the right edge of the last, in percent. An empty column is narrow. */
-export function listColumnEdges(seats) {
+function listColumnEdges(seats) {
   const columnCount = Math.max(...seats.map(seat => seat.column + seat.width));
   const weights = Array.from({ length: columnCount }, (_, column) =>
     seats.some(seat => seat.column <= column && column < seat.column + seat.width)

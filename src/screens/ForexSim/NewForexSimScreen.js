@@ -1,10 +1,9 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useCreateForexSimRequest } from '../../api/forexSim';
 import ActionBar from '../../components/ActionBar';
-import ConfirmSheet from '../../components/ConfirmSheet';
 import DateSheet from '../../components/DateSheet';
+import DiscardGuard from '../../components/DiscardGuard';
 import Form, { useFormField } from '../../components/form/Form';
 import FormChipField from '../../components/form/FormChipField';
 import FormSelectField from '../../components/form/FormSelectField';
@@ -60,7 +59,6 @@ function TravelDateField() {
 export default function NewForexSimScreen({ navigation }) {
   const createRequest = useCreateForexSimRequest();
   const restriction = useBookingRestriction();
-  const [leaveAction, setLeaveAction] = useState(null);
   const form = useForm({
     initialValues: INITIAL_VALUES,
     schema: REQUEST_SCHEMA,
@@ -78,8 +76,6 @@ export default function NewForexSimScreen({ navigation }) {
       selectCurrency(listCurrencies(country)[0]);
     }
   }, [country]);
-
-  usePreventRemove(form.dirty && !form.isSubmitting, ({ data }) => setLeaveAction(data.action));
 
   const footer = (
     <ActionBar
@@ -129,17 +125,7 @@ export default function NewForexSimScreen({ navigation }) {
           We agree the price with you before dispatch. Sending this takes nothing from your balance.
         </Notice>
       </Form>
-      {leaveAction && (
-        <ConfirmSheet
-          title="Discard this request?"
-          message="It has not been sent."
-          confirmTitle="Discard"
-          cancelTitle="Keep editing"
-          isDanger
-          onConfirm={() => navigation.dispatch(leaveAction)}
-          onClose={() => setLeaveAction(null)}
-        />
-      )}
+      <DiscardGuard hasChanges={form.hasUnsavedChanges} title="Discard this request?" />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useBooking } from '../../api/bookings';
 import { useCreateSupportRequest, useSupportRequests } from '../../api/supportRequests';
 import ActionBar from '../../components/ActionBar';
 import Card from '../../components/Card';
+import DiscardGuard from '../../components/DiscardGuard';
 import Form from '../../components/form/Form';
 import FormChipField from '../../components/form/FormChipField';
 import FormTextField from '../../components/form/FormTextField';
@@ -125,6 +126,7 @@ export default function HelpScreen({ route }) {
           />
         </FormCard>
       </Form>
+      <DiscardGuard hasChanges={form.hasUnsavedChanges} />
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ export function getRegionLabel(region) {
 }
 
 /** `₹5,00,000` or `USD 50,000` */
-export function formatCoverAmount(amount, currency) {
+function formatCoverAmount(amount, currency) {
   return currency === 'INR'
     ? formatPaise(amount * 100)
     : `${currency} ${String(amount).replace(/\B(?=(\d{3})+$)/g, ',')}`;

@@ -3,6 +3,7 @@ import { useBooking } from '../../api/bookings';
 import { useInvoices, useIssueInvoice } from '../../api/invoices';
 import ActionBar from '../../components/ActionBar';
 import ChoiceRow from '../../components/ChoiceRow';
+import DiscardGuard from '../../components/DiscardGuard';
 import Form from '../../components/form/Form';
 import FormGstinField from '../../components/form/FormGstinField';
 import FormSelectField from '../../components/form/FormSelectField';
@@ -109,6 +110,7 @@ function InvoiceForm({ booking, invoices, navigation }) {
         </FormCard>
         <ExtraLinesCard isTaxed={Boolean(taxScheme)} />
       </Form>
+      <DiscardGuard hasChanges={form.hasUnsavedChanges} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import * as v from 'valibot';
 import { useBranding } from '../../api/account';
 import { useSubmitKyc } from '../../api/agency';
 import ActionBar from '../../components/ActionBar';
+import DiscardGuard from '../../components/DiscardGuard';
 import Form from '../../components/form/Form';
 import FormAddressFields, { ADDRESS_SCHEMAS } from '../../components/form/FormAddressFields';
 import FormChipField from '../../components/form/FormChipField';
@@ -164,6 +165,9 @@ export default function KycForm({ onSubmitted }) {
       <Form form={form}>
         <Fields values={form.values} />
       </Form>
+      <DiscardGuard
+        hasChanges={stepIndex === 0 && Boolean(form.values.pan || form.values.panUploadId)}
+      />
     </Screen>
   );
 }

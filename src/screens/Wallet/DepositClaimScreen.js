@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { useCreateDepositClaim } from '../../api/wallet';
 import ActionBar from '../../components/ActionBar';
+import DiscardGuard from '../../components/DiscardGuard';
 import Form from '../../components/form/Form';
 import FormTextField from '../../components/form/FormTextField';
 import FormUploadField, { createUploadSchema } from '../../components/form/FormUploadField';
@@ -78,6 +79,7 @@ export default function DepositClaimScreen({ navigation }) {
           <FormUploadField name="slipUploadId" label="Deposit slip" title="Add the slip" />
         </FormCard>
       </Form>
+      <DiscardGuard hasChanges={form.hasUnsavedChanges} />
     </Screen>
   );
 }

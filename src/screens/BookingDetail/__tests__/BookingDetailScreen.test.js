@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { createBooking, createBookingReplies } from '../../../../dev/testing/bookings';
 import { createErrorReply, NETWORK_FAILURE } from '../../../../dev/testing/createFakeApi';
-import press from '../../../../dev/testing/press';
+import { pressButton } from '../../../../dev/testing/interactions';
 import renderApp from '../../../../dev/testing/renderApp';
 
 const QUOTE_ROUTE = 'POST /bookings/booking-1/change-quotes';
@@ -34,21 +34,21 @@ async function openBooking(fields, replies) {
 }
 
 async function openCancelQuote() {
-  await press('Cancel');
+  await pressButton('Cancel');
   await screen.findByText('Refund to your balance');
 }
 
 test('the PNR is copied', async () => {
   const { device } = await openBooking();
 
-  await press('Copy PNR');
+  await pressButton('Copy PNR');
 
   expect(device.state.clipboardText).toBe('K7XQ2M');
 });
 
 test('customer view hides net, markup and commission, in the cancellation quote too', async () => {
   await openBooking();
-  await press('Turn on customer view');
+  await pressButton('Turn on customer view');
 
   await openCancelQuote();
 
@@ -64,10 +64,10 @@ test('a change that the fare forbids is not offered', async () => {
 test('a cancellation whose answer was lost is repeated with the same quote', async () => {
   const { api } = await openBooking({}, { [CHANGE_ROUTE]: NETWORK_FAILURE });
   await openCancelQuote();
-  await press('Cancel booking');
+  await pressButton('Cancel booking');
   await screen.findByText(/We can’t reach Safardesk/);
 
-  await press('Cancel booking');
+  await pressButton('Cancel booking');
 
   await waitFor(() =>
     expect(api.listRequests(CHANGE_ROUTE).map(({ body }) => body.changeQuoteId)).toEqual([
@@ -89,7 +89,7 @@ test('an expired quote cannot be confirmed', async () => {
 test('a supplier that cannot quote leads to Get help', async () => {
   await openBooking({}, { [QUOTE_ROUTE]: createErrorReply(409, 'supplier_refused') });
 
-  await press('Cancel');
+  await pressButton('Cancel');
 
   const message = await screen.findByText('The supplier could not price this change.');
   const sheet = within(screen.getByLabelText('Cancel this booking?'));
@@ -101,7 +101,7 @@ test('offline, cancelling is disabled with the reason', async () => {
   const { device } = await openBooking();
   await act(async () => device.setOnline(false));
 
-  await press('Cancel');
+  await pressButton('Cancel');
 
   expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeDisabled();
   expect(screen.getByText('You’re offline. Connect to continue.')).toBeOnTheScreen();
@@ -116,10 +116,10 @@ test('a modification beyond the balance offers a top-up of the shortfall', async
     shortfallPaise: 30_000,
   };
   await openBooking({}, { [QUOTE_ROUTE]: quote });
-  await press('Modify');
+  await pressButton('Modify');
   await act(async () => fireEvent.changeText(screen.getByLabelText('First name'), 'Rohann'));
 
-  await press('See the cost');
+  await pressButton('See the cost');
 
   expect(await screen.findByRole('button', { name: 'Top up ₹300' })).toBeOnTheScreen();
 });
@@ -127,7 +127,7 @@ test('a modification beyond the balance offers a top-up of the shortfall', async
 test('a package item’s ticket has no selling price, which would be its net', async () => {
   await openBooking({ packageMarkupPaise: 100_000 });
 
-  await press('Print ticket');
+  await pressButton('Print ticket');
 
   expect(screen.queryByRole('radio', { name: /Selling price/ })).toBeNull();
 });
@@ -137,10 +137,10 @@ test('an airline without web check-in is called instead', async () => {
     { dayCount: 1 },
     { 'GET /airlines': { items: [{ code: '6E', phone: '+91 124 555 0100', checkInUrl: null }] } },
   );
-  await press('Web check-in');
+  await pressButton('Web check-in');
   await screen.findByText('This airline has no web check-in.');
 
-  await press(/Call IndiGo/);
+  await pressButton(/Call IndiGo/);
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+911245550100');
 });

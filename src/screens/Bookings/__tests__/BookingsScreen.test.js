@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createBooking, createBookingReplies } from '../../../../dev/testing/bookings';
 import { NETWORK_FAILURE } from '../../../../dev/testing/createFakeApi';
-import press from '../../../../dev/testing/press';
+import { pressButton } from '../../../../dev/testing/interactions';
 import renderApp from '../../../../dev/testing/renderApp';
 
 test('an agency without bookings is led to a flight search', async () => {
@@ -23,8 +23,8 @@ test('the status filter applies to the calendar’s dots', async () => {
     replies: createBookingReplies(createBooking()),
   });
 
-  await press('Any status');
-  await press('Refunded', 'radio');
+  await pressButton('Any status');
+  await pressButton('Refunded', 'radio');
 
   await waitFor(() =>
     expect(api.listRequests('GET /bookings/calendar').at(-1).params.status).toBe('refunded'),

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { NETWORK_FAILURE } from '../../../../dev/testing/createFakeApi';
-import press from '../../../../dev/testing/press';
+import { pressButton, typeText } from '../../../../dev/testing/interactions';
 import renderApp from '../../../../dev/testing/renderApp';
 
 const PATH = '/bookings/booking-1/support-requests';
@@ -32,13 +32,31 @@ test('an answered request shows its reply', async () => {
 
 test('a request that fails to send keeps its text', async () => {
   await openHelp([]);
-  await press('No-show refund', 'radio');
-  await act(async () =>
-    fireEvent.changeText(screen.getByLabelText('Details'), 'Missed the flight'),
-  );
+  await pressButton('No-show refund', 'radio');
+  await typeText('Details', 'Missed the flight');
 
-  await press('Send request');
+  await pressButton('Send request');
 
   await screen.findByText(/We can’t reach Safardesk/);
   expect(screen.getByLabelText('Details')).toHaveDisplayValue('Missed the flight');
+});
+
+test('going back with typed text asks first', async () => {
+  await openHelp([]);
+  await typeText('Details', 'Missed the flight');
+
+  await pressButton('Back');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Details')).toHaveDisplayValue('Missed the flight');
+});
+
+test('discarding typed text closes the screen', async () => {
+  await openHelp([]);
+  await typeText('Details', 'Missed the flight');
+
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  expect(screen.queryByLabelText('Details')).not.toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createBooking, createBookingReplies } from '../../../../dev/testing/bookings';
 import { createErrorReply } from '../../../../dev/testing/createFakeApi';
-import press from '../../../../dev/testing/press';
+import { pressButton } from '../../../../dev/testing/interactions';
 import renderApp from '../../../../dev/testing/renderApp';
 
 const INVOICES_ROUTE = 'GET /bookings/booking-1/invoices';
@@ -23,7 +23,7 @@ function openScreen(routeName, replies) {
 test('choosing a tax invoice warns that it shows the markup', async () => {
   await openScreen('NewInvoice');
 
-  await press(/GST tax invoice/, 'radio');
+  await pressButton(/GST tax invoice/, 'radio');
 
   expect(await screen.findByText(/A tax invoice lists it as a service fee/)).toBeOnTheScreen();
 });
@@ -43,7 +43,7 @@ test('a state that differs from the GSTIN’s is reported under its field', asyn
     'POST /bookings/booking-1/invoices': createErrorReply(422, 'invalid_fields', { fields }),
   });
 
-  await press('Issue invoice');
+  await pressButton('Issue invoice');
 
   expect(
     await screen.findByText('Choose the state in which the GSTIN is registered.'),
@@ -64,7 +64,7 @@ test('a credit note after a cancellation starts at the supplier’s refund', asy
     [INVOICES_ROUTE]: { ...NO_INVOICES, items: [invoice], suggestedCreditPaise: 100_150 },
   });
 
-  await press(/Issue a credit note/);
+  await pressButton(/Issue a credit note/);
 
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1001.50');
 });

@@ -4,7 +4,6 @@ import { createBooking, createBookingReplies } from '../../../../dev/testing/boo
 import { createErrorReply, NETWORK_FAILURE } from '../../../../dev/testing/createFakeApi';
 import createMemoryDevice from '../../../../dev/testing/createMemoryDevice';
 import { pressButton, typeText } from '../../../../dev/testing/interactions';
-import press from '../../../../dev/testing/press';
 import { createQuote, createSlot } from '../../../../dev/testing/quotes';
 import renderApp from '../../../../dev/testing/renderApp';
 
@@ -57,7 +56,7 @@ function openApplication(holdReply = NETWORK_FAILURE) {
 }
 
 async function completeTraveller(passportExpiry = '01/01/2105') {
-  await press('Mr', 'radio');
+  await pressButton('Mr', 'radio');
   await typeText('First name', 'Rohan');
   await typeText('Last name', 'Iyer');
   await typeText('Passport number', 'Z1234567');
@@ -121,7 +120,7 @@ test('the hold has the chosen speed and the uploads', async () => {
   await completeTraveller();
   await completeDocuments();
 
-  await press(/^Express/, 'radio');
+  await pressButton(/^Express/, 'radio');
   await pressButton('Book');
 
   await waitFor(() => expect(api.listRequests('POST /booking-groups')).toHaveLength(1));
