@@ -11,6 +11,7 @@ import {
 } from './support/agency';
 import {
   createAgency,
+  createLeg,
   expect,
   getButton,
   getField,
@@ -18,6 +19,7 @@ import {
   getGroup,
   getText,
   openApp,
+  openFundedApp,
   pickDate,
   sendApiRequest,
   test,
@@ -47,7 +49,7 @@ test('a new registration is pending KYC, and Book is disabled with the reason', 
   await getButton(page, 'Verify').click();
   await expect(getText(page, 'KYC pending.')).toBeVisible();
 
-  await openFlightReview(page, { origin: 'MAA', destination: 'CCU', date: getFutureDate(11) });
+  await openFlightReview(page, createLeg('MAA', 'CCU', 11));
 
   await expect(getButton(page, 'Book')).toBeDisabled();
   await expect(
@@ -58,7 +60,7 @@ test('a new registration is pending KYC, and Book is disabled with the reason', 
 test('an agency with no balance is asked to top up ₹5,000 for a ₹5,000 flight', async ({
   page,
 }) => {
-  const leg = { origin: 'MAA', destination: 'PNQ', date: getFutureDate(12) };
+  const leg = createLeg('MAA', 'PNQ', 12);
   await setFare({ scope: createFlightScope(leg), netPaise: 500_000 });
   await openApp(page, await createAgency());
   await openFlightReview(page, leg);
@@ -95,7 +97,7 @@ test('a card top-up is pending until the webhook, then settled', async ({ page }
 });
 
 test('a 5% flight markup on a net of ₹4,000 shows a selling price of ₹4,200', async ({ page }) => {
-  const leg = { origin: 'MAA', destination: 'JAI', date: getFutureDate(13) };
+  const leg = createLeg('MAA', 'JAI', 13);
   await setFare({ scope: createFlightScope(leg), netPaise: 400_000 });
   const agency = await createAgency();
   const rule = { type: 'percent', value: '5', appliesTo: 'per_booking' };
@@ -110,7 +112,7 @@ test('a 5% flight markup on a net of ₹4,000 shows a selling price of ₹4,200'
 test('a ticket printed with no price has the agency’s logo and no fare figures', async ({
   page,
 }) => {
-  const leg = { origin: 'MAA', destination: 'AMD', date: getFutureDate(14) };
+  const leg = createLeg('MAA', 'AMD', 14);
   await setFare({ scope: createFlightScope(leg), netPaise: 432_100 });
   await openApp(page, await createAgency({ balancePaise: 1_000_000 }));
   await uploadLogo(page);
@@ -129,7 +131,7 @@ test('a ticket printed with no price has the agency’s logo and no fare figures
 });
 
 test('a hold that runs out fails the booking, and its debit is refunded', async ({ page }) => {
-  const leg = { origin: 'MAA', destination: 'LKO', date: getFutureDate(15) };
+  const leg = createLeg('MAA', 'LKO', 15);
   await setFare({ scope: createFlightScope(leg), netPaise: 500_000 });
   const agency = await createAgency({ balancePaise: 1_000_000 });
   // pytest covers the real 15 minutes. Here the supplier's hold is short, and it never confirms.
@@ -174,8 +176,8 @@ test('a hotel cancelled before its free-cancellation deadline is refunded in ful
 test('an international booking with a passport that expires in 3 months shows an error', async ({
   page,
 }) => {
-  await openApp(page, await createAgency({ balancePaise: 10_000_000 }));
-  await openFlightReview(page, { origin: 'DEL', destination: 'DXB', date: getFutureDate(10) });
+  await openFundedApp(page);
+  await openFlightReview(page, createLeg('DEL', 'DXB', 10));
   const passport = { dob: '01/05/1990', passportNo: 'Z1234567', passportExpiry: getFutureDate(90) };
   await fillTraveller(page, 'Adult 1', { ...ADULT, ...passport });
 
@@ -210,9 +212,7 @@ test('offline, a banner shows, search is disabled and an existing ticket opens',
   context,
 }) => {
   const agency = await createAgency({ balancePaise: 10_000_000 });
-  const booking = await bookFlight(agency, [
-    { origin: 'BLR', destination: 'DEL', date: getFutureDate(3) },
-  ]);
+  const booking = await bookFlight(agency, [createLeg('BLR', 'DEL', 3)]);
   const ticketResponse = page.waitForResponse('**/preview/pdf');
   await openApp(page, agency);
   await (await ticketResponse).finished();

@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
 import {
-  bookFlightByApi,
   claimDeposit,
   createUniqueName,
   openSetting,
@@ -12,15 +11,16 @@ import {
 } from './support/agency';
 import {
   createAgency,
+  createLeg,
   expect,
   getButton,
   getField,
-  getFutureDate,
   getGroup,
   getText,
   openApp,
   test,
 } from './support/app';
+import { bookFlight } from './support/bookings';
 import { openConsole, openRecord, runAction } from './support/console';
 import {
   issueVisa,
@@ -115,11 +115,7 @@ test('a payment with a wrong webhook is credited from its case', async ({ page }
 
 test('a booking is found by its PNR', async ({ page }) => {
   const agency = await createAgency({ balancePaise: 5_000_000 });
-  const booking = await bookFlightByApi(agency, {
-    origin: 'BOM',
-    destination: 'JAI',
-    date: getFutureDate(26),
-  });
+  const booking = await bookFlight(agency, [createLeg('BOM', 'JAI', 26)]);
   const consolePage = await openConsole(page);
 
   await consolePage.getByLabel('Bookings', { exact: true }).fill(booking.pnr.toLowerCase());

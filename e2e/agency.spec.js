@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 
 import {
-  bookFlightByApi,
   createRegistration,
   openSetting,
   openTab,
@@ -13,6 +12,7 @@ import {
 } from './support/agency';
 import {
   createAgency,
+  createLeg,
   expect,
   getButton,
   getField,
@@ -23,7 +23,7 @@ import {
   sendApiRequest,
   test,
 } from './support/app';
-import { readPdfText } from './support/bookings';
+import { bookFlight, readPdfText } from './support/bookings';
 import { searchFlights, selectFare, waitForAllFlights } from './support/flights';
 import { searchHotels, waitForAllOffers } from './support/hotels';
 import { addHotel, createStayScope, startPackage } from './support/packages';
@@ -85,11 +85,7 @@ test('a declined card shows why, and Try again keeps the amount', async ({ page 
 
 test('the ledger filters by type and links to a booking', async ({ page }) => {
   const agency = await createAgency({ balancePaise: 5_000_000 });
-  const booking = await bookFlightByApi(agency, {
-    origin: 'DEL',
-    destination: 'PNQ',
-    date: getFutureDate(21),
-  });
+  const booking = await bookFlight(agency, [createLeg('DEL', 'PNQ', 21)]);
   await openApp(page, agency);
   await openTab(page, 'Wallet');
   await expect(getText(page, 'Opening deposit')).toBeVisible();
@@ -165,10 +161,10 @@ test('an invited user joins, and is signed out once removed', async ({ page, bro
 });
 
 test('earnings add markup and commission', async ({ page }) => {
-  const leg = { origin: 'DEL', destination: 'IXC', date: getFutureDate(23) };
+  const leg = createLeg('DEL', 'IXC', 23);
   await setFare({ scope: createFlightScope(leg), netPaise: 500_000, commissionPaise: 12_000 });
   const agency = await createAgency({ balancePaise: 500_000 });
-  await bookFlightByApi(agency, leg, 20_000);
+  await bookFlight(agency, [leg], { markupPaise: 20_000 });
   await openApp(page, agency);
 
   await openSetting(page, 'Earnings');
@@ -179,9 +175,9 @@ test('earnings add markup and commission', async ({ page }) => {
 
 test('a repeat customer’s ticket takes at most 8 taps and no typing', async ({ page }) => {
   const agency = await createAgency({ balancePaise: 10_000_000 });
-  await bookFlightByApi(agency, { origin: 'BLR', destination: 'HYD', date: getFutureDate(24) });
+  await bookFlight(agency, [createLeg('BLR', 'HYD', 24)]);
   await openApp(page, agency);
-  await searchFlights(page, { origin: 'BLR', destination: 'COK', date: getFutureDate(25) });
+  await searchFlights(page, createLeg('BLR', 'COK', 25));
   await waitForAllFlights(page);
   await page.reload();
   await page.evaluate(() => {
@@ -237,7 +233,7 @@ async function readSharedPdf(page) {
 const listAmounts = text => text.match(/₹[\d,]+/g);
 
 test('flights are shared as text with selling prices only', async ({ page }) => {
-  const leg = { origin: 'DEL', destination: 'BLR', date: getFutureDate(57) };
+  const leg = createLeg('DEL', 'BLR', 57);
   await setFare({ scope: createFlightScope(leg), netPaise: 411_100, commissionPaise: 13_700 });
   await openAppWithMarkup(page, 'flight');
   await searchFlights(page, leg);
@@ -288,7 +284,7 @@ test('customer view shows no net, commission, markup or balance from search to l
     await expect(getText(page, visibleText).first()).toBeVisible();
     expect(await page.locator('body').ariaSnapshot()).not.toMatch(tradePattern);
   }
-  const leg = { origin: 'DEL', destination: 'BLR', date: getFutureDate(58) };
+  const leg = createLeg('DEL', 'BLR', 58);
   const fare = { netPaise: 411_100, commissionPaise: 13_700, penaltyPaise: 100_000 };
   await setFare({ scope: createFlightScope(leg), ...fare });
   await openAppWithMarkup(page, 'flight');

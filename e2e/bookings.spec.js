@@ -1,5 +1,6 @@
 import {
   createAgency,
+  createLeg,
   expect,
   getButton,
   getField,
@@ -151,7 +152,7 @@ test('a confirmation is e-mailed with its PDF', async ({ page }) => {
 
 test('a schedule change needs attention until it is acknowledged', async ({ page }) => {
   const agency = await createAgency({ balancePaise: 5_000_000 });
-  await bookFlight(agency, [{ origin: 'HYD', destination: 'COK', date: getFutureDate(20) }]);
+  await bookFlight(agency, [createLeg('HYD', 'COK', 20)]);
   await openApp(page, agency);
 
   await updateOrders('shift_schedule', { scope: { email: agency.email }, minutes: 45 });

@@ -1,13 +1,4 @@
-import {
-  createAgency,
-  expect,
-  getButton,
-  getField,
-  getGroup,
-  getText,
-  openApp,
-  test,
-} from './support/app';
+import { expect, getButton, getField, getGroup, getText, openFundedApp, test } from './support/app';
 import { downloadPdf, readPdfText } from './support/bookings';
 import {
   chooseStops,
@@ -18,12 +9,6 @@ import {
   startTrip,
 } from './support/buses';
 import { ADULT, bookAndPay, fillTraveller, fillTwoAdults } from './support/review';
-
-async function openFundedApp(page) {
-  const agency = await createAgency({ balancePaise: 10_000_000 });
-  await openApp(page, agency);
-  return agency;
-}
 
 async function bookSeat(page, dayCount, options) {
   const agency = await openFundedApp(page);

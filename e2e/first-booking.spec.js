@@ -8,10 +8,10 @@ import {
 } from './support/agency';
 import {
   createAgency,
+  createLeg,
   expect,
   getButton,
   getField,
-  getFutureDate,
   getText,
   openApp,
   test,
@@ -41,7 +41,7 @@ test('a new agent registers, is approved, pays by card and opens a branded ticke
   await getButton(page, 'Back').click();
   await uploadLogo(page);
 
-  await openFlightReview(page, { origin: 'CCU', destination: 'GAU', date: getFutureDate(16) });
+  await openFlightReview(page, createLeg('CCU', 'GAU', 16));
   await fillTraveller(page, 'Adult 1', ADULT);
   await getButton(page, 'Book').click();
   await page.getByRole('radio', { name: /^Credit card/ }).click();
@@ -56,7 +56,7 @@ test('a new agent registers, is approved, pays by card and opens a branded ticke
 });
 
 test('an unpaid hold runs out, and rebooking keeps the traveller', async ({ page }) => {
-  const leg = { origin: 'CCU', destination: 'BBI', date: getFutureDate(17) };
+  const leg = createLeg('CCU', 'BBI', 17);
   const agency = await createAgency({ balancePaise: 1_000_000 });
   await setFare({ scope: createFlightScope(leg), netPaise: 500_000 });
   await setHoldSeconds({ scope: { email: agency.email }, seconds: 4 });

@@ -1,5 +1,6 @@
 import {
   createAgency,
+  createLeg,
   expect,
   getButton,
   getField,
@@ -31,11 +32,6 @@ import {
 const PASSPORT = { dob: '01/05/1990', passportNo: 'Z1234567', passportExpiry: '01/01/2040' };
 
 // Each test has its own route and date, which scope its sandbox rules.
-const createLeg = (origin, destination, dayCount) => ({
-  origin,
-  destination,
-  date: getFutureDate(dayCount),
-});
 
 let agency;
 

@@ -24,7 +24,7 @@ import { listOrders, refuseCalls, setFare } from './support/sandbox';
 
 const BALANCE_PAISE = 100_000_000;
 
-async function openFundedApp(page) {
+async function openAppWithPackageMarkup(page) {
   const agency = await createAgency({ balancePaise: BALANCE_PAISE });
   const rule = { type: 'percent', value: '10', appliesTo: 'per_booking' };
   await sendApiRequest(agency, 'PUT', '/markup-rules/package', rule);
@@ -45,7 +45,7 @@ async function bookHotelPackage(page, dayCount) {
 test('a family’s package of every product books with one payment and has one itinerary', async ({
   page,
 }) => {
-  const agency = await openFundedApp(page);
+  const agency = await openAppWithPackageMarkup(page);
   await startPackage(page, ['Kochi', 'Munnar'], 50);
   await getButton(page, /^Rooms and guests/).click();
   await getButton(page, 'Increase Children').click();
@@ -70,7 +70,7 @@ test('a family’s package of every product books with one payment and has one i
 });
 
 test('a package is cancelled as a whole', async ({ page }) => {
-  const agency = await openFundedApp(page);
+  const agency = await openAppWithPackageMarkup(page);
   await bookHotelPackage(page, 60);
 
   await getButton(page, 'Cancel').click();
@@ -82,7 +82,7 @@ test('a package is cancelled as a whole', async ({ page }) => {
 });
 
 test('a package’s one invoice shows only its total', async ({ page }) => {
-  await openFundedApp(page);
+  await openAppWithPackageMarkup(page);
   await bookHotelPackage(page, 70);
 
   await getButton(page, 'Invoice').click();
@@ -95,7 +95,7 @@ test('a package’s one invoice shows only its total', async ({ page }) => {
 });
 
 test('the draft survives a restart, and Review reprices a longer stay', async ({ page }) => {
-  await openFundedApp(page);
+  await openAppWithPackageMarkup(page);
   await startPackage(page, ['Kochi'], 80);
   await addHotel(page, 'Kochi');
   await getButton(page, /^Edit Kochi/).click();
@@ -114,7 +114,7 @@ test('the draft survives a restart, and Review reprices a longer stay', async ({
 test('a failed hotel is replaced, and the package books with the same travellers', async ({
   page,
 }) => {
-  const agency = await openFundedApp(page);
+  const agency = await openAppWithPackageMarkup(page);
   const scope = { email: agency.email, ...createStayScope(92) };
   await refuseCalls({ scope, operation: 'confirm_order', count: 1 });
   await buildHotelPackage(page, 90);
@@ -133,7 +133,7 @@ test('a failed hotel is replaced, and the package books with the same travellers
 });
 
 test('a booking of a package leads to the package', async ({ page }) => {
-  await openFundedApp(page);
+  await openAppWithPackageMarkup(page);
   await bookHotelPackage(page, 100);
   await getButton(page, 'Back').click();
 

@@ -1,15 +1,9 @@
-import { createAgency, expect, getButton, getField, getText, openApp, test } from './support/app';
+import { expect, getButton, getField, getText, openFundedApp, test } from './support/app';
 import { downloadPdf, readPdfText } from './support/bookings';
 import { searchActivities, searchCabs, searchInsurance, searchTransfers } from './support/products';
 import { ADULT, bookAndPay, fillTraveller } from './support/review';
 import { updateOrders } from './support/sandbox';
 import { openVisaDocuments, requestDelivery, submitVisa } from './support/visas';
-
-async function openFundedApp(page) {
-  const agency = await createAgency({ balancePaise: 10_000_000 });
-  await openApp(page, agency);
-  return agency;
-}
 
 async function readDocument(page, buttonName) {
   await getButton(page, buttonName).click();

@@ -1,5 +1,4 @@
 import {
-  bookFlightByApi,
   claimDeposit,
   createRegistration,
   createUniqueName,
@@ -12,15 +11,16 @@ import {
 } from '../support/agency';
 import {
   createAgency,
+  createLeg,
   expect,
   getButton,
   getField,
-  getFutureDate,
   getText,
   openApp,
   sendApiRequest,
   test,
 } from '../support/app';
+import { bookFlight } from '../support/bookings';
 import { openConsole, openRecord, runAction } from '../support/console';
 import saveScreenshot from '../support/screenshot';
 
@@ -105,7 +105,7 @@ test('wallet', async ({ page }) => {
   await claimDeposit(page, '25000', createUniqueName('HDFCN'));
   await saveScreenshot(page, 'deposit-claims');
   await goBack(page);
-  await bookFlightByApi(agency, { origin: 'DEL', destination: 'BOM', date: getFutureDate(9) });
+  await bookFlight(agency, [createLeg('DEL', 'BOM', 9)]);
   await saveLoadedScreenshot(page, /Delhi to Mumbai/, 'wallet');
 });
 
@@ -114,11 +114,7 @@ test('agency settings', async ({ page }) => {
     name: 'Shree Venkateshwara Tours and Travels Co',
     balancePaise: 5_000_000,
   });
-  await bookFlightByApi(
-    agency,
-    { origin: 'DEL', destination: 'BOM', date: getFutureDate(9) },
-    45_000,
-  );
+  await bookFlight(agency, [createLeg('DEL', 'BOM', 9)], { markupPaise: 45_000 });
   const { mobile, email } = createRegistration();
   await sendApiRequest(agency, 'POST', '/agency/users', {
     name: 'Ravi Nair',

@@ -1,5 +1,6 @@
 import {
   createAgency,
+  createLeg,
   expect,
   getButton,
   getField,
@@ -10,20 +11,13 @@ import {
   pickDate,
   test,
 } from '../support/app';
-import { bookFlight, downloadPdf, getSheet, holdFlight, openBooking } from '../support/bookings';
+import { bookFlight, getSheet, holdFlight, openBooking, savePdf } from '../support/bookings';
 import { selectFare } from '../support/flights';
 import { addRule, updateOrders } from '../support/sandbox';
 import saveScreenshot from '../support/screenshot';
 
-const createLeg = (origin, destination, dayCount) => ({
-  origin,
-  destination,
-  date: getFutureDate(dayCount),
-});
 const createFundedAgency = () => createAgency({ balancePaise: 50_000_000 });
 const closeSheet = page => getButton(getSheet(page), 'Close').click();
-const savePdf = async (page, name) =>
-  (await downloadPdf(page)).saveAs(`screenshots/documents/${name}.pdf`);
 
 async function openNewBooking(page, legs, options) {
   const agency = await createFundedAgency();
@@ -150,7 +144,6 @@ test('documents of nine travellers', async ({ page }) => {
   await getButton(page, 'New invoice').click();
   await getButton(page, 'Issue invoice').click();
   await savePdf(page, 'invoice');
-  await closeSheet(page);
 
   await getButton(page, 'New invoice').click();
   await page.getByRole('radio', { name: /^GST tax invoice/ }).click();
@@ -161,13 +154,12 @@ test('documents of nine travellers', async ({ page }) => {
   await getField(page, 'Line 1 amount').fill('1,500');
   await saveScreenshot(page, 'invoice-form');
   await getButton(page, 'Issue invoice').click();
-  await savePdf(page, 'tax-invoice');
+  await expect(getButton(page, 'Open PDF')).toBeVisible();
   await saveScreenshot(page, 'invoice-sheet');
-  await closeSheet(page);
+  await savePdf(page, 'tax-invoice');
   await saveScreenshot(page, 'invoices');
   await getButton(page, /^CRN/).click();
   await savePdf(page, 'credit-note');
-  await closeSheet(page);
   await getButton(page, /^Issue a credit note/).click();
   await saveScreenshot(page, 'credit-note-form');
 });

@@ -1,11 +1,11 @@
-import { createAgency, expect, getButton, getText, openApp, test } from '../support/app';
+import { expect, getButton, getText, openFundedApp, test } from '../support/app';
+import { savePdf } from '../support/bookings';
 import { chooseStops, getBusCards, getFreeSeats, searchBuses, startTrip } from '../support/buses';
 import { bookAndPay, fillTwoAdults } from '../support/review';
 import saveScreenshot from '../support/screenshot';
 
 test('buses', async ({ page }) => {
-  const agency = await createAgency({ balancePaise: 10_000_000 });
-  await openApp(page, agency);
+  const agency = await openFundedApp(page);
   await searchBuses(page, 30);
   await expect(getBusCards(page).first()).toBeVisible();
   await saveScreenshot(page, 'bus-results');
@@ -34,6 +34,8 @@ test('buses', async ({ page }) => {
   await saveScreenshot(page, 'bus-review');
   await bookAndPay(page);
   await saveScreenshot(page, 'bus-booking');
+  await getButton(page, 'Print ticket').click();
+  await savePdf(page, 'bus-ticket');
 
   await getButton(page, /^Track the bus/).click();
   await expect(getText(page, 'Tracking not available')).toBeVisible();

@@ -1,5 +1,6 @@
 import {
   createAgency,
+  createLeg,
   expect,
   getButton,
   getField,
@@ -12,12 +13,6 @@ import { fillFlightSearch, searchFlights, selectFare, waitForAllFlights } from '
 import { ADULT, bookAndPay, fillTraveller } from '../support/review';
 import { createFlightScope, failCalls, setSearchLatency } from '../support/sandbox';
 import saveScreenshot from '../support/screenshot';
-
-const createLeg = (origin, destination, dayCount) => ({
-  origin,
-  destination,
-  date: getFutureDate(dayCount),
-});
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, await createAgency({ balancePaise: 50_000_000 }));

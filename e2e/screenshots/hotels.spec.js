@@ -1,4 +1,5 @@
 import { createAgency, expect, getButton, getGroup, getText, openApp, test } from '../support/app';
+import { savePdf } from '../support/bookings';
 import { getHotelCards, searchHotels, waitForAllOffers } from '../support/hotels';
 import { bookAndPay, fillTwoAdults } from '../support/review';
 import saveScreenshot from '../support/screenshot';
@@ -38,6 +39,8 @@ test('hotels', async ({ page }) => {
   await saveScreenshot(page, 'hotel-review');
   await bookAndPay(page);
   await saveScreenshot(page, 'hotel-booking');
+  await getButton(page, 'Print voucher').click();
+  await savePdf(page, 'hotel-voucher');
 });
 
 test('hotels with a failed map', async ({ page }) => {

@@ -1,12 +1,4 @@
-import {
-  createAgency,
-  expect,
-  getButton,
-  getFutureDate,
-  getText,
-  openApp,
-  test,
-} from '../support/app';
+import { createAgency, createLeg, expect, getButton, getText, openApp, test } from '../support/app';
 import { openFlightReview } from '../support/flights';
 import { ADULT, fillTraveller, swipeToPay } from '../support/review';
 import { addRule, updateOrders } from '../support/sandbox';
@@ -15,7 +7,7 @@ import saveScreenshot from '../support/screenshot';
 async function openPayment(page, agencyFields) {
   const agency = await createAgency(agencyFields);
   await openApp(page, agency);
-  await openFlightReview(page, { origin: 'DEL', destination: 'BOM', date: getFutureDate(9) });
+  await openFlightReview(page, createLeg('DEL', 'BOM', 9));
   await getButton(page, 'Book').click();
   await saveScreenshot(page, 'review-errors');
   await fillTraveller(page, 'Adult 1', ADULT);

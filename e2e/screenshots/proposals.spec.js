@@ -1,4 +1,4 @@
-import { createAgency, getButton, getFutureDate, openApp, test } from '../support/app';
+import { createAgency, createLeg, getButton, openApp, test } from '../support/app';
 import { searchFlights, waitForAllFlights } from '../support/flights';
 import { searchHotels, waitForAllOffers } from '../support/hotels';
 import saveScreenshot from '../support/screenshot';
@@ -16,7 +16,7 @@ async function saveProposal(page, name) {
 
 test('a quote of flights', async ({ page }) => {
   await openApp(page, await createAgency());
-  await searchFlights(page, { origin: 'DEL', destination: 'BOM', date: getFutureDate(12) });
+  await searchFlights(page, createLeg('DEL', 'BOM', 12));
   await waitForAllFlights(page);
   await saveProposal(page, 'quote-flights');
 });

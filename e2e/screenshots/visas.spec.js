@@ -1,6 +1,6 @@
 import { createUniqueName, openTab } from '../support/agency';
 import { createAgency, expect, getButton, getText, openApp, test } from '../support/app';
-import { downloadPdf } from '../support/bookings';
+import { savePdf } from '../support/bookings';
 import { openConsole, openRecord, runAction } from '../support/console';
 import saveScreenshot from '../support/screenshot';
 import {
@@ -19,7 +19,7 @@ test('visas', async ({ page }) => {
   await submitVisa(page, saveStep);
   await saveStep('submitted');
   await getButton(page, 'Print voucher').click();
-  await (await downloadPdf(page)).saveAs('screenshots/visa-voucher.pdf');
+  await savePdf(page, 'visa-voucher');
 
   const consolePage = await openConsole(page);
   await openRecord(consolePage, 'Visa applications', name);

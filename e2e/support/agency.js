@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { expect, getButton, getField, getText, sendApiRequest } from './app';
+import { expect, getButton, getField, getText } from './app';
 import { SANDBOX_URL, sendControlRequest } from './sandbox';
 
 /** A name that no parallel test uses. */
@@ -108,28 +108,6 @@ export async function claimDeposit(page, amount, bankReference) {
   await uploadImage(page, 'Add the slip');
   await getButton(page, 'Send claim').click();
   await expect(page.getByRole('heading', { name: 'Deposit claims' })).toBeVisible();
-}
-
-/** Books and pays the first flight on `leg` for Rohan Iyer through the API, and returns the booking. */
-export async function bookFlightByApi(agency, leg, markupPaise = 0) {
-  const send = (...request) => sendApiRequest(agency, ...request);
-  const { sourceIds } = await send('POST', '/searches', {
-    product: 'flight',
-    criteria: { legs: [leg] },
-  });
-  const { offers } = await send('GET', `/searches/${sourceIds[0]}/offers`);
-  const quote = await send('POST', '/quotes', { offerIds: [offers[0].id] });
-  const travellers = [{ title: 'Mr', firstName: 'Rohan', lastName: 'Iyer', gender: 'male' }];
-  const group = await send('POST', '/booking-groups', {
-    items: [{ quoteId: quote.id, expectedNetPaise: quote.netPaise, travellers, markupPaise }],
-    contact: { mobile: '9811122233', email: agency.email },
-  });
-  await send('POST', `/booking-groups/${group.id}/pay`, {
-    expectedPayablePaise: group.payablePaise,
-  });
-  const getBooking = () => send('GET', `/bookings/${group.bookings[0].id}`);
-  await expect.poll(async () => (await getBooking()).status).toBe('confirmed');
-  return getBooking();
 }
 
 /** From any tab, and back to Home. The logo is 192 pixels square. */

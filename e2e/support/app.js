@@ -58,6 +58,13 @@ export async function openApp(page, agency) {
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 }
 
+/** Opens the app as a new agency with ₹1,00,000, and returns the agency. */
+export async function openFundedApp(page) {
+  const agency = await createAgency({ balancePaise: 10_000_000 });
+  await openApp(page, agency);
+  return agency;
+}
+
 /** Screens under the current one stay in the page, so text and label queries need this filter. */
 export const getText = (page, text, options) =>
   page.getByText(text, options).filter({ visible: true });
@@ -76,6 +83,11 @@ export function getFutureDate(dayCount) {
   return new Date(Date.now() + dayCount * 86_400_000).toLocaleDateString('en-CA', {
     timeZone: 'Asia/Kolkata',
   });
+}
+
+/** A flight leg that departs `dayCount` days from today. */
+export function createLeg(origin, destination, dayCount) {
+  return { origin, destination, date: getFutureDate(dayCount) };
 }
 
 /** Picks `date` in the open month grid, moving forward as needed. */

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { expect, getButton, getField, sendApiRequest } from './app';
 
-export const TRAVELLERS = [
+const TRAVELLERS = [
   ['Mr', 'Rohan', 'Iyer'],
   ['Ms', 'Meera', 'Nair'],
   ['Mr', 'Venkata Satya Surya Narayana Murthy Raju', 'Chandrasekharan'],
@@ -86,11 +86,21 @@ export async function openBooking(page, booking) {
 
 export const getSheet = page => page.getByRole('dialog');
 
-/** Presses Open PDF, and returns the download. The preview downloads what a phone would open. */
+/** Presses Open PDF, closes the sheet and returns the download, which a phone would open instead. */
 export async function downloadPdf(page) {
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Open PDF').click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Open PDF').click(),
+  ]);
+  await page.keyboard.press('Escape');
+  await expect(getSheet(page)).toBeHidden();
   return download;
+}
+
+/** Saves the PDF of the open sheet as `screenshots/documents/<name>.pdf`. */
+export async function savePdf(page, name) {
+  const download = await downloadPdf(page);
+  await download.saveAs(`screenshots/documents/${name}.pdf`);
 }
 
 export async function readPdfText(download) {

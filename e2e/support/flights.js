@@ -61,7 +61,13 @@ export async function waitForAllFlights(page) {
 /** Opens the first flight and selects a fare. Swift sells Regular, with every add-on, on all flights. */
 export async function selectFare(page, fareType = 'Regular', cardText = undefined) {
   await waitForAllFlights(page);
-  await getFlightCards(page, cardText).first().click();
+  // A seeded departure can be the cheapest flight, and has only its own fare.
+  const cards = getFlightCards(page, cardText);
+  const seededFareType = /^(Series|Pre-purchased|Group)$/;
+  const candidates = seededFareType.test(fareType)
+    ? cards
+    : cards.filter({ hasNot: page.getByText(seededFareType) });
+  await candidates.first().click();
   await page
     .getByRole('radiogroup', { name: 'Fares' })
     .getByRole('radio')

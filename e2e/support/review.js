@@ -36,7 +36,7 @@ export async function bookAndPay(page) {
   await expect(page.getByRole('heading', { name: 'Confirmed', exact: true })).toBeVisible();
 }
 
-export const SECOND_ADULT = { title: 'Ms', firstName: 'Meera', lastName: 'Nair' };
+const SECOND_ADULT = { title: 'Ms', firstName: 'Meera', lastName: 'Nair' };
 
 export async function fillTwoAdults(page) {
   await fillTraveller(page, 'Adult 1', ADULT);

@@ -59,10 +59,6 @@ export function failCalls({ scope, operation, count }) {
   return addRule('fail', { scope, operation, count });
 }
 
-export function loseResponses({ scope, operation, count }) {
-  return addRule('lose_response', { scope, operation, count });
-}
-
 export function listOrders(scope) {
   return sendControlRequest('POST', '/orders/query', { scope });
 }

@@ -2,7 +2,7 @@ import { uploadImage } from './agency';
 import { expect, getButton, getField, getFutureDate, getGroup, pickDate } from './app';
 import { ADULT, fillTraveller, swipeToPay } from './review';
 
-export const APPLICANT = {
+const APPLICANT = {
   ...ADULT,
   dob: '12/04/1990',
   passportNo: 'Z1234567',
