@@ -1,5 +1,7 @@
 // uuid needs crypto.getRandomValues, so this polyfill is imported first.
 import 'react-native-get-random-values';
+// Metro defers other imports until first use, but a headless start needs this module's handlers.
+import './src/device/reminders';
 import { AppRegistry } from 'react-native';
 
 import App from './App';
