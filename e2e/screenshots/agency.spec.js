@@ -144,6 +144,8 @@ test('agency settings', async ({ page }) => {
   await uploadImage(page, 'Add your logo');
   await saveLoadedScreenshot(page, 'Change your logo', 'branding');
   await goBack(page);
+  await saveLoadedScreenshot(page, 'Keep editing', 'discard-changes');
+  await getButton(page, 'Discard').click();
 
   await getButton(page, 'Users').click();
   await saveLoadedScreenshot(page, 'Invited', 'team');
