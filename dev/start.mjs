@@ -3,6 +3,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, rmSync } from 'node:fs';
 import { delimiter, dirname, resolve } from 'node:path';
+import { PassThrough } from 'node:stream';
 
 import concurrently from 'concurrently';
 
@@ -59,9 +60,14 @@ const commands = {
       }),
 };
 
+// Ctrl-C reaches every process, and what they print about it is only noise.
+const outputStream = new PassThrough();
+outputStream.pipe(process.stdout);
+process.once('SIGINT', () => outputStream.unpipe().resume());
+
 const { result } = concurrently(
   Object.entries(commands).map(([name, command]) => ({ name, command })),
-  { killOthersOn: ['failure'], killTimeout: 5000, prefixColors: 'auto' },
+  { outputStream, killOthersOn: ['failure'], killTimeout: 5000, prefixColors: 'auto' },
 );
 result.catch(() => {
   process.exitCode = 1;

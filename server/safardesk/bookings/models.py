@@ -59,6 +59,7 @@ class Booking(JobEntity):
     __tablename__ = "bookings"
     __table_args__ = (
         create_job_index(),
+        Index(None, "created_at"),
         Index(None, "agency_id", "created_at", "id"),
         Index(None, "agency_id", "status", "created_at", "id"),
         Index(None, "agency_id", "product", "created_at", "id"),
@@ -132,9 +133,9 @@ class Booking(JobEntity):
 
     supplier_id: Mapped[str]
     supplier_quote_id: Mapped[str]
-    supplier_ref: Mapped[str | None]
+    supplier_ref: Mapped[str | None] = mapped_column(index=True)
     supplier_version: Mapped[int] = mapped_column(default=0)
-    pnr: Mapped[str | None]
+    pnr: Mapped[str | None] = mapped_column(index=True)
     tickets: Mapped[list[JsonObject]] = mapped_column(default=list)
 
     # Null until the supplier accepts the hold. Users never see such a booking.

@@ -36,6 +36,7 @@ class LedgerEntry(Entity):
         CheckConstraint(
             "(state = 'settled') = (balance_after_paise IS NOT NULL)", name="balance_when_settled"
         ),
+        Index(None, "created_at"),
         Index(None, "agency_id", "created_at", "id"),
     )
 

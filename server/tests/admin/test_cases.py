@@ -6,7 +6,8 @@ from sqlalchemy import select
 from safardesk.core.clock import get_now
 from safardesk.extensions import db
 from safardesk.reconciliation.models import ReconciliationCase
-from tests.support.changes import MONDAY, book_trip, list_open_case_kinds, read_booking
+from tests.support.bookings import list_open_case_kinds
+from tests.support.changes import MONDAY, book_trip, read_booking
 from tests.support.console import open_console
 from tests.support.factories import credit_agency, get_balance_paise
 from tests.support.jobs import run_due_jobs

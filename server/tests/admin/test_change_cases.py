@@ -5,7 +5,8 @@ from sqlalchemy import select
 
 from safardesk.extensions import db
 from safardesk.reconciliation.models import ReconciliationCase
-from tests.support.changes import book_trip, change_booking, list_open_case_kinds, read_booking, update_order
+from tests.support.bookings import list_open_case_kinds
+from tests.support.changes import book_trip, change_booking, read_booking, update_order
 from tests.support.console import open_console
 from tests.support.factories import get_balance_paise
 

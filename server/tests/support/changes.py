@@ -2,10 +2,6 @@
 
 from datetime import UTC, datetime
 
-from sqlalchemy import select
-
-from safardesk.extensions import db
-from safardesk.reconciliation.models import ReconciliationCase
 from tests.support.api import get_json
 from tests.support.flights import ADULT, OUTBOUND, hold_flight, list_flight_offers, quote_offers
 from tests.support.jobs import run_due_jobs
@@ -71,9 +67,3 @@ def update_order(sandbox, action, **fields):
     """Run a supplier's own action, and deliver its webhook."""
     sandbox.update_orders(action, **fields)
     sandbox.deliver_webhooks()
-
-
-def list_open_case_kinds():
-    kinds = db.session.scalars(select(ReconciliationCase.kind).filter_by(resolved_at=None)).all()
-    db.session.commit()
-    return kinds

@@ -10,7 +10,8 @@ from safardesk.extensions import db
 from safardesk.wallet.models import GatewayWebhook, TopUp
 from safardesk.wallet.settlement import settle_from_gateway
 from tests.support.api import ApiClient, get_json
-from tests.support.changes import list_open_case_kinds, read_booking
+from tests.support.bookings import list_open_case_kinds
+from tests.support.changes import read_booking
 from tests.support.factories import create_agency, create_user, get_balance_paise
 from tests.support.flights import hold_flight, list_flight_offers, quote_offers
 from tests.support.jobs import run_due_jobs

@@ -1,7 +1,5 @@
-from typing import Any
-
 from markupsafe import Markup
-from sqlalchemy import SQLColumnExpression, select
+from sqlalchemy import ColumnElement, or_, select
 
 from safardesk.admin.cells import format_label, format_time, render_agency_link, render_state
 from safardesk.admin.records import RecordView
@@ -26,11 +24,21 @@ def render_ledger_entries(booking: Booking) -> Markup:
     )
 
 
+def match_booking_reference(text: str) -> ColumnElement[bool]:
+    """Match whole references only, so that indexes serve the search of every agency's bookings."""
+    spellings = [text, text.upper()]
+    return or_(
+        Booking.reference == "SD-" + text.upper().removeprefix("SD-"),
+        Booking.pnr.in_(spellings),
+        Booking.supplier_ref.in_(spellings),
+    )
+
+
 class BookingView(RecordView[Booking]):
     title = "Bookings"
     slug = "bookings"
     model = Booking
-    search_hint = "Reference, PNR, supplier reference or trip"
+    search_hint = "Reference, PNR or supplier reference"
     columns = {
         "Reference": lambda booking: booking.reference,
         "Trip": lambda booking: booking.title,
@@ -53,5 +61,5 @@ class BookingView(RecordView[Booking]):
         "Ledger entries": render_ledger_entries,
     }
 
-    def list_search_columns(self) -> list[SQLColumnExpression[Any]]:
-        return [Booking.reference, Booking.pnr, Booking.supplier_ref, Booking.title]
+    def build_search_condition(self, text: str) -> ColumnElement[bool]:
+        return match_booking_reference(text)

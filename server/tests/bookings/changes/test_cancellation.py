@@ -6,10 +6,10 @@ import pytest
 from safardesk.accounts.models import KycStatus
 from safardesk.core.money import calculate_percent_paise
 from tests.support.api import ApiClient, get_json
+from tests.support.bookings import list_open_case_kinds
 from tests.support.changes import (
     book_trip,
     change_booking,
-    list_open_case_kinds,
     quote_change,
     read_booking,
     submit_change,
