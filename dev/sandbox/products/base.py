@@ -1,5 +1,6 @@
 """What a product gives the sandbox's order engine."""
 
+from abc import ABC, abstractmethod
 from dataclasses import dataclass, field
 from random import Random
 from typing import Any
@@ -42,13 +43,14 @@ def create_random(*seed_parts: object) -> Random:
     return Random(":".join(map(str, seed_parts)))
 
 
-class SandboxProduct:
+class SandboxProduct(ABC):
     product: Product
 
+    @abstractmethod
     def list_offers(self, supplier_id: str, criteria: Document) -> list[ProductOffer]:
         """Return the same offers each time for the same arguments on the same day."""
-        raise NotImplementedError
 
+    @abstractmethod
     def create_quote(
         self, criteria: Document, offers: list[ProductOffer], options: Document
     ) -> dict[str, Any]:
@@ -57,7 +59,6 @@ class SandboxProduct:
         `traveller_slots` and `price_lines` are required. `details`, `hold_type` and both policies
         default to those of `offers`.
         """
-        raise NotImplementedError
 
     def list_stock_units(self, quote: SupplierQuote, add_ons: list[AddOnSelection]) -> list[StockUnit]:
         return []
