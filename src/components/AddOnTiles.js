@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
-  tile: { flex: 1, alignItems: 'center', gap: 2 },
+  tile: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: 2 },
 });

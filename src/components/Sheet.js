@@ -85,7 +85,11 @@ export default function Sheet({
               {children}
             </ScrollArea>
           )}
-          {footer && <Row style={styles.footer}>{footer}</Row>}
+          {footer && (
+            <Row align="stretch" style={styles.footer}>
+              {footer}
+            </Row>
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

@@ -68,7 +68,7 @@ export default function renderTicket({ booking, branding, priceMode }) {
     ${product.renderDocumentSection(booking)}
     <h2>Travellers</h2>
     <table>
-      <tr><th>Name</th><th>Type</th>${product.hasTicketNumbers && html`<th>${product.documentName} no.</th>`}<th>Includes</th></tr>
+      <tr><th>Name</th><th>Type</th>${product.hasTicketNumbers && html`<th>${product.documentName} no.</th>`}<th>Details</th></tr>
       ${listActiveTravellers(booking).map(traveller => renderTraveller(booking, traveller))}
     </table>
     ${priceMode !== 'none' && renderPrice(booking, priceMode)}`;

@@ -16,7 +16,6 @@ export default {
   resultsRoute: 'InsuranceResults',
   supplierNoun: 'insurer',
   documentName: 'Policy',
-  hasTicketNumbers: true,
   referenceLabel: 'Policy',
   rulesTitle: 'Terms',
   Itinerary: InsuranceItinerary,

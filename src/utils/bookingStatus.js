@@ -1,5 +1,5 @@
 export const STATUSES = {
-  held: { title: 'Awaiting payment', tone: 'warning' },
+  held: { title: 'On hold', tone: 'warning' },
   pending_payment: { title: 'Confirming', tone: 'warning' },
   confirmed: { title: 'Confirmed', tone: 'success' },
   cancel_requested: { title: 'Cancelling', tone: 'warning' },

@@ -52,10 +52,12 @@ export default function BookingActions({ booking }) {
         ? setOpenAction(action)
         : navigation.navigate(action.routeName, { bookingId: booking.id }),
   }));
+  // Three columns, unless that leaves one action alone in the last row.
+  const columnCount = actions.length % 3 === 1 ? 4 : 3;
 
   return (
     <>
-      <ActionGrid actions={actions} columnCount={actions.length === 4 ? 4 : 3} />
+      <ActionGrid actions={actions} columnCount={columnCount} />
       {openAction && (
         <openAction.Sheet
           booking={booking}

@@ -27,7 +27,11 @@ function Reference({ label, pnr }) {
         <Text variant="overline" color="textInverse">
           {label}
         </Text>
-        <Text variant={pnr.length > 8 ? 'strong' : 'title'} color="textInverse">
+        <Text
+          variant={pnr.length > 8 ? 'strong' : 'title'}
+          color="textInverse"
+          maxFontSizeMultiplier={1}
+        >
           {pnr}
         </Text>
       </Column>

@@ -25,6 +25,8 @@ export default function BookingCalendar({ filters, header }) {
   const [monthStart, setMonthStart] = useState(getMonthStart(travelDate));
   const month = useMarkedDates(monthStart, filters);
   const dayQuery = useBookingList({ ...filters, travelDate });
+  const hasRetryBanner = dayQuery.isError && dayQuery.data !== undefined;
+  const refresh = () => Promise.all([month.query.refetch(), dayQuery.refetch()]);
 
   function renderRow(booking) {
     // The caption has the time of the first travel date only.
@@ -45,16 +47,13 @@ export default function BookingCalendar({ filters, header }) {
     <PagedList
       query={dayQuery}
       renderRow={renderRow}
-      onRefresh={() => Promise.all([month.query.refetch(), dayQuery.refetch()])}
+      onRefresh={refresh}
       skeleton={<RowsSkeleton rowCount={2} />}
       header={
         <>
           {header}
-          {month.query.isError && !dayQuery.isError && (
-            <Notice
-              icon="cloud-alert-outline"
-              action={{ title: 'Retry', onPress: month.query.refetch }}
-            >
+          {month.query.isError && !hasRetryBanner && (
+            <Notice icon="cloud-alert-outline" action={{ title: 'Retry', onPress: refresh }}>
               This month didn’t load, so some dots may be missing.
             </Notice>
           )}
