@@ -8,7 +8,7 @@ import {
   sendApiRequest,
   test,
 } from '../support/app';
-import { downloadPdf } from '../support/bookings';
+import { savePdf } from '../support/bookings';
 import {
   addHotel,
   addTravelItems,
@@ -51,7 +51,7 @@ test('packages', async ({ page }) => {
   await saveScreenshot(page, 'package-detail');
   await getButton(page, 'Print itinerary').click();
   await page.getByRole('radio', { name: /Package price/ }).click();
-  await (await downloadPdf(page)).saveAs('screenshots/package-itinerary.pdf');
+  await savePdf(page, 'package-itinerary');
   await getButton(page, 'Cancel').click();
   await expect(getText(page, 'Refund for each part')).toBeVisible();
   await saveScreenshot(page, 'package-cancellation');

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { sendRequest } from './client';
 import { STORED_QUERY } from './queryClient';
@@ -21,4 +21,10 @@ export const BRANDING_QUERY = {
 /** What documents print about the agency. */
 export function useBranding() {
   return useQuery(BRANDING_QUERY);
+}
+
+/** Returns a function that resolves to the stored branding, and fetches it only if none is stored. */
+export function useLoadBranding() {
+  const queryClient = useQueryClient();
+  return () => queryClient.ensureQueryData({ ...BRANDING_QUERY, networkMode: 'always' });
 }

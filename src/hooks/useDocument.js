@@ -1,6 +1,6 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
-import { BRANDING_QUERY } from '../api/account';
+import { useLoadBranding } from '../api/account';
 import { useDevice } from '../device/DeviceContext';
 
 /**
@@ -9,12 +9,9 @@ import { useDevice } from '../device/DeviceContext';
  */
 export function useSaveDocument(saveDocument) {
   const { files } = useDevice();
-  const queryClient = useQueryClient();
+  const loadBranding = useLoadBranding();
   return async options => {
-    const branding = await queryClient.ensureQueryData({
-      ...BRANDING_QUERY,
-      networkMode: 'always',
-    });
+    const branding = await loadBranding();
     return saveDocument({ files, branding, ...options });
   };
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Linking } from 'react-native';
 
 import { usePay, useReleaseHold } from '../../api/bookingGroups';
 import { useCreateTopUp, useTopUp } from '../../api/wallet';
@@ -22,6 +21,7 @@ import { getErrorMessage } from '../../utils/errorMessages';
 import { calculateFunding } from '../../utils/funding';
 import { formatParty, joinParts } from '../../utils/text';
 import { showErrorToast } from '../../utils/toast';
+import openCheckout from '../Wallet/openCheckout';
 import AmountCard from './AmountCard';
 import HoldCountdown from './HoldCountdown';
 
@@ -76,7 +76,6 @@ export default function PaymentForm({ group, wallet }) {
   const { shortfallPaise } = funding;
   const disabledReason =
     secondsLeft === 0 ? getErrorMessage({ code: 'hold_expired' }) : restriction;
-  const openCheckout = ({ checkoutUrl }) => Linking.openURL(checkoutUrl).catch(showErrorToast);
 
   // The top-up names the group, so the server pays it even if the app is suspended by then.
   function topUpShortfall() {

@@ -1,6 +1,6 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
-import { BRANDING_QUERY } from '../../api/account';
+import { useLoadBranding } from '../../api/account';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
 import Notice from '../../components/Notice';
@@ -19,13 +19,10 @@ export default function ProposalButtons({
   onShared,
 }) {
   const { files, shareText } = useDevice();
-  const queryClient = useQueryClient();
+  const loadBranding = useLoadBranding();
 
   async function shareProposal(format) {
-    const branding = await queryClient.ensureQueryData({
-      ...BRANDING_QUERY,
-      networkMode: 'always',
-    });
+    const branding = await loadBranding();
     if (format === 'text') {
       return shareText(formatText(branding));
     }

@@ -8,6 +8,16 @@ import PriceRow from '../../components/PriceRow';
 import { formatAddOn } from '../../utils/addOns';
 import { formatPaise } from '../../utils/money';
 
+/** The words that follow the amount in "You earn ₹…". */
+function describeEarnings({ markupPaise, commissionPaise }) {
+  if (commissionPaise === 0) {
+    return ' in markup';
+  }
+  return markupPaise === 0
+    ? ' in commission'
+    : `, including ${formatPaise(commissionPaise)} commission`;
+}
+
 /** `markupPercent` is set while the markup is the agency's default percentage. */
 export default function PriceCard({
   netPaise,
@@ -43,7 +53,7 @@ export default function PriceCard({
         <TradeOnly>
           <Notice tone="success" icon="trending-up">
             You earn <Price paise={earnedPaise} color="success" />
-            {commissionPaise > 0 && ` with ${formatPaise(commissionPaise)} commission`}
+            {describeEarnings({ markupPaise, commissionPaise })}
           </Notice>
         </TradeOnly>
       )}

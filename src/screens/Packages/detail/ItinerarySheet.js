@@ -23,7 +23,7 @@ function saveItinerary({ files, branding, bookingId, itinerary }) {
 /** Asks whether the day-by-day PDF shows the package's price, then runs the `fileAction` on it. */
 export default function ItinerarySheet({ tripPackage, subtitle, travellers, fileAction, onClose }) {
   const [hasPrice, setHasPrice] = useState(false);
-  const { mutate, isPending, error } = useDocument(saveItinerary);
+  const { mutate, isPending, error } = useDocument(saveItinerary, { onShared: onClose });
   const { title, bookings, totalPaise } = tripPackage;
 
   function createDocument() {
@@ -35,7 +35,7 @@ export default function ItinerarySheet({ tripPackage, subtitle, travellers, file
       days: listDays({ ...tripPackage, items: bookings.filter(isTicketed) }),
       totalPaise: hasPrice ? totalPaise : null,
     };
-    mutate({ fileAction, bookingId: bookings[0].id, itinerary }, { onSuccess: onClose });
+    mutate({ fileAction, bookingId: bookings[0].id, itinerary });
   }
 
   return (
