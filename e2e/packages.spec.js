@@ -144,7 +144,7 @@ test('a booking of a package leads to the package', async ({ page }) => {
 });
 
 test('customer view shows a package’s total, and no item’s net', async ({ page }) => {
-  await openFundedApp(page);
+  await openAppWithPackageMarkup(page);
   await bookHotelPackage(page, 130);
 
   await getButton(page, 'Turn on customer view').click();
