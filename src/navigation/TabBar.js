@@ -8,10 +8,10 @@ import colors from '../constants/colors';
 import spacing, { radius } from '../constants/spacing';
 
 const ICONS = {
-  Home: 'home-variant',
-  Bookings: 'calendar-month',
-  Wallet: 'wallet',
-  Agency: 'storefront',
+  Home: { active: 'home-variant', inactive: 'home-variant-outline' },
+  Bookings: { active: 'calendar-month', inactive: 'calendar-month-outline' },
+  Wallet: { active: 'wallet', inactive: 'wallet-outline' },
+  Agency: { active: 'storefront', inactive: 'storefront-outline' },
 };
 
 export default function TabBar({ state, navigation }) {
@@ -32,7 +32,7 @@ export default function TabBar({ state, navigation }) {
           >
             <View style={[styles.iconPill, isActive && styles.activePill]}>
               <Icon
-                name={isActive ? ICONS[name] : `${ICONS[name]}-outline`}
+                name={isActive ? ICONS[name].active : ICONS[name].inactive}
                 color={isActive ? 'text' : 'textMutedInverse'}
               />
             </View>

@@ -13,6 +13,17 @@ import ItemRow from './ItemRow';
 import StaySheet from './StaySheet';
 import TransferSheet from './TransferSheet';
 
+const POSITION_ICONS = [
+  'numeric-1-circle',
+  'numeric-2-circle',
+  'numeric-3-circle',
+  'numeric-4-circle',
+  'numeric-5-circle',
+  'numeric-6-circle',
+  'numeric-7-circle',
+  'numeric-8-circle',
+];
+
 function listDayOptions({ checkIn, nights }) {
   return Array.from({ length: nights + 1 }, (_, dayOffset) => ({
     value: dayOffset,
@@ -36,7 +47,7 @@ export default function DestinationCard({ draft, stay, index, sellPaiseByKey, on
   return (
     <FormCard
       title={city.name}
-      icon={`numeric-${index + 1}-circle`}
+      icon={POSITION_ICONS[index]}
       gap="none"
       action={{
         title: `${nightsText} · Edit`,
