@@ -69,6 +69,7 @@ class Settings(BaseSettings):
     auth_address_limit: str = "30/minute;300/hour"
     auth_account_limit: str = "10/15 minutes"
     sms_code_limit: str = "5/hour"
+    search_limit: str = "1000/minute"
     is_cookie_secure: bool = True
     metrics_token: SecretStr | None = Field(None, min_length=32, description="Unlocks /metrics")
 

@@ -1,6 +1,7 @@
-"""Limits on requests that guess a secret or send an SMS. Unknown accounts are counted like real ones."""
+"""Limits on requests that guess a secret, send an SMS or search. Unknown accounts count like real ones."""
 
 from hashlib import sha256
+from uuid import UUID
 
 from flask_limiter.util import get_remote_address
 
@@ -26,3 +27,8 @@ def count_guess(identifier: str) -> None:
 def count_code_request(identifier: str) -> None:
     """Count an SMS code for the account, and raise a 429 above the limit."""
     _count_request(get_settings().sms_code_limit, "sms_code", identifier)
+
+
+def count_search(agency_id: UUID) -> None:
+    """Count a search, which suppliers meter, and raise a 429 above the agency's limit."""
+    _count_request(get_settings().search_limit, "search", str(agency_id))

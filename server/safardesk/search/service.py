@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 import structlog
 from pydantic import ValidationError
 
+from safardesk.accounts.rate_limits import count_search
 from safardesk.core.api import parse_json_object
 from safardesk.core.schema import Schema
 from safardesk.extensions import db
@@ -19,6 +20,7 @@ logger = structlog.get_logger()
 
 def create_search(agency_id: UUID, request: SearchRequest, supplier_id: str | None = None) -> SearchResponse:
     """Record the sources of every supplier, or of `supplier_id`. None is called until offers are read."""
+    count_search(agency_id)
     definition = get_product_definition(request.product)
     criteria = parse_json_object(definition.criteria_model, request.criteria, path="criteria")
     sources = [

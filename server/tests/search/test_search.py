@@ -2,6 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
+from safardesk.config import get_settings
 from tests.support.api import ApiClient, get_json
 from tests.support.factories import create_agency, create_user
 from tests.support.flights import create_flight_search, list_flight_offers
@@ -59,3 +60,9 @@ def test_invalid_criteria_name_their_field(client):
     response = create_flight_search(client, adultCount=1, infantCount=2)
 
     assert response.json["details"]["fields"] == {"criteria.infantCount": "too_many_infants"}
+
+
+def test_searches_are_limited_per_agency(client, monkeypatch):
+    monkeypatch.setattr(get_settings(), "search_limit", "2/minute")
+
+    assert [create_flight_search(client).status_code for _ in range(3)] == [200, 200, 429]
