@@ -9,8 +9,6 @@ down_revision = None
 
 
 def upgrade() -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
-    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
     op.create_table(
         "admin_users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -446,6 +444,7 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_ledger_entries_booking_id"), "ledger_entries", ["booking_id"], unique=False)
+    op.create_index(op.f("ix_ledger_entries_created_at"), "ledger_entries", ["created_at"], unique=False)
     op.create_table(
         "markup_rules",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -777,6 +776,7 @@ def upgrade() -> None:
         ["agency_id", "trip_fingerprint"],
         unique=False,
     )
+    op.create_index(op.f("ix_bookings_created_at"), "bookings", ["created_at"], unique=False)
     op.create_index(op.f("ix_bookings_group_id"), "bookings", ["group_id"], unique=False)
     op.create_index(
         op.f("ix_bookings_next_attempt_at"),
@@ -792,6 +792,8 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("package_id IS NOT NULL"),
     )
+    op.create_index(op.f("ix_bookings_pnr"), "bookings", ["pnr"], unique=False)
+    op.create_index(op.f("ix_bookings_supplier_ref"), "bookings", ["supplier_ref"], unique=False)
     op.create_table(
         "deletion_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1572,6 +1574,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
     op.drop_table("deletion_requests")
+    op.drop_index(op.f("ix_bookings_supplier_ref"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_pnr"), table_name="bookings")
     op.drop_index(
         "ix_bookings_package_items", table_name="bookings", postgresql_where=sa.text("package_id IS NOT NULL")
     )
@@ -1581,6 +1585,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
     op.drop_index(op.f("ix_bookings_group_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_created_at"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_agency_id_trip_fingerprint"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_agency_id_status_travel_date_starts_at"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_agency_id_status_created_at_id"), table_name="bookings")
@@ -1622,6 +1627,7 @@ def downgrade() -> None:
     )
     op.drop_table("reconciliation_cases")
     op.drop_table("markup_rules")
+    op.drop_index(op.f("ix_ledger_entries_created_at"), table_name="ledger_entries")
     op.drop_index(op.f("ix_ledger_entries_booking_id"), table_name="ledger_entries")
     op.drop_index(op.f("ix_ledger_entries_agency_id_created_at_id"), table_name="ledger_entries")
     op.drop_table("ledger_entries")
