@@ -37,6 +37,8 @@ test('a new agent registers, is approved, pays by card and opens a branded ticke
   const consolePage = await openConsole(page);
   await openRecord(consolePage, 'KYC reviews', registration.agencyName);
   await runAction(consolePage, 'Approve');
+  // Chromium slows a background tab to one frame a second.
+  await page.bringToFront();
   await expect(getText(page, 'Your agency is verified')).toBeVisible();
   await getButton(page, 'Back').click();
   await uploadLogo(page);
