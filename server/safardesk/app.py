@@ -10,6 +10,7 @@ from flask import Blueprint, Flask
 from flask_compress import Compress
 from flask_mail import Mail
 from flask_migrate import Migrate
+from pydantic_core import from_json, to_json
 from redis import BlockingConnectionPool, Redis
 from socketio import RedisManager
 from sqlalchemy import make_url
@@ -166,6 +167,8 @@ def create_app(settings: Settings) -> Flask:
             "pool_timeout": 10,
             "pool_pre_ping": True,
             "hide_parameters": True,
+            "json_serializer": to_json,
+            "json_deserializer": from_json,
             "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC -c lock_timeout=10s"},
         },
         RATELIMIT_STORAGE_URI=settings.redis_url,

@@ -6,11 +6,13 @@ from datetime import timedelta
 from hashlib import sha256
 from uuid import uuid4
 
+from pydantic_core import from_json
+
 from safardesk.accounts.models import User
 from safardesk.bookings.hold_schemas import HoldItem, HoldRequest
 from safardesk.bookings.hold_validation import validate_item
 from safardesk.bookings.models import Booking, BookingAddOn, BookingPriceLine, BookingStatus, Traveller
-from safardesk.bookings.quote_schemas import AddOnCatalog, BookingTerms
+from safardesk.bookings.quote_schemas import BookingTerms
 from safardesk.bookings.quotes import Quote, cap_line_commissions
 from safardesk.bookings.trip_details import set_trip_details
 from safardesk.config import get_settings
@@ -32,8 +34,7 @@ def build_booking(user: User, request: HoldRequest, item_index: int, quote: Quot
     item = request.items[item_index]
     path = f"items.{item_index}"
     definition = get_product_definition(quote.product)
-    supplier_quote = quote.supplier_quote
-    details = quote.parse_details()
+    fare, details = quote.fare, quote.details
     extras = parse_json_object(definition.extras_model, item.extras, path=f"{path}.extras")
 
     _raise_field_errors(path, validate_item(quote, item))
@@ -41,7 +42,7 @@ def build_booking(user: User, request: HoldRequest, item_index: int, quote: Quot
     order_travellers = [OrderTraveller.model_validate(traveller) for traveller in travellers]
     _raise_field_errors(path, definition.validate_hold(user.agency_id, details, order_travellers, extras))
 
-    price_lines = cap_line_commissions(supplier_quote.price_lines)
+    price_lines = cap_line_commissions(fare.price_lines)
     add_ons = _build_add_ons(item, quote)
     markup_paise = item.markup_paise
     if markup_paise is None:
@@ -58,11 +59,11 @@ def build_booking(user: User, request: HoldRequest, item_index: int, quote: Quot
         status=BookingStatus.HELD,
         criteria=quote.criteria,
         extras=extras.to_json_object(),
-        terms=BookingTerms.model_validate(supplier_quote).to_json_object(),
-        add_on_catalog=AddOnCatalog.model_validate(supplier_quote).to_json_object(),
+        terms=BookingTerms.model_validate(fare).to_json_object(),
+        add_on_catalog=from_json(quote.catalog_json),
         cancelled_part_indexes=[],
-        free_cancel_until=get_free_cancel_deadline(supplier_quote.cancellation_policy, get_now()),
-        net_paise=supplier_quote.net_paise,
+        free_cancel_until=get_free_cancel_deadline(fare.cancellation_policy, get_now()),
+        net_paise=fare.net_paise,
         add_ons_paise=sum(add_on.price_paise for add_on in add_ons),
         commission_paise=sum(line.commission_paise for line in price_lines),
         markup_paise=markup_paise,
@@ -71,7 +72,7 @@ def build_booking(user: User, request: HoldRequest, item_index: int, quote: Quot
         gstin=request.gst.gstin if request.gst else None,
         gst_details=request.gst.to_json_object() if request.gst else None,
         supplier_id=quote.supplier_id,
-        supplier_quote_id=supplier_quote.quote_id,
+        supplier_quote_id=fare.quote_id,
         hold_expires_at=hold_expires_at,
         next_attempt_at=hold_expires_at,
         travellers=travellers,
@@ -89,7 +90,7 @@ def _raise_field_errors(path: str, errors: dict[str, str]) -> None:
 
 
 def _build_travellers(item: HoldItem, quote: Quote) -> list[Traveller]:
-    slots = quote.supplier_quote.traveller_slots
+    slots = quote.fare.traveller_slots
     return [
         Traveller(
             index=index, type=slot.type, label=slot.label, part_index=slot.part_index, **dict(traveller)
@@ -99,7 +100,9 @@ def _build_travellers(item: HoldItem, quote: Quote) -> list[Traveller]:
 
 
 def _build_add_ons(item: HoldItem, quote: Quote) -> list[BookingAddOn]:
-    add_ons_by_code = {add_on.code: add_on for add_on in quote.supplier_quote.add_ons}
+    if not item.add_ons:
+        return []
+    add_ons_by_code = {add_on.code: add_on for add_on in quote.catalog.add_ons}
     return [
         BookingAddOn(traveller_index=selection.traveller_index, **dict(add_ons_by_code[selection.code]))
         for selection in item.add_ons

@@ -22,10 +22,11 @@ def validate_item(quote: Quote, item: HoldItem) -> dict[str, str]:
     slots = quote.list_travellers()
     if len(item.travellers) != len(slots):
         return {"travellers": "wrong_count"}
-    trip = quote.summarize_trip()
-    errors = validate_add_ons(item.add_ons, quote.supplier_quote.add_ons, [slot.type for slot in slots])
+    errors = {}
+    if item.add_ons:
+        errors = validate_add_ons(item.add_ons, quote.catalog.add_ons, [slot.type for slot in slots])
     for index, (traveller, slot) in enumerate(zip(item.travellers, slots, strict=True)):
-        traveller_errors = _validate_traveller(traveller, slot, trip)
+        traveller_errors = _validate_traveller(traveller, slot, quote.trip)
         errors |= {f"travellers.{index}.{field}": code for field, code in traveller_errors.items()}
     return errors
 

@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import contains_eager, joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
 from safardesk.accounts.agencies import lock_agency
@@ -15,9 +15,10 @@ from safardesk.extensions import db
 LOCK_GROUP_BOOKINGS = add_row_lock(
     select(Booking)
     .join(Booking.group)
-    .options(contains_eager(Booking.group))
+    .options(contains_eager(Booking.group), joinedload(Booking.travellers))
     .where(BookingGroup.id == bindparam("group_id"), BookingGroup.agency_id == bindparam("agency_id"))
-    .order_by(Booking.item_index)
+    .order_by(Booking.item_index),
+    of=[Booking, BookingGroup],
 )
 
 
@@ -28,15 +29,25 @@ class LockedGroup:
     bookings: list[Booking]
 
 
-def lock_group(agency_id: UUID, group_id: UUID) -> LockedGroup:
-    """Lock and refresh the agency, then the group with its bookings."""
-    agency = lock_agency(agency_id)
-    bookings = list(db.session.scalars(LOCK_GROUP_BOOKINGS, {"agency_id": agency_id, "group_id": group_id}))
+def lock_group_rows(agency_id: UUID, group_id: UUID) -> BookingGroup:
+    """Lock and refresh the group with its bookings, for a step that moves no money.
+
+    The transaction must not lock the agency afterwards, which could deadlock.
+    """
+    result = db.session.scalars(LOCK_GROUP_BOOKINGS, {"agency_id": agency_id, "group_id": group_id})
+    bookings = list(result.unique())
     if not bookings:
         raise NotFoundError(f"booking_groups has no row with id={group_id}")
     group = bookings[0].group
     set_committed_value(group, "bookings", bookings)
-    return LockedGroup(agency, group, bookings)
+    return group
+
+
+def lock_group(agency_id: UUID, group_id: UUID) -> LockedGroup:
+    """Lock and refresh the agency, then the group with its bookings."""
+    agency = lock_agency(agency_id)
+    group = lock_group_rows(agency_id, group_id)
+    return LockedGroup(agency, group, list(group.bookings))
 
 
 def lock_booking(booking: Booking) -> LockedGroup:

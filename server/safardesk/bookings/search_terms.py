@@ -5,7 +5,8 @@ from collections.abc import Iterable
 from contextlib import suppress
 
 import phonenumbers
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Text, Uuid, bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from safardesk.bookings.models import Booking, BookingSearchTerm
 from safardesk.extensions import db
@@ -14,6 +15,19 @@ PHONE_PATTERN = re.compile(r"\+?[0-9 ()-]+")
 IGNORED_WORDS = {"sd", "mr", "ms", "mrs", "mstr", "miss"}
 INDIAN_MOBILE_LENGTH = 10
 PHONE_SUFFIX_LENGTHS = (4, 5)
+
+INSERT_TERMS = (
+    insert(db.metadata.tables[BookingSearchTerm.__tablename__])
+    .from_select(
+        ["booking_id", "agency_id", "term"],
+        select(
+            bindparam("booking_id", type_=Uuid),
+            bindparam("agency_id", type_=Uuid),
+            func.unnest(bindparam("terms", type_=ARRAY(Text))),
+        ),
+    )
+    .on_conflict_do_nothing()
+)
 
 
 def split_words(text: str) -> list[str]:
@@ -35,12 +49,10 @@ def parse_search_text(text: str) -> list[str]:
 def add_search_terms(booking: Booking, texts: Iterable[str]) -> None:
     """Earlier terms stay, so that a booking is still found by a name or PNR that it used to have."""
     terms = {term for text in texts for term in [*split_words(text), *parse_search_text(text)]}
-    rows = [
-        {"booking_id": booking.id, "agency_id": booking.agency_id, "term": term}
-        for term in sorted(terms - {"sd"})
-    ]
-    if rows:
-        db.session.execute(insert(BookingSearchTerm).on_conflict_do_nothing(), rows)
+    db.session.execute(
+        INSERT_TERMS,
+        {"booking_id": booking.id, "agency_id": booking.agency_id, "terms": sorted(terms - {"sd"})},
+    )
 
 
 def index_booking(booking: Booking) -> None:

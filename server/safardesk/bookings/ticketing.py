@@ -8,7 +8,7 @@ from safardesk.bookings.models import Actor, Booking, BookingStatus
 from safardesk.bookings.postings import post_booking_entry
 from safardesk.bookings.search_terms import add_search_terms
 from safardesk.bookings.transitions import change_status
-from safardesk.bookings.trip_details import set_trip_details, store_product_rows
+from safardesk.bookings.trip_details import replace_product_rows, set_trip_details
 from safardesk.core.clock import get_now
 from safardesk.core.jobs import schedule_job
 from safardesk.integrations.supplier.orders import SupplierOrder
@@ -62,7 +62,7 @@ def _refund_failed_add_ons(locked: LockedGroup, booking: Booking, order: Supplie
             post_booking_entry(
                 locked.agency, booking, LedgerEntryType.REFUND, add_on.price_paise, source_id=add_on.id
             )
-    store_product_rows(booking)
+    replace_product_rows(booking)
 
 
 def _copy_details(booking: Booking, order: SupplierOrder) -> None:
@@ -74,4 +74,4 @@ def _copy_details(booking: Booking, order: SupplierOrder) -> None:
         return
     if details.to_json_object() != booking.details:
         set_trip_details(booking, details)
-        store_product_rows(booking)
+        replace_product_rows(booking)

@@ -2,7 +2,10 @@
 
 from typing import Any
 
+from sqlalchemy import delete
+
 from safardesk.bookings.models import Booking, BookingDate
+from safardesk.extensions import db
 from safardesk.integrations.supplier.offers import AddOn
 from safardesk.search.products import get_product_definition
 
@@ -33,3 +36,9 @@ def store_product_rows(booking: Booking) -> None:
         [AddOn.model_validate(add_on) for add_on in booking.add_ons if not add_on.is_failed],
         definition.extras_model.model_validate(booking.extras),
     )
+
+
+def replace_product_rows(booking: Booking) -> None:
+    if row_model := get_product_definition(booking.product).row_model:
+        db.session.execute(delete(row_model).filter_by(booking_id=booking.id))
+    store_product_rows(booking)

@@ -17,7 +17,9 @@ def map_concurrently(function: Callable[[ItemT], ResultT], items: Sequence[ItemT
         with contexts[index]:
             return function(items[index])
 
-    with ThreadPoolExecutor(max_workers=len(items) or 1) as executor:
+    if len(items) <= 1:
+        return [call_in_context(index) for index in range(len(items))]
+    with ThreadPoolExecutor(max_workers=len(items)) as executor:
         return list(executor.map(call_in_context, range(len(items))))
 
 

@@ -1,6 +1,6 @@
 """Row lookup, row locks and callbacks that wait for the commit."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from contextvars import copy_context
 from functools import cache
 from threading import Thread
@@ -31,12 +31,13 @@ def get_row(model: type[EntityT], row_id: UUID, **filters: object) -> EntityT:
     return row
 
 
-def add_row_lock(statement: SelectT) -> SelectT:
+def add_row_lock(statement: SelectT, of: Sequence[type[Entity]] | None = None) -> SelectT:
     """Make `statement` lock its rows until the transaction ends, and refresh loaded instances.
 
-    The mode is FOR NO KEY UPDATE, because FOR UPDATE deadlocks with foreign-key checks.
+    The mode is FOR NO KEY UPDATE, because FOR UPDATE deadlocks with foreign-key checks. `of` names the
+    models to lock, where the statement also has an outer join.
     """
-    return statement.with_for_update(key_share=True).execution_options(populate_existing=True)
+    return statement.with_for_update(key_share=True, of=of).execution_options(populate_existing=True)
 
 
 @cache

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import func, or_, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import Insert, insert
 
 from safardesk.bookings.hold_schemas import GstDetailsRequest
 from safardesk.bookings.models import Booking, BookingGroup, Traveller
@@ -28,15 +28,31 @@ TRAVELLER_FIELDS = (
 )
 
 
-def _save_traveller(booking: Booking, traveller: Traveller) -> None:
-    values = {name: getattr(traveller, name) for name in TRAVELLER_FIELDS}
-    values |= {"mobile": booking.contact_mobile, "email": booking.contact_email, "used_at": get_now()}
-    search_name = f"{traveller.first_name} {traveller.last_name}".strip().lower()
-    statement = insert(SavedTraveller).values(agency_id=booking.agency_id, search_name=search_name, **values)
+def _build_traveller_upsert() -> Insert:
+    table = db.metadata.tables[SavedTraveller.__tablename__]
+    statement = insert(table)
     # A domestic booking has no passport, and must not erase the saved one.
-    known_values = {name: value for name, value in values.items() if value is not None}
-    key = ["agency_id", "search_name", "dob"]
-    db.session.execute(statement.on_conflict_do_update(index_elements=key, set_=known_values))
+    known_values = {
+        name: func.coalesce(statement.excluded[name], table.c[name])
+        for name in (*TRAVELLER_FIELDS, "mobile", "email", "used_at")
+    }
+    return statement.on_conflict_do_update(
+        index_elements=["agency_id", "search_name", "dob"], set_=known_values
+    )
+
+
+UPSERT_TRAVELLER = _build_traveller_upsert()
+
+
+def _save_traveller(booking: Booking, traveller: Traveller) -> None:
+    values = {name: getattr(traveller, name) for name in TRAVELLER_FIELDS} | {
+        "agency_id": booking.agency_id,
+        "search_name": f"{traveller.first_name} {traveller.last_name}".strip().lower(),
+        "mobile": booking.contact_mobile,
+        "email": booking.contact_email,
+        "used_at": get_now(),
+    }
+    db.session.execute(UPSERT_TRAVELLER, values)
 
 
 def _save_gst_profile(agency_id: UUID, details: GstDetailsRequest) -> None:

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from safardesk.core.money import calculate_percent_paise
@@ -9,6 +9,8 @@ from safardesk.core.product import Product
 from safardesk.extensions import db
 from safardesk.pricing.models import MarkupBasis, MarkupRule, MarkupType
 from safardesk.pricing.schemas import MarkupRuleRequest
+
+SELECT_RULE = select(MarkupRule).filter_by(agency_id=bindparam("agency_id"), product=bindparam("product"))
 
 
 def calculate_markup_paise(rule: MarkupRule | None, net_paise: int, traveller_count: int) -> int:
@@ -25,7 +27,7 @@ def cap_commission_paise(commission_paise: int, net_paise: int) -> int:
 
 
 def find_markup_rule(agency_id: UUID, product: Product) -> MarkupRule | None:
-    return db.session.scalar(select(MarkupRule).filter_by(agency_id=agency_id, product=product))
+    return db.session.scalar(SELECT_RULE, {"agency_id": agency_id, "product": product})
 
 
 def list_markup_rules(agency_id: UUID) -> Sequence[MarkupRule]:

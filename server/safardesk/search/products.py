@@ -11,7 +11,7 @@ from flask import current_app
 
 from safardesk.core.clock import INDIA_ZONE
 from safardesk.core.errors import InvalidFieldsError
-from safardesk.core.model import JsonObject
+from safardesk.core.model import Entity, JsonObject
 from safardesk.core.product import Product
 from safardesk.core.schema import Schema
 from safardesk.integrations.supplier.offers import AddOn, PenaltyTier, TravellerSlot, TravellerType
@@ -53,6 +53,8 @@ class ProductDefinition(ABC, Generic[CriteriaT, DetailsT]):
     options_model: type[Schema] = NoFields
     # Fields of a hold that leave the price alone, such as special requests.
     extras_model: type[Schema] = NoFields
+    # The table that `store_details` fills. It has a `booking_id`.
+    row_model: type[Entity] | None = None
 
     @abstractmethod
     def count_travellers(self, criteria: CriteriaT) -> int:
@@ -106,7 +108,7 @@ class ProductDefinition(ABC, Generic[CriteriaT, DetailsT]):
         return {}
 
     def store_details(self, booking_id: UUID, details: DetailsT, add_ons: list[AddOn], extras: Any) -> None:
-        """Write the product's own tables. Called at the hold, and again when the details change."""
+        """Add the rows of `row_model`: at the hold, and in place of the old when the details change."""
         return
 
 

@@ -5,7 +5,7 @@ from safardesk.bookings.changes.selection import has_line, select_lines
 from safardesk.bookings.models import Booking, BookingAddOn, BookingPriceLine
 from safardesk.bookings.quotes import cap_line_commissions
 from safardesk.bookings.search_terms import index_booking
-from safardesk.bookings.trip_details import set_trip_details, store_product_rows
+from safardesk.bookings.trip_details import replace_product_rows, set_trip_details
 from safardesk.integrations.supplier.offers import AddOnKind
 from safardesk.integrations.supplier.orders import (
     ChangeKind,
@@ -34,7 +34,7 @@ def apply_change_effects(booking: Booking, change: BookingChange) -> None:
         booking.penalty_paise += change.penalty_paise
     booking.commission_paise += change.commission_change_paise
     set_trip_details(booking, get_product_definition(booking.product).details_model.model_validate(details))
-    store_product_rows(booking)
+    replace_product_rows(booking)
 
 
 def _remove_selection(booking: Booking, request: SupplierChangeQuoteRequest) -> None:

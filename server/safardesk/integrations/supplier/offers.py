@@ -112,7 +112,9 @@ class SupplierQuoteRequest(Schema):
     options: dict[str, Any] = {}
 
 
-class SupplierQuote(Schema):
+class SupplierFare(Schema):
+    """A quote without its add-ons."""
+
     quote_id: str
     hold_type: HoldType
     expires_at: AwareDatetime
@@ -123,14 +125,17 @@ class SupplierQuote(Schema):
     reissue_policy: list[PenaltyTier] | None = None
     allowed_changes: list[Literal["cancel", "partial_cancel", "reissue", "modify"]] = ["cancel"]
     required_fields: list[TravellerField] = []
-    add_ons: list[AddOn] = []
-    seat_maps: list[SeatMap] = []
     is_gst_claim_allowed: bool = False
     rules: list[str] = Field([], description="Conditions of sale, as sentences for the agent")
 
     @property
     def net_paise(self) -> int:
         return sum(line.net_paise for line in self.price_lines)
+
+
+class SupplierQuote(SupplierFare):
+    add_ons: list[AddOn] = []
+    seat_maps: list[SeatMap] = []
 
 
 class CatalogPage(Schema):

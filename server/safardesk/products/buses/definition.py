@@ -2,8 +2,6 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete
-
 from safardesk.core.model import JsonObject
 from safardesk.core.product import Product
 from safardesk.extensions import db
@@ -26,6 +24,7 @@ class BusDefinition(ProductDefinition[BusCriteria, BusDetails]):
     product = Product.BUS
     criteria_model = BusCriteria
     details_model = BusDetails
+    row_model = BusTrip
     options_model = BusOptions
 
     def count_travellers(self, criteria: BusCriteria) -> int:
@@ -53,7 +52,6 @@ class BusDefinition(ProductDefinition[BusCriteria, BusDetails]):
         return {"quoteId": "too_many_seats"} if len(details.seats) > details.max_seat_count else {}
 
     def store_details(self, booking_id: UUID, details: BusDetails, add_ons: list[AddOn], extras: Any) -> None:
-        db.session.execute(delete(BusTrip).filter_by(booking_id=booking_id))
         db.session.add(
             BusTrip(
                 booking_id=booking_id,

@@ -4,8 +4,6 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete
-
 from safardesk.core.clock import get_now
 from safardesk.core.errors import InvalidFieldsError
 from safardesk.core.model import JsonObject
@@ -27,6 +25,7 @@ class FlightDefinition(ProductDefinition[FlightCriteria, FlightDetails]):
     product = Product.FLIGHT
     criteria_model = FlightCriteria
     details_model = FlightDetails
+    row_model = FlightSegment
 
     def count_travellers(self, criteria: FlightCriteria) -> int:
         return criteria.seat_count
@@ -82,7 +81,6 @@ class FlightDefinition(ProductDefinition[FlightCriteria, FlightDetails]):
     def store_details(
         self, booking_id: UUID, details: FlightDetails, add_ons: list[AddOn], extras: Any
     ) -> None:
-        db.session.execute(delete(FlightSegment).filter_by(booking_id=booking_id))
         db.session.add_all(
             FlightSegment(
                 booking_id=booking_id,

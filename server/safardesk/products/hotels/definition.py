@@ -3,7 +3,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from safardesk.bookings.models import Booking
 from safardesk.core.model import JsonObject
@@ -32,6 +32,7 @@ class HotelDefinition(ProductDefinition[HotelCriteria, HotelDetails]):
     product = Product.HOTEL
     criteria_model = HotelCriteria
     details_model = HotelDetails
+    row_model = HotelStay
     offer_details_model = HotelRate
     extras_model = HotelExtras
 
@@ -83,7 +84,6 @@ class HotelDefinition(ProductDefinition[HotelCriteria, HotelDetails]):
     def store_details(
         self, booking_id: UUID, details: HotelDetails, add_ons: list[AddOn], extras: Any
     ) -> None:
-        db.session.execute(delete(HotelStay).filter_by(booking_id=booking_id))
         db.session.add(
             HotelStay(
                 booking_id=booking_id,
