@@ -8,8 +8,8 @@ from datetime import datetime, timedelta
 
 from safardesk.bookings.compensation import compensate_booking
 from safardesk.bookings.failure import fail_booking, get_failure_code, parse_changed_quote, release_order
-from safardesk.bookings.locking import LockedGroup, lock_booking
-from safardesk.bookings.models import Actor, Booking, BookingStatus, FailureCode
+from safardesk.bookings.locking import lock_booking, lock_group_rows
+from safardesk.bookings.models import Actor, Booking, BookingGroup, BookingStatus, FailureCode
 from safardesk.bookings.quote_schemas import BookingTerms
 from safardesk.bookings.ticketing import record_supplier_confirmation
 from safardesk.core.clock import get_now
@@ -27,23 +27,22 @@ MAX_POLL_DELAY = timedelta(seconds=30)
 
 def advance_confirmation(booking: Booking) -> datetime | None:
     """Job step of a paid booking."""
-    locked = lock_booking(booking)
+    group = lock_group_rows(booking.agency_id, booking.group_id)
     if booking.status is not BookingStatus.PENDING_PAYMENT:
         return get_now()
     if booking.supplier_confirmed_at:
-        is_group_failed = _is_group_failed(locked)
+        is_group_failed = _is_group_failed(group)
         db.session.commit()
         return compensate_booking(booking) if is_group_failed else get_now() + MAX_POLL_DELAY
 
-    abort_code = _get_abort_code(locked, booking)
+    abort_code = _get_abort_code(group, booking)
     if booking.confirm_sent_at:
         db.session.commit()
         return _poll_order(booking, booking.confirm_sent_at, abort_code)
     if abort_code:
-        fail_booking(locked, booking, abort_code, Actor.SYSTEM)
         db.session.commit()
-        return None
-    if locked.group.is_atomic and booking is not _find_next_part(locked):
+        return _fail_unsent_booking(booking, abort_code)
+    if group.is_atomic and booking is not _find_next_part(group):
         return booking.hold_expires_at
 
     booking.confirm_sent_at = sent_at = get_now()
@@ -51,19 +50,19 @@ def advance_confirmation(booking: Booking) -> datetime | None:
     return _send_first_confirm(booking, sent_at)
 
 
-def _is_group_failed(locked: LockedGroup) -> bool:
-    return locked.group.is_atomic and any(other.status is BookingStatus.FAILED for other in locked.bookings)
+def _is_group_failed(group: BookingGroup) -> bool:
+    return group.is_atomic and any(other.status is BookingStatus.FAILED for other in group.bookings)
 
 
-def _get_abort_code(locked: LockedGroup, booking: Booking) -> FailureCode | None:
-    if _is_group_failed(locked):
+def _get_abort_code(group: BookingGroup, booking: Booking) -> FailureCode | None:
+    if _is_group_failed(group):
         return FailureCode.GROUP_FAILED
     return FailureCode.HOLD_EXPIRED if booking.hold_expires_at <= get_now() else None
 
 
-def _find_next_part(locked: LockedGroup) -> Booking:
+def _find_next_part(group: BookingGroup) -> Booking:
     """Parts confirm one at a time, those that are cheapest to cancel first."""
-    unconfirmed_parts = [part for part in locked.bookings if part.supplier_confirmed_at is None]
+    unconfirmed_parts = [part for part in group.bookings if part.supplier_confirmed_at is None]
     parts_in_flight = [part for part in unconfirmed_parts if part.confirm_sent_at]
     return min(parts_in_flight or unconfirmed_parts, key=_estimate_penalty_paise)
 
@@ -75,6 +74,16 @@ def _estimate_penalty_paise(booking: Booking) -> int:
     return max(
         (tier.penalty_paise for tier in policy if tier.starts_at <= booking.hold_expires_at), default=0
     )
+
+
+def _fail_unsent_booking(booking: Booking, code: FailureCode) -> datetime | None:
+    locked = lock_booking(booking)
+    # Another worker may have taken a step before the agency's lock was acquired.
+    if booking.status is not BookingStatus.PENDING_PAYMENT or booking.confirm_sent_at:
+        return get_now()
+    fail_booking(locked, booking, code, Actor.SYSTEM)
+    db.session.commit()
+    return None
 
 
 def _confirm_order(booking: Booking) -> SupplierOrder:

@@ -27,6 +27,8 @@ INSERT_TERMS = (
         ),
     )
     .on_conflict_do_nothing()
+    # A flush here would split the booking's update in two.
+    .execution_options(autoflush=False)
 )
 
 

@@ -29,7 +29,10 @@ class JsonClient:
     def __init__(self, base_url: str, api_key: SecretStr) -> None:
         self._client = httpx.Client(
             base_url=base_url,
-            headers={"Authorization": f"Bearer {api_key.get_secret_value()}"},
+            headers={
+                "Authorization": f"Bearer {api_key.get_secret_value()}",
+                "Content-Type": "application/json",
+            },
             timeout=TIMEOUT_SECONDS,
             limits=httpx.Limits(max_connections=MAX_CONNECTION_COUNT, max_keepalive_connections=20),
         )
@@ -49,8 +52,8 @@ class JsonClient:
             response = self._client.request(
                 method,
                 path,
-                json=body.to_json_object() if body else None,
-                params={name: value for name, value in (params or {}).items() if value is not None},
+                content=body.model_dump_json() if body else None,
+                params=params and {name: value for name, value in params.items() if value is not None},
             )
         except httpx.HTTPError as error:
             raise IntegrationError(f"{method} {path} failed with {type(error).__name__}") from error

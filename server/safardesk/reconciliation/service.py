@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import bindparam, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from safardesk.core.clock import get_now
@@ -10,6 +10,14 @@ from safardesk.reconciliation.models import CaseKind, ReconciliationCase
 
 # Each daily run covers this period, so that two runs in a row may fail and nothing is missed.
 RECONCILIATION_PERIOD = timedelta(days=3)
+
+# Built once, because every confirmation runs it while it holds the agency's lock.
+CLOSE_CASE = (
+    update(ReconciliationCase)
+    .filter_by(kind=bindparam("case_kind"), subject_reference=bindparam("subject"), resolved_at=None)
+    .values(resolved_at=bindparam("now"), resolution=bindparam("text"))
+    .execution_options(synchronize_session=False, autoflush=False)
+)
 
 
 def open_case(
@@ -37,9 +45,5 @@ def open_first_case(
 
 def close_case(kind: CaseKind, subject_reference: UUID | str, resolution: str) -> None:
     """Resolve the subject's open case of this kind, if it has one. The caller commits."""
-    db.session.execute(
-        update(ReconciliationCase)
-        .filter_by(kind=kind, subject_reference=str(subject_reference), resolved_at=None)
-        .values(resolved_at=get_now(), resolution=resolution),
-        execution_options={"synchronize_session": False},
-    )
+    parameters = {"case_kind": kind, "subject": str(subject_reference), "now": get_now(), "text": resolution}
+    db.session.execute(CLOSE_CASE, parameters)
