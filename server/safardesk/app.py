@@ -81,6 +81,8 @@ from safardesk.wallet.top_ups import create_top_up_job
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_BODY_BYTES = 1024 * 1024
 MAX_SOCKET_MESSAGE_BYTES = 16 * 1024
+# PostgreSQL takes longer to compile a report's query than to run it, so JIT is off.
+DATABASE_OPTIONS = "-c timezone=UTC -c lock_timeout=10s -c jit=off"
 REDIS_TIMEOUTS = {"socket_connect_timeout": 1, "socket_timeout": 2}
 
 PRODUCTS: list[ProductDefinition[Any, Any]] = [
@@ -169,7 +171,7 @@ def create_app(settings: Settings) -> Flask:
             "hide_parameters": True,
             "json_serializer": to_json,
             "json_deserializer": from_json,
-            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC -c lock_timeout=10s"},
+            "connect_args": {"connect_timeout": 5, "options": DATABASE_OPTIONS},
         },
         RATELIMIT_STORAGE_URI=settings.redis_url,
         RATELIMIT_STORAGE_OPTIONS={"connection_pool": redis_pool},

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
 from pydantic import Field
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, case, cast, func, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Text, case, cast, func, or_, select
 from sqlalchemy.orm import aliased
 
 from safardesk.accounts.models import User
@@ -64,10 +64,10 @@ def _build_conditions(agency_id: UUID, first_month: date, month_count: int) -> l
     ]
 
 
-def _sum_earnings(
-    agency_id: UUID, first_month: date, month_count: int, key: SQLColumnExpression[Any], *group_columns: Any
-) -> list[EarningsRow]:
-    statement = (
+def _select_earnings(
+    agency_id: UUID, first_month: date, month_count: int, key: SQLColumnExpression[Any]
+) -> Select[str, int, int, int]:
+    return (
         select(
             cast(key, Text).label("key"),
             func.count().filter(IS_COUNTED).label("booking_count"),
@@ -75,10 +75,12 @@ def _sum_earnings(
             func.sum(Booking.commission_paise).label("commission_paise"),
         )
         .select_from(Booking)
-        .join(User, User.id == Booking.user_id)
         .where(*_build_conditions(agency_id, first_month, month_count))
-        .group_by("key", *group_columns)
+        .group_by("key")
     )
+
+
+def _fetch_rows(statement: Select[str, int, int, int]) -> list[EarningsRow]:
     rows = [EarningsRow.model_validate(row) for row in db.session.execute(statement)]
     return sorted(rows, key=lambda row: row.markup_paise + row.commission_paise, reverse=True)
 
@@ -86,7 +88,8 @@ def _sum_earnings(
 def _list_monthly_earnings(agency_id: UUID, last_month: date) -> list[EarningsRow]:
     months = [last_month - relativedelta(months=offset) for offset in reversed(range(CHART_MONTH_COUNT))]
     month_key = func.to_char(func.timezone(INDIA_ZONE.key, Booking.confirmed_at), "YYYY-MM")
-    rows = {row.key: row for row in _sum_earnings(agency_id, months[0], CHART_MONTH_COUNT, month_key)}
+    statement = _select_earnings(agency_id, months[0], CHART_MONTH_COUNT, month_key)
+    rows = {row.key: row for row in _fetch_rows(statement)}
     return [rows.get(key, EarningsRow(key=key)) for key in (f"{month:%Y-%m}" for month in months)]
 
 
@@ -101,9 +104,10 @@ def build_earnings_report(agency_id: UUID, query: EarningsQuery) -> EarningsResp
     current_month = get_india_date().replace(day=1)
     month = date.fromisoformat(f"{query.month}-01") if query.month else current_month
     product_key = case((Booking.package_id.is_(None), Booking.product), else_=Product.PACKAGE)
+    by_user_name = _select_earnings(agency_id, month, 1, User.name)
     return EarningsResponse(
         month=f"{month:%Y-%m}",
         months=_list_monthly_earnings(agency_id, current_month),
-        products=_sum_earnings(agency_id, month, 1, product_key),
-        users=_sum_earnings(agency_id, month, 1, User.name, User.id),
+        products=_fetch_rows(_select_earnings(agency_id, month, 1, product_key)),
+        users=_fetch_rows(by_user_name.join(User, User.id == Booking.user_id).group_by(User.id)),
     )

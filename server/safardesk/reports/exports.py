@@ -18,6 +18,8 @@ from safardesk.reports.spreadsheet import (
 from safardesk.wallet.entries import build_date_conditions
 from safardesk.wallet.models import LedgerEntry
 
+# Other requests run between batches.
+BATCH_ROW_COUNT = 500
 LEDGER_COLUMN_WIDTHS = {
     "Time (IST)": 19,
     "Type": 14,
@@ -53,10 +55,20 @@ class ExportQuery(Schema):
 def export_ledger(agency_id: UUID, query: ExportQuery) -> SpreadsheetResponse:
     """Export the entries in the order in which they settled, so that each balance follows the last."""
     statement = (
-        select(*LedgerEntry.__table__.columns, Booking.pnr)
+        select(
+            LedgerEntry.created_at,
+            LedgerEntry.type,
+            LedgerEntry.description,
+            Booking.pnr,
+            LedgerEntry.gateway_payment_id,
+            LedgerEntry.state,
+            LedgerEntry.amount_paise,
+            LedgerEntry.balance_after_paise,
+        )
         .outerjoin(Booking, Booking.id == LedgerEntry.booking_id)
         .where(LedgerEntry.agency_id == agency_id, *build_date_conditions(query.from_date, query.to_date))
         .order_by(LedgerEntry.sequence_number, LedgerEntry.created_at)
+        .limit(MAX_ROW_COUNT + 1)
     )
     rows = [
         (
@@ -69,7 +81,7 @@ def export_ledger(agency_id: UUID, query: ExportQuery) -> SpreadsheetResponse:
             convert_to_rupees(entry.amount_paise),
             convert_to_rupees(entry.balance_after_paise),
         )
-        for entry in db.session.execute(statement.limit(MAX_ROW_COUNT + 1))
+        for entry in db.session.execute(statement.execution_options(yield_per=BATCH_ROW_COUNT))
     ]
     db.session.commit()
     return build_spreadsheet(f"ledger-{query.from_date}-to-{query.to_date}.xlsx", LEDGER_COLUMN_WIDTHS, rows)
@@ -108,7 +120,7 @@ def export_invoices(agency_id: UUID, query: ExportQuery) -> SpreadsheetResponse:
     statement = statement.order_by(Invoice.created_at).limit(MAX_ROW_COUNT + 1)
     rows = [
         _build_invoice_row(invoice)
-        for invoice in db.session.scalars(statement.execution_options(yield_per=500))
+        for invoice in db.session.scalars(statement.execution_options(yield_per=BATCH_ROW_COUNT))
     ]
     db.session.commit()
     return build_spreadsheet(
