@@ -6,7 +6,7 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, Date, Select, func, literal, select
+from sqlalchemy import ColumnElement, Date, Subquery, desc, func, intersect, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import joinedload, selectinload
 
@@ -55,21 +55,20 @@ class UpcomingBookingList(Schema):
 
 
 def list_bookings(agency_id: UUID, query: BookingListQuery) -> BookingPage:
-    statement = SELECT_SUMMARIES.where(*_build_conditions(query))
     if query.travel_date:
-        statement = statement.join(BookingDate).where(
+        statement = SELECT_SUMMARIES.join(BookingDate).where(
             *_build_date_conditions(agency_id, query, query.travel_date)
         )
     else:
-        statement = statement.where(Booking.agency_id == agency_id)
+        statement = SELECT_SUMMARIES.where(*_build_conditions(agency_id, query, Booking))
+    source: type[Booking] | Subquery = Booking
     if text := query.text.strip():
         prefixes = parse_search_text(text)[:MAX_SEARCH_WORD_COUNT]
         if not prefixes:
             return BookingPage(items=[], next_cursor=None)
-        statement = statement.where(
-            *(Booking.id.in_(_select_matches(agency_id, prefix)) for prefix in prefixes)
-        )
-    bookings, next_cursor = fetch_page(statement, Booking, query)
+        source = matches = _select_matches(agency_id, prefixes)
+        statement = statement.join(matches, matches.c.id == Booking.id)
+    bookings, next_cursor = fetch_page(statement, source, query)
     return BookingPage(items=bookings, next_cursor=next_cursor)
 
 
@@ -81,7 +80,7 @@ def list_travel_dates(agency_id: UUID, query: CalendarQuery) -> CalendarResponse
     first_booking_id = (
         select(BookingDate.booking_id)
         .join(Booking)
-        .where(*_build_conditions(query), *_build_date_conditions(agency_id, query, day))
+        .where(*_build_date_conditions(agency_id, query, day))
         .limit(1)
         .scalar_subquery()
     )
@@ -116,31 +115,38 @@ def list_upcoming_bookings(agency_id: UUID) -> Sequence[Booking]:
     ).all()
 
 
-def _build_conditions(filters: BookingFilters) -> list[ColumnElement[bool]]:
-    conditions: list[ColumnElement[bool]] = [Booking.held_at.is_not(None)]
+def _build_conditions(
+    agency_id: UUID, filters: BookingFilters, model: type[Booking | BookingDate]
+) -> list[ColumnElement[bool]]:
+    """`model` is the table whose index is to answer the agency and the product."""
+    conditions: list[ColumnElement[bool]] = [model.agency_id == agency_id, Booking.held_at.is_not(None)]
     if filters.product is Product.PACKAGE:
-        conditions.append(Booking.package_id.is_not(None))
+        conditions.append(model.package_id.is_not(None))
     elif filters.product:
-        conditions.append(Booking.product == filters.product)
+        conditions.append(model.product == filters.product)
     if filters.status:
-        conditions.append(Booking.status == filters.status)
+        conditions += [Booking.agency_id == agency_id, Booking.status == filters.status]
     return conditions
 
 
 def _build_date_conditions(
     agency_id: UUID, filters: BookingFilters, travel_date: date | ColumnElement[date]
 ) -> list[ColumnElement[bool]]:
-    conditions = [BookingDate.agency_id == agency_id, BookingDate.travel_date == travel_date]
+    conditions = [*_build_conditions(agency_id, filters, BookingDate), BookingDate.travel_date == travel_date]
     if filters.status is None:
         # A failed booking is no trip, so the calendar shows it only on request.
         conditions.append(Booking.status != BookingStatus.FAILED)
     return conditions
 
 
-def _select_matches(agency_id: UUID, prefix: str) -> Select[UUID]:
-    # Unlike LIKE, a range uses the index in a prepared statement too.
-    return select(BookingSearchTerm.booking_id).where(
-        BookingSearchTerm.agency_id == agency_id,
-        BookingSearchTerm.term >= prefix,
-        BookingSearchTerm.term <= prefix + LAST_CHARACTER,
-    )
+def _select_matches(agency_id: UUID, prefixes: list[str]) -> Subquery:
+    """Select the bookings with a term for each prefix. They are sorted first, so that only a page is read."""
+    statements = [
+        select(BookingSearchTerm.created_at, BookingSearchTerm.booking_id.label("id"))
+        .where(BookingSearchTerm.agency_id == agency_id)
+        # Unlike LIKE, a range uses the index in a prepared statement too.
+        .where(BookingSearchTerm.term >= prefix, BookingSearchTerm.term <= prefix + LAST_CHARACTER)
+        .distinct()
+        for prefix in prefixes
+    ]
+    return intersect(*statements).order_by(desc("created_at"), desc("id")).subquery()

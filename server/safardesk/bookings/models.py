@@ -236,23 +236,28 @@ class BookingDate(Base):
     """One travel date of a booking, for the calendar."""
 
     __tablename__ = "booking_dates"
-    __table_args__ = (Index(None, "agency_id", "travel_date"),)
+    __table_args__ = (Index(None, "agency_id", "travel_date", "product", "package_id"),)
 
     booking_id: Mapped[UUID] = mapped_column(ForeignKey("bookings.id"), primary_key=True)
     travel_date: Mapped[date] = mapped_column(primary_key=True)
+    # Copies of the booking's, so that the index alone answers a filter. They never change after the hold.
     agency_id: Mapped[UUID]
+    product: Mapped[Product]
+    package_id: Mapped[UUID | None]
 
 
 class BookingSearchTerm(Base):
     """One lower-case word by which a booking is found."""
 
     __tablename__ = "booking_search_terms"
-    __table_args__ = (Index(None, "agency_id", "term", "booking_id"),)
+    __table_args__ = (Index(None, "agency_id", "term", "created_at", "booking_id"),)
 
     booking_id: Mapped[UUID] = mapped_column(ForeignKey("bookings.id"), primary_key=True)
     # Byte order makes a prefix one range of the index.
     term: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    # Copies of the booking's, so that the index alone finds and orders the matches of a common name.
     agency_id: Mapped[UUID]
+    created_at: Mapped[datetime]
 
 
 class BookingEvent(Base):

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from contextlib import suppress
 
 import phonenumbers
-from sqlalchemy import Text, Uuid, bindparam, func, select
+from sqlalchemy import DateTime, Text, Uuid, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from safardesk.bookings.models import Booking, BookingSearchTerm
@@ -19,10 +19,11 @@ PHONE_SUFFIX_LENGTHS = (4, 5)
 INSERT_TERMS = (
     insert(db.metadata.tables[BookingSearchTerm.__tablename__])
     .from_select(
-        ["booking_id", "agency_id", "term"],
+        ["booking_id", "agency_id", "created_at", "term"],
         select(
             bindparam("booking_id", type_=Uuid),
             bindparam("agency_id", type_=Uuid),
+            bindparam("created_at", type_=DateTime(timezone=True)),
             func.unnest(bindparam("terms", type_=ARRAY(Text))),
         ),
     )
@@ -53,7 +54,12 @@ def add_search_terms(booking: Booking, texts: Iterable[str]) -> None:
     terms = {term for text in texts for term in [*split_words(text), *parse_search_text(text)]}
     db.session.execute(
         INSERT_TERMS,
-        {"booking_id": booking.id, "agency_id": booking.agency_id, "terms": sorted(terms - {"sd"})},
+        {
+            "booking_id": booking.id,
+            "agency_id": booking.agency_id,
+            "created_at": booking.created_at,
+            "terms": sorted(terms - {"sd"}),
+        },
     )
 
 

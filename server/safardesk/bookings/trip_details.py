@@ -23,7 +23,13 @@ def set_trip_details(booking: Booking, details: Any) -> None:
     booking.last_travel_date = trip.last_travel_date
     existing_dates = {row.travel_date: row for row in booking.dates}
     booking.dates = [
-        existing_dates.get(travel_date) or BookingDate(agency_id=booking.agency_id, travel_date=travel_date)
+        existing_dates.get(travel_date)
+        or BookingDate(
+            travel_date=travel_date,
+            agency_id=booking.agency_id,
+            product=booking.product,
+            package_id=booking.package_id,
+        )
         for travel_date in sorted(set(trip.travel_dates))
     ]
 

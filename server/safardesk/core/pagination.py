@@ -6,7 +6,7 @@ from typing import TypeVar
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Select, Subquery, tuple_
 
 from safardesk.core.errors import InvalidFieldsError
 from safardesk.core.model import Entity
@@ -30,12 +30,16 @@ def _parse_cursor(cursor: str) -> tuple[datetime, UUID]:
 
 
 def fetch_page(
-    statement: Select[EntityT], model: type[EntityT], query: PageQuery
+    statement: Select[EntityT], source: type[EntityT] | Subquery, query: PageQuery
 ) -> tuple[Sequence[EntityT], str | None]:
-    """Return one page of rows, and the cursor of the next page if there is one."""
+    """Return one page of rows, and the cursor of the next page if there is one.
+
+    The order is that of `source`: the rows' model, or a joined subquery with their `created_at` and `id`.
+    """
+    columns = source.c if isinstance(source, Subquery) else source
     if query.cursor:
-        statement = statement.where(tuple_(model.created_at, model.id) < _parse_cursor(query.cursor))
-    statement = statement.order_by(model.created_at.desc(), model.id.desc()).limit(query.limit + 1)
+        statement = statement.where(tuple_(columns.created_at, columns.id) < _parse_cursor(query.cursor))
+    statement = statement.order_by(columns.created_at.desc(), columns.id.desc()).limit(query.limit + 1)
     rows = db.session.scalars(statement).all()
     if len(rows) <= query.limit:
         return rows, None

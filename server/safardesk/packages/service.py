@@ -51,6 +51,8 @@ def _create_package(group: BookingGroup, request: PackageRequest) -> None:
     )
     for booking in group.bookings:
         booking.package_id = group.id
+        for booking_date in booking.dates:
+            booking_date.package_id = group.id
         booking.markup_paise = 0
     db.session.add(
         Package(

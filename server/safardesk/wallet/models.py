@@ -38,6 +38,8 @@ class LedgerEntry(Entity):
         ),
         Index(None, "created_at"),
         Index(None, "agency_id", "created_at", "id"),
+        Index(None, "agency_id", "type", "created_at", "id"),
+        Index(None, "agency_id", "state", "created_at", "id", postgresql_where=text("state <> 'settled'")),
     )
 
     agency_id: Mapped[UUID] = mapped_column(ForeignKey("agencies.id"))

@@ -4,6 +4,8 @@ from tests.support.api import ApiClient, get_json
 from tests.support.changes import SECOND_ADULT, book_trip, change_booking, quote_flight
 from tests.support.factories import create_agency, create_user, credit_agency
 from tests.support.flights import INBOUND, OUTBOUND, hold_flight
+from tests.support.hotels import store_city_hotels
+from tests.support.packages import book_package
 from tests.support.queries import count_queries
 
 
@@ -58,6 +60,28 @@ def test_search_finds_a_traveller_name(client, text):
     assert list_ids(client, text=text) == [booking["id"]]
 
 
+def test_search_pages_continue_newest_first(client):
+    first, second = book_trip(client), book_trip(client)
+
+    page = get_json(client.get("/bookings", text="rohan iyer", limit=1))
+
+    assert page["items"][0]["id"] == second["id"]
+    assert list_ids(client, text="rohan iyer", cursor=page["nextCursor"]) == [first["id"]]
+
+
+def test_search_needs_a_match_for_every_word(client):
+    book_trip(client)
+    book_trip(client, travellers=[SECOND_ADULT])
+
+    assert list_ids(client, text="meera iyer") == []
+
+
+def test_search_lists_a_booking_once_if_two_names_match(client):
+    booking = book_trip(client, travellers=[SECOND_ADULT | {"lastName": "Menon"}])
+
+    assert list_ids(client, text="me") == [booking["id"]]
+
+
 @pytest.mark.parametrize("text", ["+91 98765-43210", "098765 43210", "919876543210", "98765", "3210"])
 def test_search_finds_a_phone_number_as_typed(client, text):
     booking = book_trip(client)
@@ -91,6 +115,22 @@ def test_calendar_marks_the_return_leg_too(client):
     book_trip(client, (OUTBOUND, INBOUND))
 
     assert list_march_dates(client) == ["2027-03-10", "2027-03-20"]
+
+
+@pytest.mark.parametrize(
+    ("product", "expected_dates"), [("flight", ["2027-03-10"]), ("hotel", []), ("package", [])]
+)
+def test_calendar_filters_by_product(client, product, expected_dates):
+    book_trip(client)
+
+    assert list_march_dates(client, product=product) == expected_dates
+
+
+def test_calendar_finds_the_items_of_a_package(client):
+    store_city_hotels("kochi", "munnar")
+    book_package(client)
+
+    assert list_march_dates(client, product="package") == ["2027-03-10", "2027-03-12"]
 
 
 def test_calendar_drops_a_cancelled_direction(client):

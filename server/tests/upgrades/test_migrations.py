@@ -23,6 +23,12 @@ def read_money_totals():
     return totals
 
 
+def read_rows(table_name):
+    rows = set(db.session.execute(db.metadata.tables[table_name].select()))
+    db.session.commit()
+    return rows
+
+
 @pytest.fixture
 def revisions():
     """Every revision, oldest first."""
@@ -48,3 +54,15 @@ def test_each_migration_keeps_the_money_of_a_populated_database(revisions, funde
         assert read_money_totals() == expected_totals, revision
 
     assert list_violations() == []
+
+
+@pytest.mark.usefixtures("revisions")
+@pytest.mark.parametrize("table_name", ["booking_dates", "booking_search_terms"])
+def test_upgrade_fills_the_columns_that_are_copied_from_bookings(table_name, funded_client, agency, sandbox):
+    create_records(funded_client, agency, sandbox)
+    expected_rows = read_rows(table_name)
+    downgrade(revision="0001")
+
+    upgrade()
+
+    assert read_rows(table_name) == expected_rows
