@@ -11,3 +11,5 @@ app = create_app(Settings())
 
 # Keeps start-up objects out of every later collection, which otherwise stalls large responses.
 gc.freeze()
+# At the default of 700 new objects, every request runs several collections.
+gc.set_threshold(20_000)

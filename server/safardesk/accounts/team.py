@@ -12,7 +12,7 @@ from safardesk.accounts.sessions import revoke_sessions
 from safardesk.accounts.users import add_user
 from safardesk.core.clock import get_now
 from safardesk.core.database import get_row
-from safardesk.core.errors import ConflictError
+from safardesk.core.errors import ConflictError, NotFoundError
 from safardesk.core.events import emit_after_commit
 from safardesk.extensions import db
 from safardesk.messages.service import queue_email, queue_sms
@@ -48,7 +48,9 @@ def invite_user(agency_id: UUID, invitation: TeamUserInvitation) -> User:
 
 
 def _get_managed_user(agency_id: UUID, user_id: UUID) -> User:
-    user = get_row(User, user_id, agency_id=agency_id, removed_at=None)
+    user = get_row(User, user_id, agency_id=agency_id)
+    if user.removed_at:
+        raise NotFoundError(f"user {user_id} was removed")
     if user.role is Role.OWNER:
         raise ConflictError("a user with role=owner cannot be changed or removed", code="owner_immutable")
     return user

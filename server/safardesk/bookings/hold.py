@@ -3,7 +3,7 @@
 from collections.abc import Callable
 
 from flask import current_app
-from sqlalchemy import ARRAY, Text, any_, bindparam, func, or_, select
+from sqlalchemy import ARRAY, Text, any_, bindparam, exists, func, or_, select
 
 from safardesk.accounts.agencies import lock_agency, require_active_agency
 from safardesk.accounts.models import Role, User
@@ -22,10 +22,12 @@ from safardesk.pricing.service import find_markup_rule
 MAX_OPEN_HOLD_COUNT = 200
 LIVE_STATUSES = (BookingStatus.HELD, BookingStatus.PENDING_PAYMENT, BookingStatus.CONFIRMED)
 
-SELECT_HOLD_COUNT_AND_DUPLICATE = select(
+# One statement, because it runs while the agency is locked.
+SELECT_EXISTING_HOLDS = select(
+    exists().where(BookingGroup.id == bindparam("group_id")).label("is_replayed"),
     select(func.count())
     .where(Booking.agency_id == bindparam("agency_id"), Booking.status == BookingStatus.HELD)
-    .scalar_subquery(),
+    .label("open_count"),
     select(Booking.reference)
     .where(
         Booking.agency_id == bindparam("agency_id"),
@@ -34,7 +36,7 @@ SELECT_HOLD_COUNT_AND_DUPLICATE = select(
         Booking.held_at.is_not(None),
     )
     .limit(1)
-    .scalar_subquery(),
+    .label("duplicate_reference"),
 )
 
 GroupCustomizer = Callable[[BookingGroup], None]
@@ -72,10 +74,18 @@ def _create_group(
     ]
 
     lock_agency(user.agency_id)
+    fingerprints = [booking.trip_fingerprint for booking in bookings]
+    existing = db.session.execute(
+        SELECT_EXISTING_HOLDS,
+        {"group_id": identity.resource_id, "agency_id": user.agency_id, "fingerprints": fingerprints},
+    ).one()
     # A concurrent request with the same key may have committed before the lock was acquired.
-    if group := find_replayed_row(BookingGroup, identity):
+    if existing.is_replayed and (group := find_replayed_row(BookingGroup, identity)):
         return group
-    _check_existing_bookings(user, request, bookings)
+    if existing.open_count + len(bookings) > MAX_OPEN_HOLD_COUNT:
+        raise ConflictError(f"an agency may have {MAX_OPEN_HOLD_COUNT} open holds", code="too_many_holds")
+    if existing.duplicate_reference and not request.is_duplicate_accepted:
+        raise _create_duplicate_error(existing.duplicate_reference)
 
     group = BookingGroup(
         id=identity.resource_id,
@@ -107,17 +117,9 @@ def _load_expected_quote(user: User, request: HoldRequest, item_index: int) -> Q
     return quote
 
 
-def _check_existing_bookings(user: User, request: HoldRequest, bookings: list[Booking]) -> None:
-    fingerprints = [booking.trip_fingerprint for booking in bookings]
-    open_hold_count, duplicate_reference = db.session.execute(
-        SELECT_HOLD_COUNT_AND_DUPLICATE, {"agency_id": user.agency_id, "fingerprints": fingerprints}
-    ).one()
-    if open_hold_count + len(bookings) > MAX_OPEN_HOLD_COUNT:
-        raise ConflictError(f"an agency may have {MAX_OPEN_HOLD_COUNT} open holds", code="too_many_holds")
-    if duplicate_reference and not request.is_duplicate_accepted:
-        raise ConflictError(
-            f"booking {duplicate_reference} has the same trip and travellers; "
-            "set isDuplicateAccepted to proceed",
-            code="duplicate_booking",
-            details={"reference": duplicate_reference},
-        )
+def _create_duplicate_error(reference: str) -> ConflictError:
+    return ConflictError(
+        f"booking {reference} has the same trip and travellers; set isDuplicateAccepted to proceed",
+        code="duplicate_booking",
+        details={"reference": reference},
+    )

@@ -23,9 +23,20 @@ CALLBACK_WAIT_SECONDS = 1
 logger = structlog.get_logger()
 
 
-def get_row(model: type[EntityT], row_id: UUID, **filters: object) -> EntityT:
+@cache
+def _build_row_statement(model: type[Entity], column_names: tuple[str, ...]) -> Select[Any]:
+    return select(model).filter_by(**{name: bindparam(name) for name in column_names})
+
+
+def find_row(model: type[EntityT], row_id: UUID, **filters: UUID | str) -> EntityT | None:
+    values = {"id": row_id, **filters}
+    row: EntityT | None = db.session.scalar(_build_row_statement(model, tuple(values)), values)
+    return row
+
+
+def get_row(model: type[EntityT], row_id: UUID, **filters: UUID | str) -> EntityT:
     """Return the row that matches `row_id` and `filters`, usually `agency_id`, or raise a 404."""
-    row = db.session.scalar(select(model).filter_by(id=row_id, **filters))
+    row = find_row(model, row_id, **filters)
     if row is None:
         raise NotFoundError(f"{model.__tablename__} has no row with id={row_id}")
     return row

@@ -12,10 +12,10 @@ from uuid import UUID, uuid5
 from pydantic import Field
 from sqlalchemy.orm import Mapped
 
+from safardesk.core.database import find_row
 from safardesk.core.errors import ConflictError
 from safardesk.core.model import Entity
 from safardesk.core.schema import Schema
-from safardesk.extensions import db
 
 
 class IdempotencyHeaders(Schema):
@@ -46,7 +46,7 @@ def identify_request(agency_id: UUID, headers: IdempotencyHeaders, body: Schema)
 
 def find_replayed_row(model: type[IdempotentEntityT], identity: RequestIdentity) -> IdempotentEntityT | None:
     """Return the row of an earlier request with this key. Lock the agency before an insert relies on it."""
-    row = db.session.get(model, identity.resource_id)
+    row = find_row(model, identity.resource_id)
     if row is not None and row.request_hash != identity.request_hash:
         raise ConflictError("Idempotency-Key was used with a different body", code="idempotency_key_reused")
     return row
