@@ -4,6 +4,7 @@ import re
 import unicodedata
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
+from difflib import get_close_matches
 from typing import Any
 
 import structlog
@@ -17,6 +18,10 @@ from safardesk.core.product import Product
 from safardesk.core.schema import Schema
 from safardesk.extensions import db
 from safardesk.integrations.supplier.protocol import Supplier
+
+MAX_SPELLING_CANDIDATE_COUNT = 5000
+# This allows one wrong letter in five.
+MIN_SPELLING_SIMILARITY = 0.8
 
 logger = structlog.get_logger()
 
@@ -109,3 +114,17 @@ def list_search_terms(*names: str) -> set[str]:
 def match_prefix(term_column: InstrumentedAttribute[str], prefix: str) -> ColumnElement[bool]:
     """A range of a column with byte order, which an index serves even in a prepared statement."""
     return and_(term_column >= prefix, term_column < prefix + "\U0010ffff")
+
+
+def correct_spelling(term_column: InstrumentedAttribute[str], text: str) -> str:
+    """Return the term's first words that are closest to normalised `text`, or `text` if none is close.
+
+    The first two letters must be right, which keeps the candidates to one range of the index.
+    """
+    terms = db.session.scalars(
+        select(term_column).where(match_prefix(term_column, text[:2])).limit(MAX_SPELLING_CANDIDATE_COUNT)
+    )
+    word_count = len(text.split())
+    candidates = {" ".join(term.split()[:word_count]) for term in terms}
+    matches = get_close_matches(text, candidates, n=1, cutoff=MIN_SPELLING_SIMILARITY)
+    return matches[0] if matches else text

@@ -13,6 +13,7 @@ from safardesk.products.buses.models import BusCity, BusCityTerm, BusOperator, B
 from safardesk.products.buses.schemas import BusCityItem, BusCityQuery, BusOperatorItem, BusRouteItem
 from safardesk.products.catalog import (
     Catalog,
+    correct_spelling,
     list_search_terms,
     match_prefix,
     normalize_search_text,
@@ -54,8 +55,14 @@ BUS_CATALOGS = [
 
 
 def suggest_cities(query: BusCityQuery) -> Sequence[BusCity]:
+    prefix = normalize_search_text(query.query)
+    cities = _find_cities(prefix, query)
+    return cities or _find_cities(correct_spelling(BusCityTerm.term, prefix), query)
+
+
+def _find_cities(prefix: str, query: BusCityQuery) -> Sequence[BusCity]:
     statement = select(BusCity).order_by(BusCity.rank.desc()).limit(SUGGESTION_COUNT)
-    if prefix := normalize_search_text(query.query):
+    if prefix:
         statement = statement.where(
             BusCity.id.in_(select(BusCityTerm.city_id).where(match_prefix(BusCityTerm.term, prefix)))
         )

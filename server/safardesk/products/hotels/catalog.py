@@ -9,6 +9,7 @@ from safardesk.core.product import Product
 from safardesk.extensions import db
 from safardesk.products.catalog import (
     Catalog,
+    correct_spelling,
     list_search_terms,
     match_prefix,
     normalize_search_text,
@@ -69,6 +70,11 @@ HOTEL_CATALOGS = [
 def suggest_destinations(query: DestinationQuery) -> list[DestinationSuggestion]:
     """Return cities and areas, then hotels. Blank text gives the most popular cities."""
     prefix = normalize_search_text(query.query)
+    suggestions = _find_destinations(prefix, query)
+    return suggestions or _find_destinations(correct_spelling(HotelAreaTerm.term, prefix), query)
+
+
+def _find_destinations(prefix: str, query: DestinationQuery) -> list[DestinationSuggestion]:
     areas = select(HotelArea).order_by(HotelArea.rank.desc()).limit(AREA_SUGGESTION_COUNT)
     if prefix:
         areas = areas.where(

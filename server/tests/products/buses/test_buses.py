@@ -100,6 +100,15 @@ def test_destinations_are_limited_to_cities_with_a_route(client):
     assert [city["name"] for city in cities] == ["Margao"]
 
 
+def test_misspelt_city_is_suggested(client):
+    store_cities([BusCityItem(id=name, name=name, state_name="") for name in ("Hubballi", "Hyderabad")])
+    db.session.commit()
+
+    cities = get_json(client.get("/buses/cities", query="Hydrabad"))["items"]
+
+    assert [city["name"] for city in cities] == ["Hyderabad"]
+
+
 def test_quote_is_priced_by_its_seats(trip):
     seats = trip.list_free_seats()[:2]
 

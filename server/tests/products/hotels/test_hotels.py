@@ -44,6 +44,15 @@ def test_destination_is_found_by_a_prefix_of_any_of_its_names(client, text, expe
     assert suggest_names(client, text)[0] == expected_name
 
 
+@pytest.mark.parametrize(("text", "expected_name"), [("Banglore", "Bengaluru"), ("manaali", "Manali")])
+def test_misspelt_destination_is_found(client, text, expected_name):
+    assert suggest_names(client, text)[0] == expected_name
+
+
+def test_text_that_resembles_no_destination_finds_none(client):
+    assert suggest_names(client, "goxyzzy") == []
+
+
 @pytest.mark.parametrize("text", ["casa palm", "palmeira", "casa goa", "the casa palmeira, goa"])
 def test_hotel_is_found_by_its_name(client, text):
     store_hotels([get_hotels()["goa-h0"].item.model_copy(update={"id": "casa", "name": "The Casa Palmeira"})])
