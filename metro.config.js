@@ -2,6 +2,8 @@ const path = require('node:path');
 
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
+const babelConfig = require('./babel.config');
+
 const IGNORED_DIRECTORIES = ['.dev-data', 'build', 'screenshots', 'server', 'test-results'];
 
 function createDirectoryPattern(directory) {
@@ -11,8 +13,8 @@ function createDirectoryPattern(directory) {
 
 /** @type {import('@react-native/metro-config').MetroConfig} */
 const config = {
-  // Babel inlines API_URL, so a cached transform is valid for one value only.
-  cacheVersion: `API_URL=${process.env.API_URL}`,
+  // A cached transform is valid only for one Babel configuration, and the API_URL that it inlines.
+  cacheVersion: JSON.stringify([babelConfig, process.env.API_URL]),
   resolver: { blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern) },
   transformer: {
     // Together these evaluate a module when its export is first used, not at start-up.
