@@ -13,7 +13,17 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+// As in Playwright. Otherwise a sheet would close only after its animation.
+require('react-native').AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
+require('../../src/hooks/useReducedMotion');
+
+const { cleanupAsync, configure } = require('@testing-library/react-native/pure');
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// The library's own hook yields to the event loop before it unmounts, so a pending timer of a list
+// or the tab bar could update them outside act. Hooks run in order, so this one is added first.
+afterEach(cleanupAsync);
 
 // An unmounted query waits minutes for garbage collection, which must not keep Jest running.
 require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
