@@ -38,7 +38,12 @@ export default function Screen({
   const contentStyle = [styles.content, { paddingBottom: spacing.lg + bottomClearance }];
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The footer's safe-area padding goes under the keyboard, which covers the home bar.
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={styles.screen}
+    >
       {header ?? <Header {...headerProps}>{headerContent}</Header>}
       {!isOnline && (
         <Notice icon="wifi-off" title="You’re offline." style={styles.banner}>

@@ -3,44 +3,65 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import spacing from '../constants/spacing';
 
-const ScrollContext = createContext({ scrollToViews() {}, revealView() {} });
+// Leaves room for the hint or error under a focused input.
+const FOCUS_MARGIN = 40;
+const NO_CONTROLS = { scrollToViews() {}, setFocusedView() {} };
+
+const ScrollContext = createContext(NO_CONTROLS);
 
 /**
  * Controls the enclosing <ScrollArea>. `scrollToViews` brings the topmost of some views to its
- * top, and `revealView` scrolls only if the view ends below its bottom.
+ * top. The view given to `setFocusedView` stays visible when the keyboard shrinks the area.
  */
 export function useScrollArea() {
   return useContext(ScrollContext);
+}
+
+/** Detaches `children` from the <ScrollArea> that encloses them in React's tree but not on screen. */
+export function ScrollBoundary({ children }) {
+  return <ScrollContext value={NO_CONTROLS}>{children}</ScrollContext>;
+}
+
+function measureView(view, ancestorView) {
+  return new Promise(resolve =>
+    view.measureLayout(ancestorView, (left, top, width, height) =>
+      resolve({ top, bottom: top + height }),
+    ),
+  );
 }
 
 /** The scrolling body of a screen or sheet. */
 export default function ScrollArea({ contentStyle, children, ...props }) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
-  const viewportRef = useRef({ top: 0, height: 0 });
+  const focusedViewRef = useRef(null);
+  const offsetRef = useRef(0);
 
-  const controls = useMemo(() => {
-    const measureView = view =>
-      new Promise(resolve =>
-        view.measureLayout(contentRef.current, (left, top, width, height) =>
-          resolve({ top, bottom: top + height }),
-        ),
-      );
-
-    return {
+  const controls = useMemo(
+    () => ({
       async scrollToViews(views) {
-        const tops = (await Promise.all(views.map(measureView))).map(({ top }) => top);
-        scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - spacing.xl) });
+        const frames = await Promise.all(views.map(view => measureView(view, contentRef.current)));
+        const top = Math.min(...frames.map(frame => frame.top));
+        scrollRef.current?.scrollTo({ y: Math.max(0, top - spacing.xl) });
       },
-      async revealView(view) {
-        const { bottom } = await measureView(view);
-        const minOffset = bottom + spacing.md - viewportRef.current.height;
-        if (minOffset > viewportRef.current.top) {
-          scrollRef.current?.scrollTo({ y: minOffset });
-        }
+      setFocusedView(view) {
+        focusedViewRef.current = view;
       },
-    };
-  }, []);
+    }),
+    [],
+  );
+
+  // Runs on layout, because Android sends its keyboard event before the area has shrunk.
+  async function revealFocusedView(viewportHeight) {
+    if (!focusedViewRef.current) {
+      return;
+    }
+    const { top, bottom } = await measureView(focusedViewRef.current, contentRef.current);
+    const minOffset = Math.min(top, bottom + FOCUS_MARGIN - viewportHeight);
+    if (minOffset > offsetRef.current) {
+      scrollRef.current?.scrollTo({ y: minOffset });
+    }
+  }
 
   return (
     <ScrollView
@@ -49,11 +70,9 @@ export default function ScrollArea({ contentStyle, children, ...props }) {
       contentContainerStyle={styles.growing}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {
-        viewportRef.current.top = nativeEvent.contentOffset.y;
+        offsetRef.current = nativeEvent.contentOffset.y;
       }}
-      onLayout={({ nativeEvent }) => {
-        viewportRef.current.height = nativeEvent.layout.height;
-      }}
+      onLayout={({ nativeEvent }) => revealFocusedView(nativeEvent.layout.height)}
       {...props}
     >
       <View ref={contentRef} collapsable={false} style={[styles.growing, contentStyle]}>

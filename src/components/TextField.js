@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import colors from '../constants/colors';
@@ -7,19 +7,25 @@ import { fonts } from '../constants/typography';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';
 import IconButton from './IconButton';
+import { useScrollArea } from './ScrollArea';
 import { MAX_FONT_SCALE } from './Text';
 
+// Android shows no keyboard for an input that takes the focus before its sheet or screen does.
+const AUTO_FOCUS_DELAY_MS = 200;
+
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+// iOS's number pads have no return key. This adds a Done button above them.
+const DONE_KEY = { enterKeyHint: 'done' };
 
 /** The keyboard and autofill of each kind of input. */
 const KINDS = {
   text: {},
   name: { autoCapitalize: 'words', autoCorrect: false },
-  mobile: { inputMode: 'tel', autoComplete: 'tel' },
+  mobile: { inputMode: 'tel', autoComplete: 'tel', ...DONE_KEY },
   email: { inputMode: 'email', autoComplete: 'email', ...VERBATIM },
   password: { autoComplete: 'current-password', ...VERBATIM },
-  amount: { inputMode: 'decimal' },
-  number: { inputMode: 'numeric' },
+  amount: { inputMode: 'decimal', ...DONE_KEY },
+  number: { inputMode: 'numeric', ...DONE_KEY },
   identifier: { autoCapitalize: 'characters', autoCorrect: false },
 };
 
@@ -34,12 +40,31 @@ export default function TextField({
   hint,
   frameRef,
   isFlexible,
+  autoFocus,
   onFocus,
   onBlur,
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const inputRef = useRef(null);
+  const { setFocusedView } = useScrollArea();
+
+  useEffect(() => {
+    if (!autoFocus) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [autoFocus]);
+
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    setFocusedView(inputRef.current);
+    return () => setFocusedView(null);
+  }, [isFocused, setFocusedView]);
 
   return (
     <FieldFrame
@@ -59,6 +84,7 @@ export default function TextField({
       >
         {Boolean(icon) && <Icon name={icon} color="textMuted" />}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -111,8 +137,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 46,
     padding: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     fontFamily: fonts.regular,
     fontSize: 16,
     color: colors.text,

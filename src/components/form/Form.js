@@ -11,14 +11,12 @@ const FieldViewsContext = createContext(null);
 export function useFormField(name) {
   const form = useFormikContext();
   const fieldViews = useContext(FieldViewsContext);
-  const { revealView } = useScrollArea();
 
   return {
     value: getIn(form.values, name),
     error: form.submitCount > 0 || getIn(form.touched, name) ? getIn(form.errors, name) : undefined,
     setValue: value => form.setFieldValue(name, value),
     markTouched: () => form.setFieldTouched(name),
-    reveal: () => revealView(fieldViews.get(name)),
     frameRef(view) {
       fieldViews.set(name, view);
       return () => fieldViews.delete(name);
