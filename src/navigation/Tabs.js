@@ -3,7 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import useOfflineBookings from '../offline/useOfflineBookings';
 import { TAB_ROUTES } from './routes';
 import TabBar from './TabBar';
-import useDeepLinks from './useDeepLinks';
+import useExternalNavigation from './useExternalNavigation';
 
 const Tab = createBottomTabNavigator();
 
@@ -11,7 +11,7 @@ const renderTabBar = props => <TabBar {...props} />;
 
 /** Mounted for the whole signed-in session, so session-wide hooks run here. */
 export default function Tabs() {
-  useDeepLinks();
+  useExternalNavigation();
   useOfflineBookings();
 
   return (

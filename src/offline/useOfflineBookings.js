@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -11,7 +10,6 @@ import watchStoredBookings from './watchStoredBookings';
 /** For the whole session: stores upcoming bookings, saves their tickets and sets their reminders. */
 export default function useOfflineBookings() {
   const device = useDevice();
-  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const socket = useSocketStore(state => state.socket);
 
@@ -27,12 +25,4 @@ export default function useOfflineBookings() {
       socket?.off('booking:updated', handleUpdate);
     };
   }, [socket, queryClient]);
-
-  useEffect(
-    () =>
-      device.reminders.subscribeToPress(bookingId =>
-        navigation.navigate('BookingDetail', { bookingId }),
-      ),
-    [device, navigation],
-  );
 }
