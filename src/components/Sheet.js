@@ -1,22 +1,21 @@
-import { useEffect, useState } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import colors from '../constants/colors';
 import spacing, { radius } from '../constants/spacing';
-import useReducedMotion from '../hooks/useReducedMotion';
+import useSheetMotion from '../hooks/useSheetMotion';
 import Column from './Column';
 import IconButton from './IconButton';
 import Row from './Row';
-import ScrollArea from './ScrollArea';
+import ScrollArea, { ScrollBoundary } from './ScrollArea';
+import SheetModal from './SheetModal';
 import Text from './Text';
-
-const SLIDE_DISTANCE = 240;
 
 /**
  * A bottom sheet, open while it is mounted: `{isOpen && <Sheet …/>}`. Android's back button, the
- * backdrop and the close button call `onClose`. With `isFullHeight` the body does not scroll, so
- * that it can hold a list. `controls` stay above the body while it scrolls.
+ * backdrop, the close button and a drag down call `onClose`, which must unmount it. With
+ * `isFullHeight` the body does not scroll, so that it can hold a list. `controls` stay above the
+ * body while it scrolls.
  */
 export default function Sheet({
   title,
@@ -28,76 +27,64 @@ export default function Sheet({
   children,
 }) {
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
-
-  useEffect(() => {
-    const animation = Animated.spring(translateY, {
-      toValue: 0,
-      speed: 18,
-      bounciness: 0,
-      useNativeDriver: true,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [translateY]);
+  const { translateY, backdropOpacity, dragHandlers, handleLayout, dismiss } =
+    useSheetMotion(onClose);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetModal label={title} onRequestClose={dismiss}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.frame, { paddingTop: insets.top + spacing.xl }]}
       >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPress={() => onClose()}
-        />
+        <Animated.View style={[StyleSheet.absoluteFill, { opacity: backdropOpacity }]}>
+          <Pressable aria-hidden tabIndex={-1} style={styles.backdrop} onPress={dismiss} />
+        </Animated.View>
         <Animated.View
+          onAccessibilityEscape={dismiss}
+          onLayout={handleLayout}
           style={[
             styles.sheet,
             isFullHeight && styles.filling,
             { paddingBottom: insets.bottom, transform: [{ translateY }] },
           ]}
         >
-          <View style={styles.handle} />
-          <Row style={styles.heading}>
-            <Column isFlexible>
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-              {Boolean(subtitle) && <Text color="textMuted">{subtitle}</Text>}
-            </Column>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </Row>
-          {controls && <View style={styles.body}>{controls}</View>}
-          {isFullHeight ? (
-            <View style={[styles.body, styles.filling]}>{children}</View>
-          ) : (
-            <ScrollArea style={styles.scroller} contentStyle={styles.body}>
-              {children}
-            </ScrollArea>
-          )}
-          {footer && (
-            <Row align="stretch" style={styles.footer}>
-              {footer}
+          <View {...dragHandlers}>
+            <View style={styles.handle} />
+            <Row style={styles.heading}>
+              <Column isFlexible>
+                <Text role="heading" variant="title">
+                  {title}
+                </Text>
+                {Boolean(subtitle) && <Text color="textMuted">{subtitle}</Text>}
+              </Column>
+              <IconButton icon="close" label="Close" onPress={dismiss} />
             </Row>
-          )}
+          </View>
+          <ScrollBoundary>
+            {controls && <View style={styles.body}>{controls}</View>}
+            {isFullHeight ? (
+              <View style={[styles.body, styles.filling]}>{children}</View>
+            ) : (
+              <ScrollArea style={styles.scroller} contentStyle={styles.body}>
+                {children}
+              </ScrollArea>
+            )}
+            {footer && (
+              <Row align="stretch" style={styles.footer}>
+                {footer}
+              </Row>
+            )}
+          </ScrollBoundary>
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  frame: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: 28,

@@ -1,0 +1,76 @@
+import { useRef, useState } from 'react';
+import { Animated, Easing, useWindowDimensions } from 'react-native';
+
+import useReducedMotion from './useReducedMotion';
+
+const EXIT_DURATION_MS = 180;
+const CLOSE_DRAG_DISTANCE = 80;
+
+/**
+ * Slides a sheet in after its first layout, and out before `dismiss` calls `onClose`.
+ * The view that takes `dragHandlers` dismisses the sheet when it is dragged down.
+ */
+export default function useSheetMotion(onClose) {
+  const isMotionReduced = useReducedMotion();
+  const windowHeight = useWindowDimensions().height;
+  const [sheetHeight, setSheetHeight] = useState(null);
+  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : windowHeight));
+  const startPageY = useRef(0);
+
+  function slideIn() {
+    if (isMotionReduced) {
+      translateY.setValue(0);
+      return;
+    }
+    Animated.spring(translateY, {
+      toValue: 0,
+      speed: 18,
+      bounciness: 0,
+      overshootClamping: true,
+      useNativeDriver: true,
+    }).start();
+  }
+
+  function dismiss() {
+    if (isMotionReduced) {
+      onClose();
+      return;
+    }
+    Animated.timing(translateY, {
+      toValue: sheetHeight ?? windowHeight,
+      duration: EXIT_DURATION_MS,
+      easing: Easing.in(Easing.quad),
+      useNativeDriver: true,
+    }).start(({ finished }) => finished && onClose());
+  }
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (sheetHeight === null && !isMotionReduced) {
+      translateY.setValue(layout.height);
+      slideIn();
+    }
+    setSheetHeight(layout.height);
+  }
+
+  const getDragDistance = event => Math.max(0, event.nativeEvent.pageY - startPageY.current);
+
+  const dragHandlers = {
+    onStartShouldSetResponder: () => true,
+    onResponderTerminationRequest: () => false,
+    onResponderGrant(event) {
+      startPageY.current = event.nativeEvent.pageY;
+    },
+    onResponderMove: event => translateY.setValue(getDragDistance(event)),
+    onResponderRelease: event =>
+      getDragDistance(event) >= CLOSE_DRAG_DISTANCE ? dismiss() : slideIn(),
+    onResponderTerminate: slideIn,
+  };
+
+  const backdropOpacity = translateY.interpolate({
+    inputRange: [0, sheetHeight ?? windowHeight],
+    outputRange: [1, 0],
+    extrapolate: 'clamp',
+  });
+
+  return { translateY, backdropOpacity, dragHandlers, handleLayout, dismiss };
+}
