@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Animated } from 'react-native';
+import { Animated } from 'react-native';
 
+import useAnnouncement from '../hooks/useAnnouncement';
 import useEntranceProgress from '../hooks/useEntranceProgress';
 import Text from './Text';
 
@@ -10,11 +10,7 @@ const SHAKE_OFFSETS = { inputRange: [0, 0.2, 0.4, 0.6, 0.8, 1], outputRange: [0,
 /** The error under a field. It shakes when it appears. */
 export default function FieldError({ message, align }) {
   const translateX = useEntranceProgress(SHAKE_DURATION_MS).interpolate(SHAKE_OFFSETS);
-
-  // On a phone, the alert role alone announces nothing.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Animated.View style={{ transform: [{ translateX }] }}>

@@ -1,7 +1,9 @@
+import { Children } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { tones } from '../constants/colors';
 import spacing, { radius } from '../constants/spacing';
+import useAnnouncement from '../hooks/useAnnouncement';
 import Icon from './Icon';
 import LinkButton from './LinkButton';
 import Row from './Row';
@@ -9,13 +11,31 @@ import Text from './Text';
 
 const DEFAULT_ICONS = { success: 'check-circle-outline', error: 'alert-circle-outline' };
 
-/** A tinted message, with an optional bold `title` before it and `action: {title, onPress}` after. */
-export default function Notice({ tone = 'warning', icon, title, action, children, style }) {
+function getPlainText(nodes) {
+  return Children.toArray(nodes)
+    .filter(node => typeof node !== 'object')
+    .join('');
+}
+
+/**
+ * A tinted message, with an optional bold `title` before it and `action: {title, onPress}` after.
+ * A screen reader speaks an alert as soon as it appears.
+ */
+export default function Notice({
+  tone = 'warning',
+  isAlert = tone === 'error',
+  icon,
+  title,
+  action,
+  children,
+  style,
+}) {
   const { color, surface } = tones[tone];
+  useAnnouncement(isAlert && getPlainText([title && `${title} `, children]));
 
   return (
     <Row
-      role={tone === 'error' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: surface }, style]}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-outline'} color={color} />

@@ -8,8 +8,10 @@ import Notice from './Notice';
 function renderToast({ type, text1, isVisible }) {
   return (
     isVisible && (
-      <View aria-live="polite" style={styles.toast}>
-        <Notice tone={type}>{text1}</Notice>
+      <View style={styles.toast}>
+        <Notice tone={type} isAlert>
+          {text1}
+        </Notice>
       </View>
     )
   );
