@@ -1,8 +1,10 @@
-import { useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
 
 import colors from '../constants/colors';
 import spacing, { radius } from '../constants/spacing';
+import useReducedMotion from '../hooks/useReducedMotion';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -10,26 +12,59 @@ const THUMB_SIZE = 48;
 const TRACK_PADDING = 4;
 const COMPLETION_RATIO = 0.8;
 
+/** The thumb rests within reach of iOS's back swipe, which would take over its drag. */
+function useDisabledBackSwipe() {
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+}
+
+function moveThumb(dragDistance, toValue, isMotionReduced) {
+  if (isMotionReduced) {
+    dragDistance.setValue(toValue);
+  } else {
+    Animated.spring(dragDistance, { toValue, bounciness: 0, useNativeDriver: true }).start();
+  }
+}
+
 /** A slider that pays when dragged to its end, so that a stray tap cannot. A screen reader's activation pays too. */
 export default function SwipeToPay({ title, isLoading, onPay }) {
   const [travel, setTravel] = useState(1);
   const [dragDistance] = useState(() => new Animated.Value(0));
   const startPageX = useRef(0);
+  const isMotionReduced = useReducedMotion();
+  const restDistance = isLoading ? travel : 0;
+  const releaseThumb = () => moveThumb(dragDistance, restDistance, isMotionReduced);
+  useDisabledBackSwipe();
 
-  function moveThumbBack() {
-    Animated.spring(dragDistance, { toValue: 0, bounciness: 0, useNativeDriver: false }).start();
+  useEffect(() => {
+    moveThumb(dragDistance, restDistance, isMotionReduced);
+  }, [dragDistance, restDistance, isMotionReduced]);
+
+  function activate() {
+    if (!isLoading) {
+      onPay();
+    }
   }
 
   function endDrag(event) {
     if (event.nativeEvent.pageX - startPageX.current >= travel * COMPLETION_RATIO) {
       onPay();
     }
-    moveThumbBack();
+    releaseThumb();
   }
 
   const translateX = dragDistance.interpolate({
     inputRange: [0, travel],
     outputRange: [0, travel],
+    extrapolate: 'clamp',
+  });
+  const titleOpacity = dragDistance.interpolate({
+    inputRange: [0, travel / 3],
+    outputRange: [1, isLoading ? 1 : 0],
     extrapolate: 'clamp',
   });
 
@@ -40,7 +75,9 @@ export default function SwipeToPay({ title, isLoading, onPay }) {
       aria-label={title}
       aria-busy={isLoading}
       accessibilityActions={[{ name: 'activate', label: 'Pay' }]}
-      onAccessibilityAction={() => !isLoading && onPay()}
+      onAccessibilityAction={activate}
+      // VoiceOver's double tap does not raise the activate action, as TalkBack's does.
+      onAccessibilityTap={activate}
       onLayout={event =>
         setTravel(Math.max(1, event.nativeEvent.layout.width - THUMB_SIZE - 2 * TRACK_PADDING))
       }
@@ -51,19 +88,21 @@ export default function SwipeToPay({ title, isLoading, onPay }) {
       }}
       onResponderMove={event => dragDistance.setValue(event.nativeEvent.pageX - startPageX.current)}
       onResponderRelease={endDrag}
-      onResponderTerminate={moveThumbBack}
+      onResponderTerminate={releaseThumb}
       style={styles.track}
     >
-      <Text
-        variant="heading"
-        color="textInverse"
-        align="center"
-        selectable={false}
-        numberOfLines={2}
-        style={styles.title}
-      >
-        {isLoading ? 'Paying…' : title}
-      </Text>
+      <Animated.View style={{ opacity: titleOpacity }}>
+        <Text
+          variant="heading"
+          color="textInverse"
+          align="center"
+          selectable={false}
+          numberOfLines={2}
+          style={isLoading ? null : styles.title}
+        >
+          {isLoading ? 'Paying…' : title}
+        </Text>
+      </Animated.View>
       <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]}>
         {isLoading ? (
           <ActivityIndicator aria-hidden color={colors.primary} />
