@@ -2,14 +2,17 @@ import { viewDocument } from '@react-native-documents/viewer';
 import RNFS from 'react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
+import { v4 as createUuid } from 'uuid';
 
 import colors from '../constants/colors';
 import createSerialQueue from './createSerialQueue';
 import { getFileName, getMimeType } from './filePaths';
+import waitForDismissal from './waitForDismissal';
 
 const FILES_DIRECTORY = `${RNFS.DocumentDirectoryPath}/files`;
 // Android's share provider exposes only the cache directory.
 const SHARE_DIRECTORY = `${RNFS.CachesDirectoryPath}/share`;
+const UPLOAD_DIRECTORY = `${RNFS.CachesDirectoryPath}/uploads`;
 
 const PDF_OPTIONS = {
   // A4, in points.
@@ -74,6 +77,7 @@ export async function share(path) {
   await prepareDestination(sharedPath);
   await RNFS.copyFile(resolvePath(path), sharedPath);
   await Share.open({ url: getFileUri(sharedPath), type: getMimeType(path), failOnCancel: false });
+  await waitForDismissal();
 }
 
 export async function getUploadFile(path) {
@@ -86,10 +90,19 @@ export async function getUploadFile(path) {
   };
 }
 
+/** Moves a picker's copy of a document to where `clear` erases it, and returns its new URI. */
+export async function storePickedFile(fileUri) {
+  const storedPath = `${UPLOAD_DIRECTORY}/${createUuid()}`;
+  await prepareDestination(storedPath);
+  await RNFS.moveFile(decodeURIComponent(fileUri.replace('file://', '')), storedPath);
+  return getFileUri(storedPath);
+}
+
 /** Queued, so that a PDF that is still rendering cannot outlive a sign-out. */
 export function clear() {
   return enqueuePdfTask(async () => {
     await removeIfExists(FILES_DIRECTORY);
     await removeIfExists(SHARE_DIRECTORY);
+    await removeIfExists(UPLOAD_DIRECTORY);
   });
 }

@@ -1,8 +1,10 @@
-import { errorCodes, pick } from '@react-native-documents/picker';
+import { errorCodes, keepLocalCopy, pick } from '@react-native-documents/picker';
 import { Linking, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
 import { DEFAULT_MIME_TYPE } from './filePaths';
+import { storePickedFile } from './files';
+import waitForDismissal from './waitForDismissal';
 
 // Keeps a document legible while a 50 MP photo stays under the upload limit.
 const PHOTO_OPTIONS = { mediaType: 'photo', maxWidth: 2400, maxHeight: 2400, quality: 0.8 };
@@ -16,7 +18,7 @@ async function requestCameraPermission() {
   return result === PermissionsAndroid.RESULTS.GRANTED;
 }
 
-function convertPhotoResponse({ didCancel, errorCode, errorMessage, assets }) {
+async function convertPhotoResponse({ didCancel, errorCode, errorMessage, assets }) {
   if (didCancel) {
     return { status: 'cancelled' };
   }
@@ -26,8 +28,10 @@ function convertPhotoResponse({ didCancel, errorCode, errorMessage, assets }) {
   if (errorCode) {
     throw new Error(`Image picker failed with errorCode=${errorCode}: ${errorMessage}`);
   }
-  const [{ uri, fileName, type, fileSize }] = assets;
-  return { status: 'picked', file: { uri, name: fileName, type, size: fileSize } };
+  const [{ uri, type, fileSize }] = assets;
+  // The picker's own file name is a UUID. The server adds the extension.
+  const file = { uri: await storePickedFile(uri), name: 'Photo', type, size: fileSize };
+  return { status: 'picked', file };
 }
 
 export async function takePhoto() {
@@ -38,17 +42,32 @@ export async function takePhoto() {
 }
 
 export async function pickPhoto() {
-  return convertPhotoResponse(await launchImageLibrary(PHOTO_OPTIONS));
+  const response = await launchImageLibrary(PHOTO_OPTIONS);
+  await waitForDismissal();
+  return convertPhotoResponse(response);
+}
+
+/**
+ * A cloud provider's content:// stream has no length, which Android's multipart encoder needs, and
+ * iOS deletes an imported file before a failed upload may be retried.
+ */
+async function copyToCache(uri) {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'upload' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`Copying uri=${uri} failed: ${copy.copyError}`);
+  }
+  return storePickedFile(copy.localUri);
 }
 
 export async function pickFile() {
   try {
     const [{ uri, name, type, size }] = await pick();
     // Android's providers may omit both, and its multipart encoder requires them.
-    return {
-      status: 'picked',
-      file: { uri, name: name ?? 'Document', type: type ?? DEFAULT_MIME_TYPE, size },
-    };
+    const metadata = { name: name ?? 'Document', type: type ?? DEFAULT_MIME_TYPE, size };
+    return { status: 'picked', file: { uri: await copyToCache(uri), ...metadata } };
   } catch (error) {
     if (error.code === errorCodes.OPERATION_CANCELED) {
       return { status: 'cancelled' };

@@ -2,7 +2,7 @@ import RNFS from 'react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
 
-import { savePdf, share } from '../files';
+import { clear, savePdf, share, storePickedFile } from '../files';
 
 jest.mock('@react-native-documents/viewer', () => ({}));
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
@@ -14,6 +14,7 @@ jest.mock('react-native-fs', () => ({
   exists: jest.fn(),
   mkdir: jest.fn(),
   moveFile: jest.fn(),
+  unlink: jest.fn(),
 }));
 
 beforeEach(() => {
@@ -48,4 +49,14 @@ test('share passes the encoded URI of a copy in the cache', async () => {
     type: 'application/pdf',
     failOnCancel: false,
   });
+});
+
+test('clear erases a picked file', async () => {
+  const storedUri = await storePickedFile('file:///tmp/passport.jpg');
+  RNFS.exists.mockResolvedValue(true);
+
+  await clear();
+
+  expect(storedUri).toMatch(/^file:\/\/\/cache\/uploads\//);
+  expect(RNFS.unlink).toHaveBeenCalledWith('/cache/uploads');
 });
