@@ -87,6 +87,9 @@ import * as reminders from './reminders';
  * @property {import('react-native').ViewStyle} [style]
  */
 
+// The app reads only isConnected. By default, iOS would also poll a Google address every minute.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 /** @type {Device} */
 const device = {
   storage: AsyncStorage,
