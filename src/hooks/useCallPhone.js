@@ -1,7 +1,6 @@
-import { Linking } from 'react-native';
+import { Alert, Linking } from 'react-native';
 
 import { useDevice } from '../device/DeviceContext';
-import { showToast } from '../utils/toast';
 
 /** Returns a function that opens the dialler on a phone number. */
 export default function useCallPhone() {
@@ -12,7 +11,8 @@ export default function useCallPhone() {
       await Linking.openURL(`tel:${phone.replace(/[^+\d]/g, '')}`);
     } catch {
       clipboard.setText(phone);
-      showToast('This device can’t make calls, so the number was copied.');
+      // A toast would be hidden under the sheet that lists the number.
+      Alert.alert('Number copied', 'This device can’t make calls.');
     }
   };
 }
