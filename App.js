@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -7,22 +7,36 @@ import { createQueryClient } from './src/api/queryClient';
 import ErrorBoundary from './src/components/ErrorBoundary';
 import ToastHost from './src/components/ToastHost';
 import colors from './src/constants/colors';
-import { DeviceContext } from './src/device/DeviceContext';
+import { DeviceContext, useDevice } from './src/device/DeviceContext';
 import RootNavigator from './src/navigation/RootNavigator';
 import startApp from './src/startApp';
+
+/** Renders `children` once the app has started. A failed start reaches the <ErrorBoundary>. */
+function StartupGate({ apiUrl, children }) {
+  const device = useDevice();
+  const queryClient = useQueryClient();
+  const [isStarted, setIsStarted] = useState(false);
+  const [startError, setStartError] = useState(null);
+
+  useEffect(() => {
+    const started = startApp({ device, apiUrl, queryClient }).then(stopApp => {
+      setIsStarted(true);
+      return stopApp;
+    }, setStartError);
+    return () => {
+      started.then(stopApp => stopApp?.());
+    };
+  }, [device, apiUrl, queryClient]);
+
+  if (startError) {
+    throw startError;
+  }
+  return isStarted && children;
+}
 
 /** @param {{device: import('./src/device').Device, apiUrl: string}} props */
 export default function App({ device, apiUrl }) {
   const [queryClient] = useState(createQueryClient);
-  const [isStarted, setIsStarted] = useState(false);
-
-  useEffect(() => {
-    const started = startApp({ device, apiUrl, queryClient });
-    started.then(() => setIsStarted(true));
-    return () => {
-      started.then(stopApp => stopApp());
-    };
-  }, [device, apiUrl, queryClient]);
 
   return (
     <DeviceContext value={device}>
@@ -30,7 +44,11 @@ export default function App({ device, apiUrl }) {
         <SafeAreaProvider>
           <StatusBar barStyle="light-content" />
           <View style={styles.root}>
-            <ErrorBoundary>{isStarted && <RootNavigator apiUrl={apiUrl} />}</ErrorBoundary>
+            <ErrorBoundary>
+              <StartupGate apiUrl={apiUrl}>
+                <RootNavigator apiUrl={apiUrl} />
+              </StartupGate>
+            </ErrorBoundary>
           </View>
           <ToastHost />
         </SafeAreaProvider>
