@@ -1,12 +1,19 @@
 import { io } from 'socket.io-client';
 import { create } from 'zustand';
 
+/** The first element of the query keys that each event makes stale. */
+const ROOT_KEYS_BY_EVENT = {
+  'agency:updated': 'account',
+  'booking:updated': 'bookings',
+  'forex_sim:updated': 'forexSim',
+  'wallet:updated': 'wallet',
+};
+
 /** Holds the signed-in session's socket, or null. */
 export const useSocketStore = create(() => ({ socket: null }));
 
 /**
  * Opens the socket, which reconnects with backoff, and refreshes what its events name.
- * Queries about bookings have keys that start with `bookings`; those about money, `wallet`.
  * @returns {() => void} Closes the socket.
  */
 export function connectSocket({ apiUrl, token, queryClient }) {
@@ -14,10 +21,9 @@ export function connectSocket({ apiUrl, token, queryClient }) {
   const socket = io(new URL(apiUrl).origin, { transports: ['websocket'], auth: { token } });
   const refreshQueries = rootKey => queryClient.invalidateQueries({ queryKey: [rootKey] });
 
-  socket.on('booking:updated', () => refreshQueries('bookings'));
-  socket.on('wallet:updated', () => refreshQueries('wallet'));
-  socket.on('forex_sim:updated', () => refreshQueries('forexSim'));
-  socket.on('agency:updated', () => refreshQueries('account'));
+  for (const [event, rootKey] of Object.entries(ROOT_KEYS_BY_EVENT)) {
+    socket.on(event, () => refreshQueries(rootKey));
+  }
   // The server closes the socket of a revoked session. The refresh then gets the 401 that signs out.
   socket.on('disconnect', reason => {
     if (reason === 'io server disconnect') {
@@ -26,9 +32,7 @@ export function connectSocket({ apiUrl, token, queryClient }) {
     }
   });
   // Events sent while the socket was down are lost.
-  socket.io.on('reconnect', () =>
-    ['bookings', 'wallet', 'account', 'forexSim'].forEach(refreshQueries),
-  );
+  socket.io.on('reconnect', () => Object.values(ROOT_KEYS_BY_EVENT).forEach(refreshQueries));
   useSocketStore.setState({ socket });
 
   return () => {
