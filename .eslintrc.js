@@ -21,6 +21,38 @@ const restrictImports = paths => ({
   'no-restricted-imports': ['error', { paths, patterns: [DEV_PATTERN] }],
 });
 
+// Node and the browser preview have these, so no test would notice that a phone may not.
+const PHONE_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...[
+      'Buffer',
+      'document',
+      'Intl',
+      'localStorage',
+      'structuredClone',
+      'TextDecoder',
+      'window',
+    ].map(name => ({ name, message: 'A phone lacks it, or its result depends on the OS.' })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...['groupBy', 'toLocaleDateString', 'toLocaleString', 'toLocaleTimeString', 'toSorted'].map(
+      property => ({ property, message: 'Hermes may lack it, or its result depends on the OS.' }),
+    ),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        'JSXExpressionContainer > LogicalExpression[operator="&&"] > .left:matches([name=/(Count|Paise)$/], [property.name=/(Count|Paise|^length)$/])',
+      message: 'Compare the number: a 0 would be rendered outside <Text>.',
+    },
+  ],
+  'react-native/no-raw-text': ['error', { skip: ['Notice'] }],
+  'react-native/no-unused-styles': 'error',
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -30,7 +62,10 @@ module.exports = {
     {
       files: ['App.js', 'src/**'],
       excludedFiles: ['**/__tests__/**'],
-      rules: restrictImports([...PHONE_ONLY_LIBRARIES, ...NETWORK_LIBRARIES]),
+      rules: {
+        ...PHONE_RULES,
+        ...restrictImports([...PHONE_ONLY_LIBRARIES, ...NETWORK_LIBRARIES]),
+      },
     },
     {
       files: ['src/api/*.js'],

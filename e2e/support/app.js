@@ -3,7 +3,23 @@ import { randomUUID } from 'node:crypto';
 
 export const API_URL = `http://localhost:${Number(process.env.E2E_PORT ?? 4050) + 1}`;
 
-/** Playwright's `test`, failing on any uncaught error in the app and on any 500 from the API. */
+/** Runs in the page. A browser draws a string that is outside <Text>, and a phone does not. */
+function throwOnRawText() {
+  function checkNode(node) {
+    const parent = node.parentElement;
+    const isInView = parent?.matches('[class^="css-"]') && !parent.closest('[dir="auto"]');
+    if (node.nodeType === Node.TEXT_NODE && isInView) {
+      throw new Error(`text="${node.data}" is rendered outside <Text>`);
+    }
+    node.childNodes.forEach(checkNode);
+  }
+
+  new MutationObserver(mutations =>
+    mutations.forEach(({ addedNodes }) => addedNodes.forEach(checkNode)),
+  ).observe(document, { childList: true, subtree: true });
+}
+
+/** Playwright's `test`, failing on an uncaught error or raw text in the app, and on any 500 from the API. */
 export const test = base.extend({
   page: async ({ page }, runTest) => {
     const problems = [];
@@ -12,6 +28,7 @@ export const test = base.extend({
       'response',
       response => response.status() === 500 && problems.push(`500 from ${response.url()}`),
     );
+    await page.addInitScript(throwOnRawText);
     await runTest(page);
     expect(problems).toEqual([]);
   },
