@@ -1,8 +1,8 @@
 import { createContext, useContext, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import spacing from '../constants/spacing';
-
+// Leaves room for the title of the card that a field is first in.
+const TOP_MARGIN = 72;
 // Leaves room for the hint or error under a focused input.
 const FOCUS_MARGIN = 40;
 const NO_CONTROLS = { scrollToViews() {}, setFocusedView() {} };
@@ -42,7 +42,7 @@ export default function ScrollArea({ contentStyle, children, ...props }) {
       async scrollToViews(views) {
         const frames = await Promise.all(views.map(view => measureView(view, contentRef.current)));
         const top = Math.min(...frames.map(frame => frame.top));
-        scrollRef.current?.scrollTo({ y: Math.max(0, top - spacing.xl) });
+        scrollRef.current?.scrollTo({ y: Math.max(0, top - TOP_MARGIN) });
       },
       setFocusedView(view) {
         focusedViewRef.current = view;

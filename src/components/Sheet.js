@@ -13,9 +13,8 @@ import Text from './Text';
 
 /**
  * A bottom sheet, open while it is mounted: `{isOpen && <Sheet …/>}`. Android's back button, the
- * backdrop, the close button and a drag down call `onClose`, which must unmount it. With
- * `isFullHeight` the body does not scroll, so that it can hold a list. `controls` stay above the
- * body while it scrolls.
+ * backdrop, the close button and a drag down call `onClose`. With `isFullHeight` the body does not
+ * scroll, so that it can hold a list. `controls` stay above the body while it scrolls.
  */
 export default function Sheet({
   title,

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Animated, Easing, useWindowDimensions } from 'react-native';
 
 import useReducedMotion from './useReducedMotion';
@@ -15,6 +15,7 @@ export default function useSheetMotion(onClose) {
   const windowHeight = useWindowDimensions().height;
   const [sheetHeight, setSheetHeight] = useState(null);
   const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : windowHeight));
+  const [exitCount, setExitCount] = useState(0);
   const startPageY = useRef(0);
 
   function slideIn() {
@@ -31,9 +32,14 @@ export default function useSheetMotion(onClose) {
     }).start();
   }
 
+  function close() {
+    onClose();
+    setExitCount(count => count + 1);
+  }
+
   function dismiss() {
     if (isMotionReduced) {
-      onClose();
+      close();
       return;
     }
     Animated.timing(translateY, {
@@ -41,10 +47,22 @@ export default function useSheetMotion(onClose) {
       duration: EXIT_DURATION_MS,
       easing: Easing.in(Easing.quad),
       useNativeDriver: true,
-    }).start(({ finished }) => finished && onClose());
+    }).start(({ finished }) => finished && close());
   }
 
+  // The effect runs only if onClose has left the sheet mounted, as it may to ask a question first.
+  const slideBack = useEffectEvent(slideIn);
+  useEffect(() => {
+    if (exitCount > 0) {
+      slideBack();
+    }
+  }, [exitCount]);
+
   function handleLayout({ nativeEvent: { layout } }) {
+    // A modal's content can be laid out before its window has a size.
+    if (layout.height === 0) {
+      return;
+    }
     if (sheetHeight === null && !isMotionReduced) {
       translateY.setValue(layout.height);
       slideIn();
