@@ -49,7 +49,8 @@ function createBundle(platform, outputDirectory) {
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
-    '--minify=true',
+    // As in Gradle's and Xcode's builds for Hermes, so that the size is the one that ships.
+    '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
     `--assets-dest=${path.join(outputDirectory, 'assets')}`,
