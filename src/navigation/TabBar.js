@@ -30,7 +30,8 @@ export default function TabBar({ state, navigation }) {
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
-            <View style={[styles.iconPill, isActive && styles.activePill]}>
+            {/* Android loses the radius of a collapsed view that later gains a background. */}
+            <View collapsable={false} style={[styles.iconPill, isActive && styles.activePill]}>
               <Icon
                 name={isActive ? ICONS[name].active : ICONS[name].inactive}
                 color={isActive ? 'text' : 'textMutedInverse'}
