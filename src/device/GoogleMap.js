@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 // The SDK has no event for a rejected key or a failed tile request.
-const TILE_TIMEOUT_MILLISECONDS = 12_000;
-const PIN_RENDER_MILLISECONDS = 500;
+const TILE_TIMEOUT_MS = 12_000;
+const PIN_RENDER_MS = 500;
 const PIN_ANCHOR = { x: 0.5, y: 0.5 };
 
 function Pin({ latitude, longitude, label, content, onPress, isSelected }) {
@@ -12,8 +12,8 @@ function Pin({ latitude, longitude, label, content, onPress, isSelected }) {
   const [renderedAppearance, setRenderedAppearance] = useState(null);
 
   useEffect(() => {
-    const timer = setTimeout(() => setRenderedAppearance(appearance), PIN_RENDER_MILLISECONDS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setRenderedAppearance(appearance), PIN_RENDER_MS);
+    return () => clearTimeout(timeoutId);
   }, [appearance]);
 
   return (
@@ -41,8 +41,8 @@ export default function GoogleMap({ region, pins, onRegionChange, onError, style
     if (isLoaded) {
       return undefined;
     }
-    const timer = setTimeout(() => reportError(), TILE_TIMEOUT_MILLISECONDS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => reportError(), TILE_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
   }, [isLoaded]);
 
   useEffect(() => {

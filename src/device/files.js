@@ -22,6 +22,9 @@ const PDF_OPTIONS = {
   shouldPrintBackgrounds: true,
 };
 
+// iOS's converter never settles if its web view fails, which would block the queue for good.
+const PDF_TIMEOUT_MS = 35_000;
+
 // Android's converter rejects a call while another is running.
 const enqueuePdfTask = createSerialQueue();
 
@@ -42,9 +45,21 @@ async function prepareDestination(absolutePath) {
   await removeIfExists(absolutePath);
 }
 
+function convertToPdf(html) {
+  return new Promise((resolve, reject) => {
+    const timeoutId = setTimeout(
+      () => reject(new Error(`generatePDF did not settle within ${PDF_TIMEOUT_MS} ms`)),
+      PDF_TIMEOUT_MS,
+    );
+    generatePDF({ html, ...PDF_OPTIONS })
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timeoutId));
+  });
+}
+
 export function savePdf({ path, html }) {
   return enqueuePdfTask(async () => {
-    const { filePath } = await generatePDF({ html, ...PDF_OPTIONS });
+    const { filePath } = await convertToPdf(html);
     await prepareDestination(resolvePath(path));
     await RNFS.moveFile(filePath, resolvePath(path));
   });

@@ -14,7 +14,7 @@ const CHANNEL = { id: 'reminders', name: 'Trip reminders', importance: AndroidIm
 // notifee allows 50 pending triggers on Android, and iOS keeps 64.
 const MAX_REMINDER_COUNT = 50;
 // notifee throws if a timestamp has passed by the time that it is scheduled.
-const MIN_LEAD_MILLISECONDS = 10_000;
+const MIN_LEAD_MS = 10_000;
 
 const enqueueReplacement = createSerialQueue();
 const pressListeners = new Set();
@@ -80,7 +80,7 @@ export function replaceAll(reminders) {
     }
     await notifee.createChannel(CHANNEL);
     const upcomingReminders = reminders
-      .filter(reminder => reminder.at > Date.now() + MIN_LEAD_MILLISECONDS)
+      .filter(reminder => reminder.at > Date.now() + MIN_LEAD_MS)
       .sort((first, second) => first.at - second.at)
       .slice(0, MAX_REMINDER_COUNT);
     await Promise.all(upcomingReminders.map(scheduleReminder));

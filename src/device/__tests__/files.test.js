@@ -22,6 +22,8 @@ beforeEach(() => {
   generatePDF.mockResolvedValue({ filePath: '/cache/output.pdf' });
 });
 
+afterEach(() => jest.useRealTimers());
+
 test('savePdf starts a conversion only after the previous PDF is stored', async () => {
   await Promise.all([savePdf({ path: 'a.pdf', html: 'A' }), savePdf({ path: 'b.pdf', html: 'B' })]);
 
@@ -39,6 +41,19 @@ test('savePdf continues after a failed conversion', async () => {
   ]);
 
   expect(results.map(result => result.status)).toEqual(['rejected', 'fulfilled']);
+});
+
+test('savePdf continues after a conversion that never settles', async () => {
+  jest.useFakeTimers();
+  generatePDF.mockReturnValueOnce(new Promise(() => {}));
+  const saves = Promise.allSettled([
+    savePdf({ path: 'a.pdf', html: 'A' }),
+    savePdf({ path: 'b.pdf', html: 'B' }),
+  ]);
+
+  await jest.advanceTimersByTimeAsync(35_000);
+
+  expect((await saves).map(result => result.status)).toEqual(['rejected', 'fulfilled']);
 });
 
 test('share passes the encoded URI of a copy in the cache', async () => {
