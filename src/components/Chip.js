@@ -14,6 +14,7 @@ export default function Chip({
   trailingIcon,
   role = 'button',
   isSelected = false,
+  width,
   onPress,
 }) {
   return (
@@ -22,11 +23,19 @@ export default function Chip({
       label={label ?? title}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, { width }]}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          width !== undefined && styles.fixedWidth,
+          isSelected && styles.selected,
+        ]}
+      >
         {Boolean(icon) && <Icon name={icon} size={17} />}
-        <Text variant="label">{title}</Text>
+        <Text variant="label" style={styles.title}>
+          {title}
+        </Text>
         {Boolean(trailingIcon) && <Icon name={trailingIcon} size={17} />}
       </View>
     </Touchable>
@@ -47,5 +56,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.chip,
     backgroundColor: colors.surface,
   },
+  fixedWidth: { paddingHorizontal: 0 },
+  title: { flexShrink: 1 },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
 });

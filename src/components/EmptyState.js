@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import TicketIllustration from '../assets/illustrations/TicketIllustration';
 import colors from '../constants/colors';
@@ -8,13 +8,18 @@ import FadeIn from './FadeIn';
 import Icon from './Icon';
 import Text from './Text';
 
+// In a shorter window, the full-size picture would push the action out of view.
+const COMPACT_WINDOW_HEIGHT = 700;
+
 /** Fills a body that has nothing to show. Without `icon` it draws a ticket. `action` is Button props. */
 export default function EmptyState({ icon, title, message, action }) {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+
   return (
-    <FadeIn style={styles.state}>
+    <FadeIn style={[styles.state, isCompact && styles.compactState]}>
       {icon ? (
-        <View style={styles.disc}>
-          <Icon name={icon} size={44} color="accentText" />
+        <View style={[styles.disc, isCompact && styles.compactDisc]}>
+          <Icon name={icon} size={isCompact ? 28 : 44} color="accentText" />
         </View>
       ) : (
         <TicketIllustration />
@@ -48,5 +53,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.accentSurface,
   },
+  compactState: { gap: spacing.sm, paddingVertical: spacing.sm },
+  compactDisc: { width: 56, height: 56 },
   message: { maxWidth: 300 },
 });

@@ -9,6 +9,9 @@ import IconButton from './IconButton';
 import Row from './Row';
 import Text from './Text';
 
+// The header does not scroll, and its title has one line.
+const MAX_FONT_SCALE = 1.3;
+
 /** The navy area at the top of every screen. */
 export function HeaderFrame({ isHero, children }) {
   const insets = useSafeAreaInsets();
@@ -42,11 +45,18 @@ export default function Header({ title, subtitle, actions, isTab, isHero, onBack
             color="textInverse"
             align={align}
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="caption" color="textMutedInverse" align={align} numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="textMutedInverse"
+              align={align}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           )}

@@ -26,7 +26,7 @@ export default function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
+          <Text variant="caption" color="textMuted" numberOfLines={3}>
             {subtitle}
           </Text>
         )}

@@ -24,6 +24,7 @@ function getPlainText(nodes) {
 export default function Notice({
   tone = 'warning',
   isAlert = tone === 'error',
+  isCompact,
   icon,
   title,
   action,
@@ -39,8 +40,10 @@ export default function Notice({
       style={[styles.notice, { backgroundColor: surface }, style]}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-outline'} color={color} />
-      <Text color={color} isFlexible>
-        {Boolean(title) && <Text variant="strong" color={color}>{`${title} `}</Text>}
+      <Text variant={isCompact ? 'caption' : 'body'} color={color} isFlexible>
+        {Boolean(title) && (
+          <Text variant={isCompact ? 'captionStrong' : 'strong'} color={color}>{`${title} `}</Text>
+        )}
         {children}
       </Text>
       {action && <LinkButton color={color} {...action} />}

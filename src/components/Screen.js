@@ -46,7 +46,7 @@ export default function Screen({
     >
       {header ?? <Header {...headerProps}>{headerContent}</Header>}
       {!isOnline && (
-        <Notice icon="wifi-off" title="You’re offline." style={styles.banner}>
+        <Notice icon="wifi-off" title="You’re offline." isCompact style={styles.banner}>
           Saved bookings and tickets still open. Search and payments are paused.
         </Notice>
       )}

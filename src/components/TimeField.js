@@ -15,6 +15,14 @@ function createOptions(count, step) {
 const HOURS = createOptions(24, 1);
 const MINUTES = createOptions(12, 5);
 
+function NumberGrid({ label, ...groupProps }) {
+  return (
+    <FieldFrame label={label}>
+      <ChipGroup label={label} columnCount={6} {...groupProps} />
+    </FieldFrame>
+  );
+}
+
 /** A time criterion of a search form, as `HH:mm`. */
 export default function TimeField({ label, time, onChange, ...fieldProps }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -31,22 +39,18 @@ export default function TimeField({ label, time, onChange, ...fieldProps }) {
           footer={<Button title="Done" isFlexible onPress={close} />}
           onClose={close}
         >
-          <FieldFrame label="Hour">
-            <ChipGroup
-              label="Hour"
-              options={HOURS}
-              value={hour}
-              onChange={value => onChange(`${value}:${minute}`)}
-            />
-          </FieldFrame>
-          <FieldFrame label="Minute">
-            <ChipGroup
-              label="Minute"
-              options={MINUTES}
-              value={minute}
-              onChange={value => onChange(`${hour}:${value}`)}
-            />
-          </FieldFrame>
+          <NumberGrid
+            label="Hour"
+            options={HOURS}
+            value={hour}
+            onChange={value => onChange(`${value}:${minute}`)}
+          />
+          <NumberGrid
+            label="Minute"
+            options={MINUTES}
+            value={minute}
+            onChange={value => onChange(`${hour}:${value}`)}
+          />
         </Sheet>
       )}
     </>

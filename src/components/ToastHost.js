@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import colors from '../constants/colors';
 import spacing from '../constants/spacing';
 import Notice from './Notice';
 
@@ -9,7 +10,7 @@ function renderToast({ type, text1, isVisible }) {
   return (
     isVisible && (
       <View style={styles.toast}>
-        <Notice tone={type} isAlert>
+        <Notice tone={type} isAlert style={[styles.notice, { borderColor: colors[type] }]}>
           {text1}
         </Notice>
       </View>
@@ -26,4 +27,5 @@ export default function ToastHost() {
 
 const styles = StyleSheet.create({
   toast: { width: '100%', paddingHorizontal: spacing.lg },
+  notice: { borderWidth: 1 },
 });

@@ -38,8 +38,15 @@ function UploadedRow({ label, upload, onPress }) {
     <ListRow
       icon={upload.contentType === 'application/pdf' ? 'file-pdf-box' : 'file-image-outline'}
       title={label}
-      subtitle={`${upload.fileName} · ${formatSize(upload.sizeBytes)} · Tap to replace`}
-      trailing={<Pill title="Uploaded" icon="check" tone="success" />}
+      subtitle={`${upload.fileName} · ${formatSize(upload.sizeBytes)}`}
+      trailing={
+        <Column gap="xs" align="center">
+          <Pill title="Uploaded" icon="check" tone="success" />
+          <Text variant="captionStrong" color="accentText">
+            Replace
+          </Text>
+        </Column>
+      }
       onPress={onPress}
     />
   );
