@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Animated, Easing, useWindowDimensions } from 'react-native';
 
 import useReducedMotion from './useReducedMotion';
@@ -17,6 +17,7 @@ export default function useSheetMotion(onClose) {
   const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : windowHeight));
   const [exitCount, setExitCount] = useState(0);
   const startPageY = useRef(0);
+  const hiddenOffset = sheetHeight ?? windowHeight;
 
   function slideIn() {
     if (isMotionReduced) {
@@ -43,7 +44,7 @@ export default function useSheetMotion(onClose) {
       return;
     }
     Animated.timing(translateY, {
-      toValue: sheetHeight ?? windowHeight,
+      toValue: hiddenOffset,
       duration: EXIT_DURATION_MS,
       easing: Easing.in(Easing.quad),
       useNativeDriver: true,
@@ -63,7 +64,7 @@ export default function useSheetMotion(onClose) {
     if (layout.height === 0) {
       return;
     }
-    if (sheetHeight === null && !isMotionReduced) {
+    if (sheetHeight === null) {
       translateY.setValue(layout.height);
       slideIn();
     }
@@ -84,11 +85,15 @@ export default function useSheetMotion(onClose) {
     onResponderTerminate: slideIn,
   };
 
-  const backdropOpacity = translateY.interpolate({
-    inputRange: [0, sheetHeight ?? windowHeight],
-    outputRange: [1, 0],
-    extrapolate: 'clamp',
-  });
+  const backdropOpacity = useMemo(
+    () =>
+      translateY.interpolate({
+        inputRange: [0, hiddenOffset],
+        outputRange: [1, 0],
+        extrapolate: 'clamp',
+      }),
+    [translateY, hiddenOffset],
+  );
 
   return { translateY, backdropOpacity, dragHandlers, handleLayout, dismiss };
 }
