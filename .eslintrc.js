@@ -45,11 +45,11 @@ const PHONE_RULES = {
     'error',
     {
       selector:
-        'JSXExpressionContainer > LogicalExpression[operator="&&"] > .left:matches([name=/(Count|Paise)$/], [property.name=/(Count|Paise|^length)$/])',
+        ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > LogicalExpression[operator="&&"] > .left:matches([name=/(Count|Paise)$/], [property.name=/(Count|Paise|^length)$/])',
       message: 'Compare the number: a 0 would be rendered outside <Text>.',
     },
   ],
-  'react-native/no-raw-text': ['error', { skip: ['Notice'] }],
+  'react-native/no-raw-text': ['error', { skip: ['CustomerViewNotice', 'Notice'] }],
   'react-native/no-unused-styles': 'error',
 };
 
