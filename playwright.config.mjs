@@ -10,8 +10,6 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
-  // A loaded CI machine can miss a timeout. The report still names each test that needed its retry.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL,
