@@ -1,6 +1,6 @@
 // uuid needs crypto.getRandomValues, so this polyfill is imported first.
 import 'react-native-get-random-values';
-// Metro defers other imports until first use, but a headless start needs this module's handlers.
+// A headless start renders nothing, but needs the handlers that this module registers.
 import './src/device/reminders';
 import { AppRegistry } from 'react-native';
 

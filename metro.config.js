@@ -1,8 +1,9 @@
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-const babelConfig = require('./babel.config');
+const babelConfigText = readFileSync(path.join(__dirname, 'babel.config.js'), 'utf8');
 
 const IGNORED_DIRECTORIES = ['.dev-data', 'build', 'screenshots', 'server', 'test-results'];
 
@@ -14,14 +15,8 @@ function createDirectoryPattern(directory) {
 /** @type {import('@react-native/metro-config').MetroConfig} */
 const config = {
   // A cached transform is valid only for one Babel configuration, and the API_URL that it inlines.
-  cacheVersion: JSON.stringify([babelConfig, process.env.API_URL]),
+  cacheVersion: `${babelConfigText} API_URL=${process.env.API_URL}`,
   resolver: { blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern) },
-  transformer: {
-    // Together these evaluate a module when its export is first used, not at start-up.
-    getTransformOptions: async () => ({
-      transform: { experimentalImportSupport: true, inlineRequires: true },
-    }),
-  },
 };
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), config);

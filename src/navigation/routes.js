@@ -1,4 +1,4 @@
-// Each route maps to a function that returns its screen, so Metro loads a screen on first use.
+// Each route maps to a function that returns its screen, which babel.config.js loads on first use.
 import ActivityOptionsScreen from '../screens/Activities/ActivityOptionsScreen';
 import ActivityResultsScreen from '../screens/Activities/ActivityResultsScreen';
 import ActivitySearchScreen from '../screens/Activities/ActivitySearchScreen';
