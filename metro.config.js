@@ -1,6 +1,9 @@
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const babelConfigText = readFileSync(path.join(__dirname, 'babel.config.js'), 'utf8');
 
 const IGNORED_DIRECTORIES = ['.dev-data', 'build', 'screenshots', 'server', 'test-results'];
 
@@ -11,15 +14,9 @@ function createDirectoryPattern(directory) {
 
 /** @type {import('@react-native/metro-config').MetroConfig} */
 const config = {
-  // Babel inlines API_URL, so a cached transform is valid for one value only.
-  cacheVersion: `API_URL=${process.env.API_URL}`,
+  // A cached transform is valid only for one Babel configuration, and the API_URL that it inlines.
+  cacheVersion: `${babelConfigText} API_URL=${process.env.API_URL}`,
   resolver: { blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern) },
-  transformer: {
-    // Together these evaluate a module when its export is first used, not at start-up.
-    getTransformOptions: async () => ({
-      transform: { experimentalImportSupport: true, inlineRequires: true },
-    }),
-  },
 };
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), config);
