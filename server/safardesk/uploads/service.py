@@ -2,6 +2,7 @@
 
 from io import BytesIO
 from pathlib import PureWindowsPath
+from urllib.parse import unquote
 from uuid import UUID, uuid4
 
 import fsspec
@@ -33,8 +34,8 @@ def store_upload(agency_id: UUID, file: FileStorage) -> Upload:
     if len(data) > MAX_UPLOAD_BYTES:
         raise RequestEntityTooLarge(f"file is larger than {MAX_UPLOAD_BYTES} bytes")
     content = run_in_native_thread(normalize_content, data)
-    # PureWindowsPath splits on both kinds of slash.
-    stem = secure_filename(PureWindowsPath(file.filename or "").stem)[:MAX_FILE_STEM_LENGTH]
+    # React Native percent-encodes the name. PureWindowsPath splits on both kinds of slash.
+    stem = secure_filename(PureWindowsPath(unquote(file.filename or "")).stem)[:MAX_FILE_STEM_LENGTH]
     upload = Upload(
         id=uuid4(),
         agency_id=agency_id,

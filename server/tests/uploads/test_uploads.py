@@ -32,6 +32,10 @@ def test_transparency_becomes_white(client):
     assert image.getpixel((0, 0)) == (255, 255, 255)
 
 
+def test_name_from_a_phone_is_decoded(client):
+    assert get_json(post_upload(client, PDF_BYTES, "PAN%20card.pdf"))["fileName"] == "PAN_card.pdf"
+
+
 def test_type_comes_from_the_content_not_the_name(client):
     upload = get_json(post_upload(client, PDF_BYTES, "पासपोर्ट.jpg"))
 
