@@ -6,7 +6,7 @@ from pathlib import Path
 from typing import Any
 
 from celery.schedules import crontab
-from flask import Blueprint, Flask
+from flask import Blueprint, Flask, Response, request
 from flask_compress import Compress
 from flask_mail import Mail
 from flask_migrate import Migrate
@@ -155,6 +155,13 @@ SCHEDULES: Schedules = {
 }
 
 
+def forbid_private_caching(response: Response) -> Response:
+    """iOS otherwise keeps responses on disk, with their passport numbers, beyond a sign-out."""
+    if "Authorization" in request.headers or request.path.startswith("/auth/"):
+        response.headers.setdefault("Cache-Control", "private, no-store")
+    return response
+
+
 def create_app(settings: Settings) -> Flask:
     app = Flask("safardesk", static_folder=None)
     # The default pool raises when it is full; this one waits.
@@ -215,6 +222,7 @@ def create_app(settings: Settings) -> Flask:
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 
+    app.after_request(forbid_private_caching)
     register_error_handlers(app)
     register_socket_handlers(socketio)
     register_tracking_handlers(socketio)
