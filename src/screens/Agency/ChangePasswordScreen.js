@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { changePassword } from '../../api/auth';
 import ActionBar from '../../components/ActionBar';
+import DiscardGuard from '../../components/DiscardGuard';
 import Form from '../../components/form/Form';
 import FormTextField from '../../components/form/FormTextField';
 import useForm from '../../components/form/useForm';
@@ -47,6 +48,7 @@ export default function ChangePasswordScreen({ navigation }) {
           />
         </FormCard>
       </Form>
+      <DiscardGuard hasChanges={form.hasUnsavedChanges} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { useSaveMarkupRule } from '../../api/markupRules';
 import ActionBar from '../../components/ActionBar';
 import Card from '../../components/Card';
+import DiscardGuard from '../../components/DiscardGuard';
 import Divider from '../../components/Divider';
 import Form from '../../components/form/Form';
 import FormChipField from '../../components/form/FormChipField';
@@ -128,6 +129,7 @@ export default function MarkupScreen({ navigation, route }) {
         <Divider />
         <PriceRow label="Customer pays" variant="total" paise={EXAMPLE.netPaise + markupPaise} />
       </FormCard>
+      <DiscardGuard hasChanges={form.hasUnsavedChanges} />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import * as v from 'valibot';
 
@@ -33,31 +32,19 @@ const MESSAGES = {
   team_full: 'Your agency has the most users that it can. Remove one first.',
 };
 
-function RemoveUserButton({ user }) {
-  const navigation = useNavigation();
+function RemoveUserSheet({ user, onRemoved, onClose }) {
   const removeUser = useRemoveUser(user.id);
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <Button
-        title="Remove user"
-        icon="account-remove-outline"
-        variant="secondary"
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={`Remove ${user.name}?`}
-          message="They are signed out at once. Their bookings stay with your agency."
-          confirmTitle="Remove"
-          isDanger
-          isLoading={removeUser.isPending}
-          error={removeUser.error}
-          onConfirm={() => removeUser.mutate(undefined, { onSuccess: () => navigation.goBack() })}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmSheet
+      title={`Remove ${user.name}?`}
+      message="They are signed out at once. Their bookings stay with your agency."
+      confirmTitle="Remove"
+      isDanger
+      isLoading={removeUser.isPending}
+      error={removeUser.error}
+      onConfirm={() => removeUser.mutate(undefined, { onSuccess: onRemoved })}
+      onClose={onClose}
+    />
   );
 }
 
@@ -66,6 +53,7 @@ export default function TeamUserScreen({ navigation, route }) {
   const user = route.params?.user;
   const inviteUser = useInviteUser();
   const changeUser = useChangeUser(user?.id);
+  const [isRemoving, setIsRemoving] = useState(false);
   const form = useForm({
     initialValues: user ?? { name: '', mobile: '', email: '', role: 'staff' },
     schema: SCHEMA,
@@ -116,8 +104,22 @@ export default function TeamUserScreen({ navigation, route }) {
           ))}
         </ListCard>
       </Form>
-      <DiscardGuard hasChanges={!user && form.hasUnsavedChanges} />
-      {user && <RemoveUserButton user={user} />}
+      {user && (
+        <Button
+          title="Remove user"
+          icon="account-remove-outline"
+          variant="secondary"
+          onPress={() => setIsRemoving(true)}
+        />
+      )}
+      {isRemoving && (
+        <RemoveUserSheet
+          user={user}
+          onRemoved={() => navigation.goBack()}
+          onClose={() => setIsRemoving(false)}
+        />
+      )}
+      <DiscardGuard hasChanges={form.hasUnsavedChanges && !isRemoving} />
     </Screen>
   );
 }

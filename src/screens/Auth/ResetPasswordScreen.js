@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { requestResetCode, resetPassword, useStartSession } from '../../api/auth';
 import ActionBar from '../../components/ActionBar';
 import Card from '../../components/Card';
+import DiscardGuard from '../../components/DiscardGuard';
 import Form from '../../components/form/Form';
 import FormTextField from '../../components/form/FormTextField';
 import useForm from '../../components/form/useForm';
@@ -49,6 +50,7 @@ export default function ResetPasswordScreen({ route }) {
           />
         </Card>
       </Form>
+      <DiscardGuard hasChanges={form.hasUnsavedChanges} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { pressButton, typeText } from '../../../../dev/testing/interactions';
 import renderApp, { ACCOUNT } from '../../../../dev/testing/renderApp';
 
 const AGENCY_TAB = ['Tabs', { screen: 'Agency' }];
+const STAFF_USER = { ...ACCOUNT.user, id: 'user-2', name: 'Ravi Nair', role: 'staff' };
 
 test('staff see no owner settings', async () => {
   await renderApp({
@@ -55,4 +56,30 @@ test('a percent typed with its sign is saved', async () => {
   await pressButton('Save markup');
 
   await waitFor(() => expect(api.listRequests('PUT /markup-rules/bus')[0].body.value).toBe('7.50'));
+});
+
+test.each([
+  ['Markup', { product: 'bus' }, 'Percent of net'],
+  ['ChangePassword', undefined, 'New password'],
+  ['TeamUser', { user: STAFF_USER }, 'Name'],
+])('leaving %s with typed text asks first', async (routeName, params, label) => {
+  await renderApp({ route: [routeName, params] });
+  await typeText(label, '12');
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});
+
+test('removing an edited user closes the screen without a question', async () => {
+  await renderApp({
+    route: ['TeamUser', { user: STAFF_USER }],
+    replies: { 'DELETE /agency/users/user-2': {} },
+  });
+  await typeText('Name', 'Ravi');
+  await pressButton('Remove user');
+
+  await pressButton('Remove');
+
+  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
 });

@@ -65,3 +65,15 @@ test('a 401 returns to Sign in', async () => {
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
+
+test.each([
+  ['Register', undefined, 'Agency name'],
+  ['ResetPassword', { identifier: '9876543210' }, 'New password'],
+])('leaving %s with typed text asks first', async (routeName, params, label) => {
+  await renderApp({ isSignedIn: false, route: [routeName, params] });
+  await typeText(label, 'Nair Holidays');
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});
