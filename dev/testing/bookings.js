@@ -87,3 +87,45 @@ export function createBookingReplies(...bookings) {
     ...Object.fromEntries(bookings.map(booking => [`GET /bookings/${booking.id}`, booking])),
   };
 }
+
+/** The quote for cancelling `createBooking()`. */
+export function createChangeQuote(fields) {
+  return {
+    id: 'quote-1',
+    kind: 'cancel',
+    isPartial: false,
+    paidPaise: 400_000,
+    penaltyPaise: 299_900,
+    refundPaise: 100_100,
+    commissionChangePaise: -12_000,
+    shortfallPaise: 0,
+    expiresAt: '2099-01-01T00:00:00Z',
+    ...fields,
+  };
+}
+
+/** The invoice of `createBooking()`. */
+export function createInvoice(fields) {
+  return {
+    id: 'invoice-1',
+    bookingId: 'booking-1',
+    kind: 'invoice',
+    priceMode: 'marked_up',
+    number: 'INV/26-27/00001',
+    issueDate: '2027-01-11',
+    seller: {
+      name: 'Mehta Travels',
+      address: 'Fort, Mumbai',
+      gstin: '27AAPFU0939F1ZV',
+      stateCode: '27',
+    },
+    customer: { name: 'Rohan Iyer' },
+    lines: [{ description: 'Flight: Delhi to Mumbai', amountPaise: 420_000 }],
+    tax: null,
+    original: null,
+    totalPaise: 420_000,
+    totalInWords: 'Four thousand two hundred rupees only',
+    creditablePaise: 420_000,
+    ...fields,
+  };
+}

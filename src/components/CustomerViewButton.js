@@ -1,10 +1,10 @@
-import { useIsTradePriceHidden, usePreferencesStore } from '../store/preferences';
+import { useIsTradePriceHidden, useToggleTradePrices } from '../store/preferences';
 import IconButton from './IconButton';
 
 /** The eye that hides net, commission, markup and balance on every screen. */
 export default function CustomerViewButton({ variant = 'onPrimary', ...props }) {
   const isHidden = useIsTradePriceHidden();
-  const toggleTradePrices = usePreferencesStore(state => state.toggleTradePrices);
+  const toggleTradePrices = useToggleTradePrices();
 
   return (
     <IconButton

@@ -8,6 +8,7 @@ export default function PaymentMethodList({ value, onChange }) {
       {PAYMENT_METHODS.map(method => (
         <ChoiceRow
           key={method.value}
+          label={method.label}
           icon={method.icon}
           title={method.label}
           subtitle={method.description}

@@ -1,6 +1,6 @@
 import { listPenaltyPeriods } from '../utils/cancellation';
 import { formatIndiaTime } from '../utils/dates';
-import Price from './Price';
+import Price, { TradeOnly } from './Price';
 import Text from './Text';
 import Timeline from './Timeline';
 
@@ -11,6 +11,14 @@ function describePeriod({ endsAt }, index, formatInstant) {
     return `Until ${formatInstant(endsAt)}`;
   }
   return index === 0 ? 'At any time' : 'After that';
+}
+
+function Outcome({ color, text }) {
+  return (
+    <Text variant="strong" color={color}>
+      {text}
+    </Text>
+  );
 }
 
 /** A cancellation or reissue policy. A penalty of `netPaise` or more reads as `fullPenaltyText`. */
@@ -31,16 +39,17 @@ export default function PenaltyTimeline({
   const steps = listPenaltyPeriods(policy).map((period, index) => {
     const title = describePeriod(period, index, formatInstant);
     if (period.penaltyPaise > 0 && period.penaltyPaise < netPaise) {
-      return { title, color: 'warning', trailing: <Price paise={period.penaltyPaise} /> };
+      // A penalty is often a round share of the net, from which a customer could work the net out.
+      const trailing = (
+        <TradeOnly fallback={<Outcome color="warning" text="With a charge" />}>
+          <Price paise={period.penaltyPaise} />
+        </TradeOnly>
+      );
+      return { title, color: 'warning', trailing };
     }
     const [color, text] =
       period.penaltyPaise === 0 ? ['success', 'Free'] : ['error', fullPenaltyText];
-    const trailing = (
-      <Text variant="strong" color={color}>
-        {text}
-      </Text>
-    );
-    return { title, color, trailing };
+    return { title, color, trailing: <Outcome color={color} text={text} /> };
   });
 
   return <Timeline steps={steps} />;

@@ -10,9 +10,9 @@ export function useTradePriceFormatter() {
   return useIsTradePriceHidden() ? () => MASK : formatPaise;
 }
 
-/** Renders nothing in customer view. For content whose label alone would tell too much. */
-export function TradeOnly({ children }) {
-  return useIsTradePriceHidden() ? null : children;
+/** Renders `fallback` in customer view. For content whose label alone would tell too much. */
+export function TradeOnly({ fallback = null, children }) {
+  return useIsTradePriceHidden() ? fallback : children;
 }
 
 /** An amount. Set `isTrade` on any that the agency's customer must not see. */

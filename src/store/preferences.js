@@ -8,3 +8,7 @@ export const usePreferencesStore = createPersistentStore('preferences', set => (
 export function useIsTradePriceHidden() {
   return usePreferencesStore(state => state.isTradePriceHidden);
 }
+
+export function useToggleTradePrices() {
+  return usePreferencesStore(state => state.toggleTradePrices);
+}

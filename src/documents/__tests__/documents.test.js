@@ -1,4 +1,4 @@
-import { createBooking } from '../../../dev/testing/bookings';
+import { createBooking, createInvoice } from '../../../dev/testing/bookings';
 import { renderInvoice } from '../invoice';
 import renderTicket from '../ticket';
 
@@ -7,29 +7,12 @@ const BRANDING = {
   logoDataUrl: 'data:image/png;base64,AAAA',
   invoiceHeader: '',
 };
-const PARTY = {
-  name: 'Mehta Travels',
-  address: 'Fort, Mumbai',
-  gstin: '27AAPFU0939F1ZV',
-  stateCode: '27',
-};
-const INVOICE = {
-  kind: 'invoice',
-  priceMode: 'marked_up',
-  number: 'INV/26-27/00001',
-  issueDate: '2027-01-11',
-  seller: PARTY,
-  customer: { name: 'Rohan Iyer' },
-  lines: [{ description: 'Flight: Delhi to Mumbai', amountPaise: 420_000 }],
-  totalPaise: 420_000,
-  totalInWords: 'Four thousand two hundred rupees only',
-};
 
 const listAmounts = markup => markup.match(/−?₹[\d,.]+/g) ?? [];
 const printTicket = (priceMode, fields) =>
   renderTicket({ booking: createBooking(fields), branding: BRANDING, priceMode });
 const printInvoice = fields =>
-  renderInvoice({ invoice: { ...INVOICE, ...fields }, branding: BRANDING });
+  renderInvoice({ invoice: createInvoice(fields), branding: BRANDING });
 
 test('a no-price ticket has no amount', () => {
   expect(listAmounts(printTicket('none'))).toEqual([]);
@@ -61,9 +44,7 @@ test('a customer’s name stays text', () => {
 });
 
 test('an issued invoice keeps the seller’s name after the agency is renamed', () => {
-  expect(printInvoice({ seller: { ...PARTY, name: 'Old Name Tours' } })).not.toContain(
-    'Mehta Travels',
-  );
+  expect(printInvoice({ seller: { name: 'Old Name Tours' } })).not.toContain('Mehta Travels');
 });
 
 test('a statement without prices has no amount', () => {

@@ -1,4 +1,5 @@
 import Card from '../../components/Card';
+import CustomerViewNotice from '../../components/CustomerViewNotice';
 import Divider from '../../components/Divider';
 import Notice from '../../components/Notice';
 import { TradeOnly } from '../../components/Price';
@@ -15,8 +16,7 @@ export function RefundRows({ change, supplierNoun, label }) {
         label={`${capitalize(supplierNoun)} penalty`}
         paise={change.refundPaise - change.paidPaise}
         isSigned
-        // A penalty that leaves no refund equals what the agency paid, also for one item of a package.
-        isTrade={change.refundPaise === 0 || change.isPackageTotal}
+        isTrade
       />
       <Divider isDashed />
       <PriceRow label={label} variant="total" color="success" paise={change.refundPaise} isTrade />
@@ -49,7 +49,11 @@ export default function ChangeAmounts({ quote, supplierNoun }) {
   const commissionText = formatPaise(Math.abs(quote.commissionChangePaise));
 
   return (
-    <>
+    <TradeOnly
+      fallback={
+        <CustomerViewNotice>Turn it off to see the amounts and confirm.</CustomerViewNotice>
+      }
+    >
       <Card gap="sm">
         {quote.kind === 'cancel' ? (
           <RefundRows change={quote} supplierNoun={supplierNoun} label="Refund to your balance" />
@@ -57,14 +61,12 @@ export default function ChangeAmounts({ quote, supplierNoun }) {
           <ChargeRows quote={quote} supplierNoun={supplierNoun} />
         )}
       </Card>
-      <TradeOnly>
-        {quote.commissionChangePaise < 0 && (
-          <Notice>{commissionText} of commission will be taken back.</Notice>
-        )}
-        {quote.commissionChangePaise > 0 && (
-          <Notice tone="success">You earn {commissionText} more commission.</Notice>
-        )}
-      </TradeOnly>
-    </>
+      {quote.commissionChangePaise < 0 && (
+        <Notice>{commissionText} of commission will be taken back.</Notice>
+      )}
+      {quote.commissionChangePaise > 0 && (
+        <Notice tone="success">You earn {commissionText} more commission.</Notice>
+      )}
+    </TradeOnly>
   );
 }

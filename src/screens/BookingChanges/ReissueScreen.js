@@ -2,33 +2,28 @@ import { useState } from 'react';
 
 import { useBooking } from '../../api/bookings';
 import ActionBar from '../../components/ActionBar';
-import Card from '../../components/Card';
 import ChoiceRow from '../../components/ChoiceRow';
 import FormCard from '../../components/FormCard';
 import ListCard from '../../components/ListCard';
 import MonthGrid, { getMonthStart } from '../../components/MonthGrid';
-import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import PRODUCTS from '../../constants/products';
 import { getProduct } from '../../products';
 import { listPartIndexes } from '../../utils/bookings';
 import { addToDate, formatDate, getToday } from '../../utils/dates';
-import ChangeQuoteSheet from './ChangeQuoteSheet';
+import ReissueReview from './ReissueReview';
 
 /** Params: `{bookingId}` of a loaded booking. The product's results screen adds `selection`. */
 export default function ReissueScreen({ navigation, route }) {
   const { bookingId, selection } = route.params;
   const booking = useBooking(bookingId).data;
-  const { Itinerary, getPartLabel, reissue, resultsRoute } = getProduct(booking.product);
+  const { getPartLabel, reissue, resultsRoute } = getProduct(booking.product);
   const partIndexes = listPartIndexes(booking);
   const getInitialDate = index => [reissue.getPartDate(booking, index), getToday()].sort().at(-1);
 
   const [partIndex, setPartIndex] = useState(partIndexes[0]);
   const [date, setDate] = useState(getInitialDate(partIndex));
   const [monthStart, setMonthStart] = useState(getMonthStart(date));
-  const hasSeat = booking.addOns.some(
-    addOn => addOn.kind === 'seat' && addOn.partIndex === partIndex,
-  );
 
   function selectPart(index) {
     setPartIndex(index);
@@ -43,6 +38,16 @@ export default function ReissueScreen({ navigation, route }) {
     });
   }
 
+  if (selection) {
+    return (
+      <ReissueReview
+        booking={booking}
+        partIndex={selection.key}
+        offer={selection.offers[0]}
+        onChangeOffer={() => navigation.setParams({ selection: undefined })}
+      />
+    );
+  }
   return (
     <Screen
       title="Reissue"
@@ -77,28 +82,6 @@ export default function ReissueScreen({ navigation, route }) {
           onSelect={setDate}
         />
       </FormCard>
-      {selection && (
-        <ChangeQuoteSheet
-          booking={booking}
-          request={{
-            kind: 'reissue',
-            partIndexes: [selection.key],
-            offerId: selection.offers[0].id,
-          }}
-          title="Reissue this booking?"
-          subtitle="The current ticket stands until the new one is issued."
-          confirmTitle="Reissue"
-          onSubmitted={() => navigation.goBack()}
-          onClose={() => navigation.setParams({ selection: undefined })}
-        >
-          <Card>
-            <Itinerary details={selection.offers[0].details} />
-          </Card>
-          {hasSeat && (
-            <Notice>Chosen seats do not move to the new departure, and are not refunded.</Notice>
-          )}
-        </ChangeQuoteSheet>
-      )}
     </Screen>
   );
 }

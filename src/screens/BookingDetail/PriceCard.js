@@ -9,12 +9,13 @@ import { TradeOnly } from '../../components/Price';
 import PriceRow from '../../components/PriceRow';
 import { useIsTradePriceHidden } from '../../store/preferences';
 import { isPackageItem, isTicketed, wasConfirmed } from '../../utils/bookings';
+import { findCurrentInvoice } from '../../utils/invoices';
 import { showToast } from '../../utils/toast';
 
 export function MarkupEditor({ booking, onClose }) {
   const { mutate, isPending, error } = useUpdateMarkup(booking.id);
   const invoices = useInvoices(booking.id).data;
-  const invoice = invoices?.items.find(item => item.creditablePaise > 0);
+  const invoice = invoices && findCurrentInvoice(invoices.items);
   const isPackage = isPackageItem(booking);
   const markupPaise = booking.packageMarkupPaise ?? booking.markupPaise;
 

@@ -5,6 +5,7 @@ import Column from '../../components/Column';
 import Divider from '../../components/Divider';
 import FormCard from '../../components/FormCard';
 import Notice from '../../components/Notice';
+import { TradeOnly } from '../../components/Price';
 import Text from '../../components/Text';
 import Timeline from '../../components/Timeline';
 import { getProduct } from '../../products';
@@ -72,10 +73,12 @@ export default function RefundTrackers({ booking }) {
         >
           {change.isPartial && <Text variant="label">{describeScope(booking, change)}</Text>}
           <Timeline steps={listSteps(change, supplierNoun)} />
-          <Divider />
-          <Column gap="sm">
-            <RefundRows change={change} supplierNoun={supplierNoun} label="Refund" />
-          </Column>
+          <TradeOnly>
+            <Divider />
+            <Column gap="sm">
+              <RefundRows change={change} supplierNoun={supplierNoun} label="Refund" />
+            </Column>
+          </TradeOnly>
         </FormCard>
       ))}
       {cancellations.length > 0 && <CreditNoteOffer bookingId={booking.id} />}

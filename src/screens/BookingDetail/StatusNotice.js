@@ -1,21 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 
 import Notice from '../../components/Notice';
-import { useTradePriceFormatter } from '../../components/Price';
 import useSearchAgain from '../../hooks/useSearchAgain';
+import { useIsTradePriceHidden } from '../../store/preferences';
 import { formatAddOn } from '../../utils/addOns';
 import { getFailureReason } from '../../utils/bookingStatus';
+import { formatPaise } from '../../utils/money';
 
 function FailureNotice({ booking }) {
   const searchAgain = useSearchAgain();
-  const formatTradePrice = useTradePriceFormatter();
+  const isTradePriceHidden = useIsTradePriceHidden();
   const wasPaid = booking.events.some(event => event.status === 'pending_payment');
+  const refundText = isTradePriceHidden ? 'The full amount' : formatPaise(booking.payablePaise);
   const sentences = [
     getFailureReason(booking),
-    booking.changedNetPaise && `The net is now ${formatTradePrice(booking.changedNetPaise)}.`,
-    wasPaid
-      ? `${formatTradePrice(booking.payablePaise)} is back in your balance.`
-      : 'Nothing was charged.',
+    !isTradePriceHidden &&
+      booking.changedNetPaise &&
+      `The net is now ${formatPaise(booking.changedNetPaise)}.`,
+    wasPaid ? `${refundText} is back in your balance.` : 'Nothing was charged.',
   ];
 
   return (

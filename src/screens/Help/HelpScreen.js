@@ -4,6 +4,7 @@ import { useBooking } from '../../api/bookings';
 import { useCreateSupportRequest, useSupportRequests } from '../../api/supportRequests';
 import ActionBar from '../../components/ActionBar';
 import Card from '../../components/Card';
+import CustomerViewNotice from '../../components/CustomerViewNotice';
 import DiscardGuard from '../../components/DiscardGuard';
 import Form from '../../components/form/Form';
 import FormChipField from '../../components/form/FormChipField';
@@ -15,6 +16,7 @@ import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import Pill from '../../components/Pill';
+import { TradeOnly } from '../../components/Price';
 import QueryContent from '../../components/QueryContent';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
@@ -108,9 +110,16 @@ export default function HelpScreen({ route }) {
                 onPress={() => callPhone(phone)}
               />
             </ListCard>
-            {items.map(request => (
-              <RequestCard key={request.id} request={request} />
-            ))}
+            {/* A request or its reply can name what the agency paid. */}
+            {items.length > 0 && (
+              <TradeOnly
+                fallback={<CustomerViewNotice>Your requests are hidden.</CustomerViewNotice>}
+              >
+                {items.map(request => (
+                  <RequestCard key={request.id} request={request} />
+                ))}
+              </TradeOnly>
+            )}
           </>
         )}
       </QueryContent>

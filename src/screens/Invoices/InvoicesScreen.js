@@ -8,11 +8,13 @@ import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import Pill from '../../components/Pill';
-import Price, { useTradePriceFormatter } from '../../components/Price';
+import Price, { TradeOnly } from '../../components/Price';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import { INVOICE_TITLES } from '../../documents/invoice';
 import { formatDate } from '../../utils/dates';
+import { findCurrentInvoice } from '../../utils/invoices';
+import { formatPaise } from '../../utils/money';
 import { joinParts } from '../../utils/text';
 import CreditNoteSheet from './CreditNoteSheet';
 import InvoiceSheet from './InvoiceSheet';
@@ -51,16 +53,14 @@ function InvoiceRow({ invoice, onPress }) {
   );
 }
 
-/** Params: `{bookingId, openInvoiceId?}`. For a package, `bookingId` is any of its bookings. */
+/** Params: `{bookingId}`. For a package, `bookingId` is any of its bookings. */
 export default function InvoicesScreen({ navigation, route }) {
-  const { bookingId, openInvoiceId } = route.params;
-  const formatTradePrice = useTradePriceFormatter();
+  const { bookingId } = route.params;
   const invoicesQuery = useInvoices(bookingId);
+  const [openInvoice, setOpenInvoice] = useState(null);
   const [isCrediting, setIsCrediting] = useState(false);
   const { items = [], suggestedCreditPaise = 0 } = invoicesQuery.data ?? {};
-  const currentInvoice = items.find(invoice => invoice.creditablePaise > 0);
-  const openInvoice = items.find(invoice => invoice.id === openInvoiceId);
-  const showInvoice = invoice => navigation.setParams({ openInvoiceId: invoice?.id });
+  const currentInvoice = findCurrentInvoice(items);
 
   return (
     <Screen
@@ -87,17 +87,19 @@ export default function InvoicesScreen({ navigation, route }) {
           ) : (
             <>
               {suggestedCreditPaise > 0 && (
-                <Notice tone="info">
-                  A cancellation refunded {formatTradePrice(suggestedCreditPaise)}. Pass it on with
-                  a credit note.
-                </Notice>
+                <TradeOnly>
+                  <Notice tone="info">
+                    A cancellation refunded {formatPaise(suggestedCreditPaise)}. Pass it on with a
+                    credit note.
+                  </Notice>
+                </TradeOnly>
               )}
               <ListCard>
                 {items.map(invoice => (
                   <InvoiceRow
                     key={invoice.id}
                     invoice={invoice}
-                    onPress={() => showInvoice(invoice)}
+                    onPress={() => setOpenInvoice(invoice)}
                   />
                 ))}
               </ListCard>
@@ -115,7 +117,7 @@ export default function InvoicesScreen({ navigation, route }) {
           )
         }
       </QueryContent>
-      {openInvoice && <InvoiceSheet invoice={openInvoice} onClose={() => showInvoice(null)} />}
+      {openInvoice && <InvoiceSheet invoice={openInvoice} onClose={() => setOpenInvoice(null)} />}
       {isCrediting && currentInvoice && (
         <CreditNoteSheet
           invoice={currentInvoice}

@@ -16,6 +16,7 @@ import { QueryPlaceholder } from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import { STATE_OPTIONS } from '../../constants/states';
 import { useIsTradePriceHidden } from '../../store/preferences';
+import { findCurrentInvoice } from '../../utils/invoices';
 import { parseRupees } from '../../utils/money';
 import ExtraLinesCard from './ExtraLinesCard';
 import {
@@ -25,6 +26,7 @@ import {
   INVOICE_SCHEMA,
   listDocumentTypes,
 } from './invoiceForm';
+import IssuedInvoice from './IssuedInvoice';
 
 const TITLE = 'New invoice';
 const MESSAGES = {
@@ -33,22 +35,17 @@ const MESSAGES = {
   invoice_exists: 'Someone has just invoiced this booking. Go back to see that invoice.',
 };
 
-function InvoiceForm({ booking, invoices, navigation }) {
+function InvoiceForm({ booking, invoices }) {
   const issuance = useIssueInvoice(booking.id);
   const hasGstin = Boolean(useBranding().data?.gstin);
   const isTradePriceHidden = useIsTradePriceHidden();
-  const currentInvoice = invoices.items.find(invoice => invoice.creditablePaise > 0);
+  const currentInvoice = findCurrentInvoice(invoices.items);
 
   const form = useForm({
     initialValues: getInitialValues(booking, invoices.items[0]),
     schema: INVOICE_SCHEMA,
     messages: MESSAGES,
-    async onSubmit(values) {
-      const invoice = await issuance.mutateAsync(
-        buildInvoiceRequest(values, Boolean(currentInvoice)),
-      );
-      navigation.popTo('Invoices', { bookingId: booking.id, openInvoiceId: invoice.id });
-    },
+    onSubmit: values => issuance.mutateAsync(buildInvoiceRequest(values, Boolean(currentInvoice))),
   });
   const { priceMode, taxScheme } = DOCUMENT_TYPES[form.values.type];
   const isStatement = priceMode !== 'marked_up';
@@ -57,6 +54,9 @@ function InvoiceForm({ booking, invoices, navigation }) {
     0,
   );
 
+  if (issuance.isSuccess) {
+    return <IssuedInvoice invoice={issuance.data} title={TITLE} subtitle={booking.reference} />;
+  }
   return (
     <Screen
       title={TITLE}
@@ -116,7 +116,7 @@ function InvoiceForm({ booking, invoices, navigation }) {
 }
 
 /** Params: `{bookingId}`. */
-export default function NewInvoiceScreen({ navigation, route }) {
+export default function NewInvoiceScreen({ route }) {
   const bookingQuery = useBooking(route.params.bookingId);
   const invoicesQuery = useInvoices(route.params.bookingId);
   const pendingQuery = [bookingQuery, invoicesQuery].find(query => query.data === undefined);
@@ -126,10 +126,6 @@ export default function NewInvoiceScreen({ navigation, route }) {
       <QueryPlaceholder query={pendingQuery} />
     </Screen>
   ) : (
-    <InvoiceForm
-      booking={bookingQuery.data}
-      invoices={invoicesQuery.data}
-      navigation={navigation}
-    />
+    <InvoiceForm booking={bookingQuery.data} invoices={invoicesQuery.data} />
   );
 }

@@ -52,7 +52,7 @@ export const DOCUMENT_TYPES = {
 export function listDocumentTypes({ booking, hasGstin, isTradePriceHidden }) {
   const isHidden = {
     serviceFee: !hasGstin || isTradePriceHidden,
-    wholePackage: !hasGstin || !isPackageItem(booking),
+    wholePackage: !hasGstin || isTradePriceHidden || !isPackageItem(booking),
     net: isTradePriceHidden,
   };
   return Object.keys(DOCUMENT_TYPES).filter(type => !isHidden[type]);

@@ -4,21 +4,25 @@ import { usePay, useReleaseHold } from '../../api/bookingGroups';
 import { useCreateTopUp, useTopUp } from '../../api/wallet';
 import ActionBar from '../../components/ActionBar';
 import Button from '../../components/Button';
+import Card from '../../components/Card';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import CustomerViewButton from '../../components/CustomerViewButton';
 import Footer from '../../components/Footer';
 import { useBookingRestriction } from '../../components/KycNotice';
 import Notice from '../../components/Notice';
 import PaymentMethodList from '../../components/PaymentMethodList';
-import { useTradePriceFormatter } from '../../components/Price';
+import { TradeOnly } from '../../components/Price';
+import PriceRow from '../../components/PriceRow';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import SwipeToPay from '../../components/SwipeToPay';
 import Text from '../../components/Text';
 import useIsOnline from '../../hooks/useIsOnline';
 import useSecondsUntil from '../../hooks/useSecondsUntil';
+import { useIsTradePriceHidden, useToggleTradePrices } from '../../store/preferences';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { calculateFunding } from '../../utils/funding';
+import { formatPaise } from '../../utils/money';
 import { formatParty, joinParts } from '../../utils/text';
 import { showErrorToast } from '../../utils/toast';
 import openCheckout from '../Wallet/openCheckout';
@@ -63,7 +67,8 @@ function TopUpNotice({ topUp, onOpenCheckout }) {
 export default function PaymentForm({ group, wallet }) {
   const isOnline = useIsOnline();
   const restriction = useBookingRestriction();
-  const formatTradePrice = useTradePriceFormatter();
+  const isTradePriceHidden = useIsTradePriceHidden();
+  const toggleTradePrices = useToggleTradePrices();
   const secondsLeft = useSecondsUntil(group.holdExpiresAt);
   const pay = usePay();
   const releaseHold = useReleaseHold();
@@ -91,10 +96,21 @@ export default function PaymentForm({ group, wallet }) {
   }
 
   function renderFooter() {
+    if (isTradePriceHidden) {
+      return (
+        <ActionBar
+          title="Show amount and pay"
+          icon="eye-outline"
+          note="This turns off customer view. Nothing is paid yet."
+          isAvailableOffline
+          onPress={toggleTradePrices}
+        />
+      );
+    }
     if (shortfallPaise > 0) {
       return (
         <ActionBar
-          title={`Top up ${formatTradePrice(shortfallPaise)} and book`}
+          title={`Top up ${formatPaise(shortfallPaise)} and book`}
           icon="lock-outline"
           note={REFUND_NOTE}
           disabledReason={disabledReason}
@@ -106,7 +122,7 @@ export default function PaymentForm({ group, wallet }) {
     if (disabledReason || !isOnline) {
       return (
         <ActionBar
-          title={`Pay ${formatTradePrice(group.payablePaise)}`}
+          title={`Pay ${formatPaise(group.payablePaise)}`}
           disabledReason={disabledReason}
         />
       );
@@ -114,7 +130,7 @@ export default function PaymentForm({ group, wallet }) {
     return (
       <Footer>
         <SwipeToPay
-          title={`Swipe to pay ${formatTradePrice(group.payablePaise)}`}
+          title={`Swipe to pay ${formatPaise(group.payablePaise)}`}
           isLoading={pay.isPending}
           onPay={() => pay.mutate(group)}
         />
@@ -132,16 +148,26 @@ export default function PaymentForm({ group, wallet }) {
       actions={<CustomerViewButton />}
       footer={renderFooter()}
     >
-      {pay.error && <PayErrorNotice error={pay.error} />}
-      {topUp && <TopUpNotice topUp={topUp} onOpenCheckout={() => openCheckout(topUp)} />}
+      <TradeOnly>
+        {pay.error && <PayErrorNotice error={pay.error} />}
+        {topUp && <TopUpNotice topUp={topUp} onOpenCheckout={() => openCheckout(topUp)} />}
+      </TradeOnly>
       <HoldCountdown group={group} secondsLeft={secondsLeft} />
-      <AmountCard group={group} wallet={wallet} funding={funding} />
-      {shortfallPaise > 0 && (
-        <>
-          <SectionHeader title="Pay the rest with" />
-          <PaymentMethodList value={method} onChange={setMethod} />
-        </>
-      )}
+      <TradeOnly
+        fallback={
+          <Card>
+            <PriceRow label="Total" variant="total" paise={group.customerTotalPaise} />
+          </Card>
+        }
+      >
+        <AmountCard group={group} wallet={wallet} funding={funding} />
+        {shortfallPaise > 0 && (
+          <>
+            <SectionHeader title="Pay the rest with" />
+            <PaymentMethodList value={method} onChange={setMethod} />
+          </>
+        )}
+      </TradeOnly>
       <Button
         title="Don’t book this"
         variant="secondary"

@@ -7,7 +7,7 @@ import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import PagedList from '../../components/PagedList';
 import Pill from '../../components/Pill';
-import Price from '../../components/Price';
+import Price, { TradeOnly } from '../../components/Price';
 import Screen from '../../components/Screen';
 import spacing from '../../constants/spacing';
 import { formatIndiaTime } from '../../utils/dates';
@@ -31,9 +31,11 @@ function ClaimRow({ claim }) {
         trailing={amount}
       />
       {Boolean(claim.rejectionReason) && (
-        <Notice tone="error" style={styles.reason}>
-          {claim.rejectionReason}
-        </Notice>
+        <TradeOnly>
+          <Notice tone="error" style={styles.reason}>
+            {claim.rejectionReason}
+          </Notice>
+        </TradeOnly>
       )}
     </>
   );

@@ -4,7 +4,6 @@ import Column from '../../components/Column';
 import ListRow from '../../components/ListRow';
 import Pill from '../../components/Pill';
 import Price from '../../components/Price';
-import { useIsTradePriceHidden } from '../../store/preferences';
 import { formatIndiaTime } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 import { ENTRY_TYPES, STATE_PILLS } from './ledgerLabels';
@@ -39,9 +38,7 @@ function EntryAmount({ entry }) {
 
 export default function LedgerRow({ entry }) {
   const navigation = useNavigation();
-  const isTradePriceHidden = useIsTradePriceHidden();
-  const type = ENTRY_TYPES[entry.type];
-  const { icon, title } = type.isTrade && isTradePriceHidden ? ENTRY_TYPES.debit : type;
+  const { icon, title } = ENTRY_TYPES[entry.type];
   // A description is a subject, optionally followed by its reference.
   const [subject, ...references] = entry.description.split(' · ');
   const isPending = entry.state === 'pending';

@@ -2,10 +2,11 @@ import { useBalance } from '../../api/balance';
 import { useTopUp } from '../../api/wallet';
 import ActionBar from '../../components/ActionBar';
 import Button from '../../components/Button';
+import CustomerViewNotice from '../../components/CustomerViewNotice';
 import DetailRow from '../../components/DetailRow';
 import Divider from '../../components/Divider';
 import Notice from '../../components/Notice';
-import Price from '../../components/Price';
+import Price, { TradeOnly } from '../../components/Price';
 import PriceRow from '../../components/PriceRow';
 import QueryContent from '../../components/QueryContent';
 import Receipt from '../../components/Receipt';
@@ -85,12 +86,16 @@ export default function TopUpResultScreen({ navigation, route }) {
             If you have paid, you can leave this screen. The money is added as soon as the bank
             confirms.
           </Notice>
-          <Button
-            title="Open the payment page"
-            icon="open-in-new"
-            variant="secondary"
-            onPress={() => openCheckout(topUp)}
-          />
+          <TradeOnly
+            fallback={<CustomerViewNotice>The payment page shows the amount.</CustomerViewNotice>}
+          >
+            <Button
+              title="Open the payment page"
+              icon="open-in-new"
+              variant="secondary"
+              onPress={() => openCheckout(topUp)}
+            />
+          </TradeOnly>
         </>
       )}
       {isUnpaid && (

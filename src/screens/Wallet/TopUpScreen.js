@@ -4,17 +4,16 @@ import { useBalance } from '../../api/balance';
 import { useCreateTopUp } from '../../api/wallet';
 import ActionBar from '../../components/ActionBar';
 import ChipGroup from '../../components/ChipGroup';
-import ChoiceRow from '../../components/ChoiceRow';
 import Form from '../../components/form/Form';
 import FormTextField from '../../components/form/FormTextField';
 import useForm from '../../components/form/useForm';
 import FormCard from '../../components/FormCard';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
-import { useTradePriceFormatter } from '../../components/Price';
+import PaymentMethodList from '../../components/PaymentMethodList';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
-import PAYMENT_METHODS from '../../constants/paymentMethods';
+import { useIsTradePriceHidden } from '../../store/preferences';
 import { formatAmountInput, formatPaise, parseRupees } from '../../utils/money';
 import { createPositiveAmountSchema } from '../../utils/validation';
 import { MAX_TOP_UP_PAISE } from './ledgerLabels';
@@ -31,22 +30,20 @@ const MESSAGES = {
   integration_unavailable: 'The payment gateway is not answering. Nothing was charged. Try again.',
 };
 
-/** Its params, all optional, are the fields of a TopUpRequest. */
+/** Params: `{amountPaise?, method?}`, with which the form opens. */
 export default function TopUpScreen({ navigation, route }) {
-  const { amountPaise, method = 'upi', bookingGroupId, expectedPayablePaise } = route.params ?? {};
+  const { amountPaise, method = 'upi' } = route.params ?? {};
   const balance = useBalance().data;
-  const formatTradePrice = useTradePriceFormatter();
+  const isTradePriceHidden = useIsTradePriceHidden();
+  // A shortfall or an earlier top-up would tell a customer the net or the balance.
+  const isPrefilled = Boolean(amountPaise) && !isTradePriceHidden;
   const createTopUp = useCreateTopUp();
   const form = useForm({
-    initialValues: { amountPaise: amountPaise ? formatAmountInput(amountPaise) : '', method },
+    initialValues: { amountPaise: isPrefilled ? formatAmountInput(amountPaise) : '', method },
     schema: SCHEMA,
     messages: MESSAGES,
     async onSubmit(values) {
-      const topUp = await createTopUp.mutateAsync({
-        ...values,
-        bookingGroupId,
-        expectedPayablePaise,
-      });
+      const topUp = await createTopUp.mutateAsync(values);
       navigation.replace('TopUpResult', { topUpId: topUp.id });
       openCheckout(topUp);
     },
@@ -56,7 +53,7 @@ export default function TopUpScreen({ navigation, route }) {
   return (
     <Screen
       title="Top up"
-      subtitle={balance && `Balance ${formatTradePrice(balance.balancePaise)}`}
+      subtitle={balance && !isTradePriceHidden && `Balance ${formatPaise(balance.balancePaise)}`}
       footer={
         <ActionBar
           title={typedPaise ? `Pay ${formatPaise(typedPaise)}` : 'Pay'}
@@ -78,19 +75,10 @@ export default function TopUpScreen({ navigation, route }) {
           />
         </FormCard>
         <SectionHeader title="Pay with" />
-        <ListCard role="radiogroup" aria-label="Pay with">
-          {PAYMENT_METHODS.map(({ value, label, description, icon }) => (
-            <ChoiceRow
-              key={value}
-              label={label}
-              title={label}
-              subtitle={description}
-              icon={icon}
-              isSelected={value === form.values.method}
-              onPress={() => form.setFieldValue('method', value)}
-            />
-          ))}
-        </ListCard>
+        <PaymentMethodList
+          value={form.values.method}
+          onChange={value => form.setFieldValue('method', value)}
+        />
         <ListCard>
           <ListRow
             icon="bank-transfer-in"

@@ -11,9 +11,8 @@ import IconButton from '../../components/IconButton';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import PagedList from '../../components/PagedList';
-import { TradeOnly } from '../../components/Price';
 import Screen from '../../components/Screen';
-import { useIsTradePriceHidden } from '../../store/preferences';
+import { useIsTradePriceHidden, useToggleTradePrices } from '../../store/preferences';
 import {
   formatFullDate,
   formatIndiaTime,
@@ -38,15 +37,10 @@ function getDayTitle(entry) {
 }
 
 function TypeChips({ type, onChange }) {
-  const isTradePriceHidden = useIsTradePriceHidden();
-  const types = Object.entries(ENTRY_TYPES).filter(
-    ([, { isTrade }]) => !(isTrade && isTradePriceHidden),
-  );
-
   return (
     <ChipRow>
       <Chip role="radio" title="All" isSelected={!type} onPress={() => onChange(undefined)} />
-      {types.map(([value, { filterLabel }]) => (
+      {Object.entries(ENTRY_TYPES).map(([value, { filterLabel }]) => (
         <Chip
           key={value}
           role="radio"
@@ -60,6 +54,8 @@ function TypeChips({ type, onChange }) {
 }
 
 export default function WalletScreen({ navigation }) {
+  const isTradePriceHidden = useIsTradePriceHidden();
+  const toggleTradePrices = useToggleTradePrices();
   const [type, setType] = useState();
   const [filters, setFilters] = useState({});
   const [isFilterOpen, setIsFilterOpen] = useState(false);
@@ -74,6 +70,18 @@ export default function WalletScreen({ navigation }) {
     setFilters({});
   }
 
+  if (isTradePriceHidden) {
+    return (
+      <Screen title="Wallet" isTab isHero headerContent={<BalanceCard />}>
+        <EmptyState
+          icon="eye-off-outline"
+          title="Customer view is on"
+          action={{ title: 'Show transactions', variant: 'secondary', onPress: toggleTradePrices }}
+        />
+      </Screen>
+    );
+  }
+
   const actions = (
     <>
       <IconButton
@@ -83,14 +91,12 @@ export default function WalletScreen({ navigation }) {
         hasBadge={Boolean(state || range)}
         onPress={() => setIsFilterOpen(true)}
       />
-      <TradeOnly>
-        <IconButton
-          icon="tray-arrow-down"
-          label="Export"
-          variant="onPrimary"
-          onPress={() => navigation.navigate('Export')}
-        />
-      </TradeOnly>
+      <IconButton
+        icon="tray-arrow-down"
+        label="Export"
+        variant="onPrimary"
+        onPress={() => navigation.navigate('Export')}
+      />
     </>
   );
   const header = (

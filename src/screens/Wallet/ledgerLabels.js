@@ -1,14 +1,8 @@
-/** A type that `isTrade` is not named in customer view. */
 export const ENTRY_TYPES = {
   topup: { filterLabel: 'Top-ups', icon: 'wallet-plus-outline' },
   debit: { filterLabel: 'Bookings', icon: 'ticket-confirmation-outline' },
   refund: { filterLabel: 'Refunds', icon: 'cash-refund', title: 'Refund' },
-  commission: {
-    filterLabel: 'Commission',
-    icon: 'percent-outline',
-    title: 'Commission',
-    isTrade: true,
-  },
+  commission: { filterLabel: 'Commission', icon: 'percent-outline', title: 'Commission' },
   cash_deposit: { filterLabel: 'Deposits', icon: 'bank-transfer-in' },
 };
 

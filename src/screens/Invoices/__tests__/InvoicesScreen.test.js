@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
-import { createBooking, createBookingReplies } from '../../../../dev/testing/bookings';
+import {
+  createBooking,
+  createBookingReplies,
+  createInvoice,
+} from '../../../../dev/testing/bookings';
 import { createErrorReply } from '../../../../dev/testing/createFakeApi';
 import { pressButton } from '../../../../dev/testing/interactions';
 import renderApp from '../../../../dev/testing/renderApp';
@@ -51,20 +56,20 @@ test('a state that differs from the GSTIN’s is reported under its field', asyn
 });
 
 test('a credit note after a cancellation starts at the supplier’s refund', async () => {
-  const invoice = {
-    id: 'invoice-1',
-    kind: 'invoice',
-    number: 'INV/26-27/00001',
-    issueDate: '2027-01-11',
-    customer: { name: 'Rohan Iyer' },
-    totalPaise: 420_000,
-    creditablePaise: 420_000,
-  };
   await openScreen('Invoices', {
-    [INVOICES_ROUTE]: { ...NO_INVOICES, items: [invoice], suggestedCreditPaise: 100_150 },
+    [INVOICES_ROUTE]: { ...NO_INVOICES, items: [createInvoice()], suggestedCreditPaise: 100_150 },
   });
 
   await pressButton(/Issue a credit note/);
 
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1001.50');
+});
+
+test('an issued invoice takes the form’s place, with no modal', async () => {
+  await openScreen('NewInvoice', { 'POST /bookings/booking-1/invoices': createInvoice() });
+
+  await pressButton('Issue invoice');
+
+  expect(await screen.findByText('Invoice issued')).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });

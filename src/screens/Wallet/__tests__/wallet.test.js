@@ -54,13 +54,13 @@ test('a ledger that failed to load is not shown as empty', async () => {
   expect(await screen.findByText('That didn’t load')).toBeOnTheScreen();
 });
 
-test('customer view hides ledger amounts', async () => {
+test('customer view hides the ledger', async () => {
   await openWallet({ items: [COMMISSION], nextCursor: null });
   await screen.findByText('+ ₹120');
 
   await pressButton('Turn on customer view');
 
-  expect(screen.queryByText(/₹\d/)).toBeNull();
+  expect(screen.queryByText(/₹\d|Commission|Delhi/)).toBeNull();
 });
 
 test('a top-up sends paise and opens the checkout page', async () => {
