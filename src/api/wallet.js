@@ -1,11 +1,12 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { POLL_INTERVAL_MS } from './bookingGroups';
 import { sendRequest } from './client';
 import { PAGED_QUERY } from './queryClient';
 import useIdempotentMutation from './useIdempotentMutation';
 
-const POLL_INTERVAL_MS = 2000;
+export const MAX_TOP_UP_PAISE = 1_000_000_000;
 
 function usePagedItems(url, params) {
   return useInfiniteQuery({

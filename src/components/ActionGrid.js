@@ -6,9 +6,9 @@ import IconTile from './IconTile';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** Three columns, or four where that leaves no tile alone on the last row. */
+/** Up to four columns, or three where that fills the rows better. */
 function getColumnCount(actionCount) {
-  return [4, 7, 8, 10].includes(actionCount) ? 4 : Math.min(3, actionCount);
+  return [5, 6, 9].includes(actionCount) ? 3 : Math.min(4, actionCount);
 }
 
 /** A card of icon tiles. `actions` is `[{title, icon, onPress}]`. */
@@ -32,6 +32,8 @@ export default function ActionGrid({
             align="center"
             numberOfLines={title.includes(' ') ? 2 : 1}
             adjustsFontSizeToFit
+            // Five columns have no room for larger text.
+            maxFontSizeMultiplier={columnCount > 4 ? 1 : 1.3}
           >
             {title}
           </Text>

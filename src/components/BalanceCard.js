@@ -5,6 +5,7 @@ import { useBalance } from '../api/balance';
 import { useHome } from '../api/home';
 import colors from '../constants/colors';
 import spacing, { radius } from '../constants/spacing';
+import { textVariants } from '../constants/typography';
 import { formatDate, getToday } from '../utils/dates';
 import Button from './Button';
 import Column from './Column';
@@ -91,7 +92,7 @@ export default function BalanceCard() {
           onPress={() => navigation.navigate('TopUp')}
         />
       </Row>
-      <Row justify="space-between" isWrapping gap="xs">
+      <Row justify="space-between" isWrapping gap="xs" style={styles.details}>
         {balanceQuery.data && (
           <Text variant="caption" color="textMutedInverse">
             Credit limit{' '}
@@ -134,6 +135,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.accentGlow,
   },
+  // Keeps the card's height while the amounts load.
+  details: { minHeight: textVariants.caption.lineHeight },
   amount: { flexShrink: 1 },
   eye: { marginVertical: -spacing.sm, marginLeft: -spacing.xs },
   placeholder: { height: 34, justifyContent: 'center', alignItems: 'flex-start' },

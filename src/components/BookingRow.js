@@ -4,17 +4,21 @@ import PRODUCTS from '../constants/products';
 import { describeStatus } from '../utils/bookingStatus';
 import { formatRelativeDate } from '../utils/dates';
 import { formatParty, joinParts } from '../utils/text';
-import Column from './Column';
-import ListRow from './ListRow';
+import AmountRow from './AmountRow';
 import Pill from './Pill';
 import Price from './Price';
 
-/** A booking summary in any list. It opens Booking Detail. */
-export default function BookingRow({ booking, subtitle, hasPrice }) {
+/** A booking summary in any list. It opens Booking Detail. `status` is the props of its <Pill>. */
+export default function BookingRow({
+  booking,
+  subtitle,
+  status = describeStatus(booking),
+  hasPrice,
+}) {
   const navigation = useNavigation();
 
   return (
-    <ListRow
+    <AmountRow
       icon={PRODUCTS[booking.product].icon}
       title={booking.title}
       subtitle={
@@ -26,14 +30,12 @@ export default function BookingRow({ booking, subtitle, hasPrice }) {
           booking.packageId && 'Package',
         )
       }
-      trailing={
-        <Column align="flex-end" gap="xs">
-          {hasPrice && (
-            <Price paise={booking.customerTotalPaise} isTrade={Boolean(booking.packageId)} />
-          )}
-          <Pill {...describeStatus(booking)} />
-        </Column>
+      amount={
+        hasPrice && (
+          <Price paise={booking.customerTotalPaise} isTrade={Boolean(booking.packageId)} />
+        )
       }
+      status={<Pill {...status} />}
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
     />
   );

@@ -6,6 +6,27 @@ import Notice from './Notice';
 
 const RESTRICTION_CODES = { pending_kyc: 'kyc_pending', suspended: 'agency_suspended' };
 
+/** What the owner is told, by `kycReviewState`. */
+const REVIEW_NOTICES = {
+  not_submitted: {
+    title: 'KYC pending.',
+    message: 'Upload your PAN and GST documents to start booking.',
+    actionTitle: 'Start',
+  },
+  in_review: {
+    tone: 'info',
+    title: 'KYC in review.',
+    message: 'You can book once we approve it.',
+    actionTitle: 'View',
+  },
+  rejected: {
+    tone: 'error',
+    title: 'KYC not approved.',
+    message: 'See why, and upload again.',
+    actionTitle: 'Fix',
+  },
+};
+
 /** Why the agency cannot book, or undefined if it can. */
 export function useBookingRestriction() {
   const code = RESTRICTION_CODES[useAccount().data?.agency.kycStatus];
@@ -24,14 +45,23 @@ export default function KycNotice() {
   if (agency.kycStatus === 'suspended') {
     return <Notice tone="error">{restriction}</Notice>;
   }
-  const action = { title: 'Open', label: 'Open KYC', onPress: () => navigation.navigate('Kyc') };
+  const reviewNotice = REVIEW_NOTICES[agency.kycReviewState];
+  if (user.role !== 'owner' || !reviewNotice) {
+    return (
+      <Notice icon="shield-alert-outline" title="KYC pending.">
+        {restriction}
+      </Notice>
+    );
+  }
+  const { tone, title, message, actionTitle } = reviewNotice;
+  const action = {
+    title: actionTitle,
+    label: 'Open KYC',
+    onPress: () => navigation.navigate('Kyc'),
+  };
   return (
-    <Notice
-      icon="shield-alert-outline"
-      title="KYC pending."
-      action={user.role === 'owner' ? action : undefined}
-    >
-      {restriction}
+    <Notice tone={tone} icon="shield-alert-outline" title={title} action={action}>
+      {message}
     </Notice>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { calculatePercentPaise } from '../utils/markup';
-import { parseRupees } from '../utils/money';
+import { calculatePercentPaise, parsePercentHundredths, PERCENT_MESSAGE } from '../utils/markup';
+import { formatAmountInput, parseRupees } from '../utils/money';
 import Card from './Card';
 import ConfirmSheet from './ConfirmSheet';
 import PriceRow from './PriceRow';
@@ -12,31 +12,24 @@ const MODES = [
   { value: 'fixed', label: 'Amount' },
   { value: 'percent', label: 'Percent of net' },
 ];
-const MAX_PERCENT_HUNDREDTHS = 10_000;
 
 /** The markup in paise that `text` means, rounded half up, or null if it is invalid. */
 function parseMarkupPaise(text, mode, netPaise) {
   if (mode === 'fixed') {
     return parseRupees(text);
   }
-  // A percentage has two decimals as an amount does, so this yields hundredths of a percent.
-  const hundredths = parseRupees(text.replace(/%\s*$/, ''));
-  if (hundredths === null || hundredths > MAX_PERCENT_HUNDREDTHS) {
-    return null;
-  }
-  return calculatePercentPaise(netPaise, hundredths);
+  const hundredths = parsePercentHundredths(text);
+  return hundredths === null ? null : calculatePercentPaise(netPaise, hundredths);
 }
 
 /** Edits one booking's markup. `onSave` takes paise; other props go to <ConfirmSheet>. */
 export default function MarkupSheet({ netPaise, markupPaise, onSave, ...sheetProps }) {
   const [mode, setMode] = useState('fixed');
-  const [text, setText] = useState((markupPaise / 100).toFixed(2).replace(/\.00$/, ''));
+  const [text, setText] = useState(formatAmountInput(markupPaise));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const newMarkupPaise = parseMarkupPaise(text, mode, netPaise);
   const isFixed = mode === 'fixed';
-  const errorText = isFixed
-    ? 'Enter an amount in rupees, or 0.'
-    : 'Enter a percentage from 0 to 100.';
+  const errorText = isFixed ? 'Enter an amount in rupees, or 0.' : PERCENT_MESSAGE;
 
   function changeMode(newMode) {
     setMode(newMode);

@@ -55,7 +55,7 @@ function renderLines({ lines, tax, priceMode, totalPaise, totalInWords }) {
 
   return html`<h2>Particulars</h2>
     <table>
-      <tr><th>Description</th>${tax && html`<th>SAC</th>`}${hasPrices && html`<th class="right">Amount</th>`}</tr>
+      <thead><tr><th>Description</th>${tax && html`<th>SAC</th>`}${hasPrices && html`<th class="right">Amount</th>`}</tr></thead>
       ${lines.map(renderLine)}
       ${hasPrices && html`<tr class="total"><td colspan="${tax ? 2 : 1}">Total</td><td class="right nowrap">${formatAmount(totalPaise)}</td></tr>`}
     </table>
@@ -82,8 +82,7 @@ export function renderInvoice({ invoice, branding }) {
   const { seller, customer, tax } = invoice;
   const isStatement = invoice.kind === 'statement';
 
-  const body = html`${branding.invoiceHeader && html`<p class="lines muted section">${branding.invoiceHeader}</p>`}
-    ${renderFacts(invoice)}
+  const body = html`${renderFacts(invoice)}
     <div class="box row top section">
       ${renderParty(isStatement ? 'Prepared for' : 'Billed to', customer)} ${renderParty('Issued by', seller)}
     </div>

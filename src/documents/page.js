@@ -62,6 +62,7 @@ export default function renderPage({ branding, title, subtitle, body }) {
             <h1>${branding.name}</h1>
             <p class="muted">${branding.address}</p>
             <p class="muted">${contactText}</p>
+            ${branding.invoiceHeader && html`<p class="lines muted">${branding.invoiceHeader}</p>`}
           </div>
           <div class="right nowrap">
             <p class="large">${title}</p>

@@ -18,14 +18,28 @@ function renderQrCode(text) {
   return new Html(qrCode.createSvgTag({ cellSize: 3, margin: 6 }));
 }
 
-function renderTraveller(booking, traveller) {
-  const { hasTicketNumbers } = getProduct(booking.product);
-  return html`<tr>
+/** A column in which no traveller has a value is left out. */
+function renderTravellers(booking) {
+  const { hasTicketNumbers, documentName } = getProduct(booking.product);
+  const travellers = listActiveTravellers(booking);
+  const columns = [
+    hasTicketNumbers && { title: `${documentName} no.`, listValues: listTicketNumbers },
+    { title: 'Details', listValues: listInclusions },
+  ].filter(
+    column =>
+      column && travellers.some(traveller => column.listValues(booking, traveller).length > 0),
+  );
+  const renderRow = traveller => html`<tr>
     <td><b>${formatTitledName(traveller)}</b></td>
     <td class="nowrap">${capitalize(traveller.type)}</td>
-    ${hasTicketNumbers && html`<td>${listTicketNumbers(booking, traveller).join(', ') || '—'}</td>`}
-    <td>${listInclusions(booking, traveller).join(', ') || '—'}</td>
+    ${columns.map(({ listValues }) => html`<td>${listValues(booking, traveller).join(', ') || '—'}</td>`)}
   </tr>`;
+
+  return html`<h2>Travellers</h2>
+    <table>
+      <thead><tr><th>Name</th><th>Type</th>${columns.map(({ title }) => html`<th>${title}</th>`)}</tr></thead>
+      ${travellers.map(renderRow)}
+    </table>`;
 }
 
 /** In `marked_up` mode the markup is inside the base fare, so the net cannot be worked out. */
@@ -66,11 +80,7 @@ export default function renderTicket({ booking, branding, priceMode }) {
       }
     </div>
     ${product.renderDocumentSection(booking)}
-    <h2>Travellers</h2>
-    <table>
-      <tr><th>Name</th><th>Type</th>${product.hasTicketNumbers && html`<th>${product.documentName} no.</th>`}<th>Details</th></tr>
-      ${listActiveTravellers(booking).map(traveller => renderTraveller(booking, traveller))}
-    </table>
+    ${renderTravellers(booking)}
     ${priceMode !== 'none' && renderPrice(booking, priceMode)}`;
 
   const subtitle = `${booking.reference} · booked ${formatIndiaTime(booking.createdAt, 'D MMM YYYY')}`;

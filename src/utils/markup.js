@@ -1,4 +1,15 @@
+import { parseRupees } from './money';
+
 const HUNDREDTHS_PER_WHOLE = 10_000;
+
+export const PERCENT_MESSAGE = 'Enter a percentage from 0 to 100, like 7.5.';
+
+/** Parses a typed percentage from 0 to 100 as hundredths of a percent, or returns null. */
+export function parsePercentHundredths(text) {
+  // A percentage has two decimals, as an amount does.
+  const hundredths = parseRupees(text.replace(/%\s*$/, ''));
+  return hundredths <= HUNDREDTHS_PER_WHOLE ? hundredths : null;
+}
 
 /** A percentage of `paise`, given in hundredths of a percent, rounded half up as the server does. */
 export function calculatePercentPaise(paise, percentHundredths) {

@@ -5,7 +5,7 @@ import renderTicket from '../ticket';
 const BRANDING = {
   name: 'Mehta Travels',
   logoDataUrl: 'data:image/png;base64,AAAA',
-  invoiceHeader: '',
+  invoiceHeader: 'IATA 14-3 0000 0',
 };
 
 const listAmounts = markup => markup.match(/−?₹[\d,.]+/g) ?? [];
@@ -35,6 +35,14 @@ test.each([
 ])('the %s embeds the logo and does not name the platform', (_, print) => {
   expect(print()).toContain('src="data:image/png;base64,AAAA"');
   expect(print()).not.toMatch(/safardesk/i);
+});
+
+test('a ticket has the extra line of the agency’s header', () => {
+  expect(printTicket('none')).toContain('IATA 14-3 0000 0');
+});
+
+test('a ticket has no Details column if no traveller has any', () => {
+  expect(printTicket('none')).not.toContain('<th>Details</th>');
 });
 
 test('a customer’s name stays text', () => {

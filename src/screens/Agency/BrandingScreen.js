@@ -19,7 +19,7 @@ import { createRequiredSchema, emailSchema } from '../../utils/validation';
 import HeaderPreview from './HeaderPreview';
 import LogoCard from './LogoCard';
 
-const TITLE = 'Logo and invoice header';
+const TITLE = 'Logo and header';
 const MAX_HEADER_LENGTH = 300;
 
 const SCHEMA = v.object({

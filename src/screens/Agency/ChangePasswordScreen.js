@@ -10,6 +10,7 @@ import FormCard from '../../components/FormCard';
 import Screen from '../../components/Screen';
 import { showToast } from '../../utils/toast';
 import { newPasswordSchema, passwordSchema } from '../../utils/validation';
+import NewPasswordField from '../Auth/NewPasswordField';
 
 const SCHEMA = v.object({ currentPassword: passwordSchema, newPassword: newPasswordSchema });
 
@@ -39,13 +40,7 @@ export default function ChangePasswordScreen({ navigation }) {
       <Form form={form}>
         <FormCard title="Password" icon="lock-outline">
           <FormTextField name="currentPassword" label="Current password" kind="password" />
-          <FormTextField
-            name="newPassword"
-            label="New password"
-            kind="password"
-            autoComplete="new-password"
-            hint="At least 8 characters."
-          />
+          <NewPasswordField name="newPassword" />
         </FormCard>
       </Form>
       <DiscardGuard hasChanges={form.hasUnsavedChanges} />

@@ -1,11 +1,8 @@
 import { Image, StyleSheet } from 'react-native';
 
-import Card from '../../components/Card';
 import Column from '../../components/Column';
-import Divider from '../../components/Divider';
-import Pill from '../../components/Pill';
+import FormCard from '../../components/FormCard';
 import Row from '../../components/Row';
-import { SkeletonBlock } from '../../components/Skeleton';
 import Text from '../../components/Text';
 import { getStateName } from '../../constants/states';
 import { joinParts } from '../../utils/text';
@@ -19,7 +16,7 @@ export default function HeaderPreview({ branding }) {
     branding.invoiceHeader.trim(),
   ];
   return (
-    <Card role="group" aria-label="Preview">
+    <FormCard title="Preview" icon="eye-outline">
       <Row align="flex-start" gap="md">
         {Boolean(branding.logoDataUrl) && (
           <Image
@@ -38,12 +35,7 @@ export default function HeaderPreview({ branding }) {
           ))}
         </Column>
       </Row>
-      <Divider isDashed />
-      <Row justify="space-between">
-        <SkeletonBlock width="45%" height={8} />
-        <Pill title="Preview" />
-      </Row>
-    </Card>
+    </FormCard>
   );
 }
 

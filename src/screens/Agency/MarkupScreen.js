@@ -14,8 +14,8 @@ import PriceRow from '../../components/PriceRow';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import PRODUCTS from '../../constants/products';
-import { calculatePercentPaise } from '../../utils/markup';
-import { formatAmountInput, formatPaise, parseRupees } from '../../utils/money';
+import { calculateMarkupPaise, parsePercentHundredths, PERCENT_MESSAGE } from '../../utils/markup';
+import { formatAmountInput, formatPaise } from '../../utils/money';
 import { amountSchema, createParsedSchema } from '../../utils/validation';
 
 const TYPES = [
@@ -27,16 +27,11 @@ const BASES = [
   { value: 'per_pax', label: 'Per traveller' },
 ];
 const EXAMPLE = { netPaise: 400_000, travellerCount: 2 };
-
-// Both kinds of value are parsed in hundredths: paise, or hundredths of a percent.
-const HUNDRED_PERCENT = 10_000;
 const MAX_FIXED_PAISE = 100_000_000;
-const parseHundredths = text => parseRupees(text.replace('%', ''));
 
 const VALUE_SCHEMAS = {
   percent: v.pipe(
-    createParsedSchema(parseHundredths, 'Enter a percentage, like 5 or 7.5.'),
-    v.check(hundredths => hundredths <= HUNDRED_PERCENT, 'Enter at most 100.'),
+    createParsedSchema(parsePercentHundredths, PERCENT_MESSAGE),
     v.transform(hundredths => (hundredths / 100).toFixed(2)),
   ),
   fixed: v.pipe(
@@ -61,12 +56,9 @@ function getInitialValues(rule) {
   };
 }
 
-function calculateExampleMarkupPaise({ type, appliesTo, value }) {
-  const hundredths = parseHundredths(value) ?? 0;
-  if (type === 'percent') {
-    return calculatePercentPaise(EXAMPLE.netPaise, hundredths);
-  }
-  return hundredths * (appliesTo === 'per_pax' ? EXAMPLE.travellerCount : 1);
+function calculateExampleMarkupPaise(values) {
+  const { success, output: rule } = v.safeParse(SCHEMA, values);
+  return success ? calculateMarkupPaise(rule, EXAMPLE.netPaise, EXAMPLE.travellerCount) : 0;
 }
 
 export default function MarkupScreen({ navigation, route }) {

@@ -14,6 +14,7 @@ import {
   mobileSchema,
   newPasswordSchema,
 } from '../../utils/validation';
+import NewPasswordField from './NewPasswordField';
 
 const SCHEMA = v.object({
   agencyName: createRequiredSchema('Enter your agency’s name.'),
@@ -59,13 +60,7 @@ export default function RegisterScreen({ navigation }) {
           <FormTextField name="name" label="Your name" kind="name" autoComplete="name" />
           <FormTextField name="mobile" label="Mobile number" kind="mobile" />
           <FormTextField name="email" label="E-mail" kind="email" />
-          <FormTextField
-            name="password"
-            label="Password"
-            kind="password"
-            autoComplete="new-password"
-            hint="At least 8 characters."
-          />
+          <NewPasswordField label="Password" />
         </FormCard>
       </Form>
       <DiscardGuard hasChanges={form.hasUnsavedChanges} />

@@ -5,11 +5,11 @@ import ActionBar from '../../components/ActionBar';
 import Card from '../../components/Card';
 import DiscardGuard from '../../components/DiscardGuard';
 import Form from '../../components/form/Form';
-import FormTextField from '../../components/form/FormTextField';
 import useForm from '../../components/form/useForm';
 import Screen from '../../components/Screen';
 import { newPasswordSchema } from '../../utils/validation';
 import CodeCard from './CodeCard';
+import NewPasswordField from './NewPasswordField';
 import { AUTH_MESSAGES, codeSchema } from './schemas';
 
 const SCHEMA = v.object({ code: codeSchema, password: newPasswordSchema });
@@ -41,13 +41,7 @@ export default function ResetPasswordScreen({ route }) {
           onResend={() => requestResetCode({ identifier })}
         />
         <Card>
-          <FormTextField
-            name="password"
-            label="New password"
-            kind="password"
-            autoComplete="new-password"
-            hint="At least 8 characters."
-          />
+          <NewPasswordField />
         </Card>
       </Form>
       <DiscardGuard hasChanges={form.hasUnsavedChanges} />

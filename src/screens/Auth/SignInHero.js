@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
@@ -11,12 +11,19 @@ import spacing, { radius } from '../../constants/spacing';
 /** How far the form card overlaps the hero's lower edge. */
 export const CARD_OVERLAP = 52;
 
+// On a shorter screen the hero shrinks, so that the link to Register is in sight.
+const MIN_TALL_HEIGHT = 740;
+
 export default function SignInHero() {
   const insets = useSafeAreaInsets();
+  const isTall = useWindowDimensions().height >= MIN_TALL_HEIGHT;
+  const logoTop = insets.top + (isTall ? 64 : spacing.xl);
+  const taglineProps = { variant: isTall ? 'display' : 'title', maxFontSizeMultiplier: 1 };
+
   return (
-    <View style={[styles.hero, { paddingTop: insets.top + 64 }]}>
+    <View style={[styles.hero, isTall && styles.tall, { paddingTop: logoTop }]}>
       <View aria-hidden style={styles.glow} />
-      <View aria-hidden style={[styles.flight, { top: insets.top + 36 }]}>
+      <View aria-hidden style={[styles.flight, { top: logoTop - (isTall ? 28 : 12) }]}>
         <Svg width={180} height={88}>
           <Path
             d="M2 86 C 60 86 120 66 156 28"
@@ -37,10 +44,10 @@ export default function SignInHero() {
         </Text>
       </Row>
       <View>
-        <Text variant="display" color="textInverse">
+        <Text {...taglineProps} color="textInverse">
           Trade fares.
         </Text>
-        <Text variant="display" color="accent">
+        <Text {...taglineProps} color="accent">
           Your name on the ticket.
         </Text>
       </View>
@@ -50,14 +57,15 @@ export default function SignInHero() {
 
 const styles = StyleSheet.create({
   hero: {
-    gap: 32,
+    gap: spacing.xl,
     paddingHorizontal: spacing.xl,
-    paddingBottom: CARD_OVERLAP + 48,
+    paddingBottom: CARD_OVERLAP + spacing.xl,
     borderBottomLeftRadius: radius.hero,
     borderBottomRightRadius: radius.hero,
     backgroundColor: colors.primary,
     overflow: 'hidden',
   },
+  tall: { gap: 32, paddingBottom: CARD_OVERLAP + 48 },
   glow: {
     position: 'absolute',
     top: -70,

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import * as v from 'valibot';
 
 import { resendRegistrationCode, useStartSession, verifyRegistration } from '../../api/auth';
@@ -7,7 +8,7 @@ import useForm from '../../components/form/useForm';
 import Screen from '../../components/Screen';
 import { formatMobile } from '../../utils/text';
 import CodeCard from './CodeCard';
-import { AUTH_MESSAGES, codeSchema } from './schemas';
+import { AUTH_MESSAGES, CODE_LENGTH, codeSchema } from './schemas';
 
 const SCHEMA = v.object({ code: codeSchema });
 
@@ -29,6 +30,14 @@ export default function VerifyCodeScreen({ route }) {
     mapFieldPath: () => 'code',
     onSubmit: async ({ code }) => startSession(await verifyRegistration({ token, code })),
   });
+  const { submitForm } = form;
+  const isCodeComplete = form.values.code.length === CODE_LENGTH;
+
+  useEffect(() => {
+    if (isCodeComplete) {
+      submitForm();
+    }
+  }, [isCodeComplete, submitForm]);
 
   return (
     <Screen

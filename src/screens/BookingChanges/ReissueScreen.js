@@ -55,7 +55,7 @@ export default function ReissueScreen({ navigation, route }) {
       footer={
         <ActionBar
           title={`Show ${PRODUCTS[booking.product].label.toLowerCase()} on ${formatDate(date)}`}
-          note="You see the fare difference and penalty before anything changes."
+          note="You see the cost before anything changes."
           onPress={openResults}
         />
       }

@@ -52,12 +52,10 @@ export default function BookingActions({ booking }) {
         ? setOpenAction(action)
         : navigation.navigate(action.routeName, { bookingId: booking.id }),
   }));
-  // Three columns, unless that leaves one action alone in the last row.
-  const columnCount = actions.length % 3 === 1 ? 4 : 3;
 
   return (
     <>
-      <ActionGrid actions={actions} columnCount={columnCount} />
+      <ActionGrid actions={actions} />
       {openAction && (
         <openAction.Sheet
           booking={booking}

@@ -1,26 +1,20 @@
+import { StyleSheet } from 'react-native';
+
 import Column from '../../components/Column';
+import CopyButton from '../../components/CopyButton';
 import Divider from '../../components/Divider';
-import IconButton from '../../components/IconButton';
 import Pill from '../../components/Pill';
 import Receipt from '../../components/Receipt';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { useDevice } from '../../device/DeviceContext';
+import spacing from '../../constants/spacing';
 import { getProduct } from '../../products';
 import { describeStatus } from '../../utils/bookingStatus';
 import { formatDate, formatFullDate } from '../../utils/dates';
 import { capitalize, formatTitledName } from '../../utils/text';
-import { showToast } from '../../utils/toast';
 import { listInclusions, listTicketNumbers } from '../../utils/travellers';
 
 function Reference({ label, pnr }) {
-  const device = useDevice();
-
-  function copyReference() {
-    device.clipboard.setText(pnr);
-    showToast(`${label} copied`);
-  }
-
   return (
     <Row gap="none">
       <Column align="flex-end">
@@ -35,18 +29,10 @@ function Reference({ label, pnr }) {
           {pnr}
         </Text>
       </Column>
-      <IconButton
-        icon="content-copy"
-        label={`Copy ${label}`}
-        color="textInverse"
-        onPress={copyReference}
-        style={COPY_BUTTON_STYLE}
-      />
+      <CopyButton name={label} text={pnr} color="textInverse" style={styles.copyButton} />
     </Row>
   );
 }
-
-const COPY_BUTTON_STYLE = { marginRight: -12 };
 
 function TravellerLine({ booking, traveller }) {
   const { hasTicketNumbers } = getProduct(booking.product);
@@ -54,26 +40,28 @@ function TravellerLine({ booking, traveller }) {
   const tags = traveller.isCancelled ? ['Cancelled'] : listInclusions(booking, traveller);
 
   return (
-    <Column gap="xs">
-      <Text variant="strong">
-        {formatTitledName(traveller)}{' '}
-        <Text variant="caption" color="textMuted">
-          {capitalize(traveller.type)}
+    <Row justify="space-between" isWrapping style={styles.traveller}>
+      <Column style={styles.shrinking}>
+        <Text variant="strong">
+          {formatTitledName(traveller)}{' '}
+          <Text variant="caption" color="textMuted">
+            {capitalize(traveller.type)}
+          </Text>
         </Text>
-      </Text>
-      {hasTicketNumbers && ticketNumbers.length > 0 && (
-        <Text variant="caption" color="textMuted" selectable>
-          No. {ticketNumbers.join(', ')}
-        </Text>
-      )}
+        {hasTicketNumbers && ticketNumbers.length > 0 && (
+          <Text variant="caption" color="textMuted" selectable>
+            No. {ticketNumbers.join(', ')}
+          </Text>
+        )}
+      </Column>
       {tags.length > 0 && (
-        <Row gap="xs" isWrapping>
+        <Row gap="xs" isWrapping style={styles.shrinking}>
           {tags.map((tag, index) => (
             <Pill key={index} title={tag} tone={traveller.isCancelled ? 'error' : 'accent'} />
           ))}
         </Row>
       )}
-    </Column>
+    </Row>
   );
 }
 
@@ -87,9 +75,9 @@ export default function StatusReceipt({ booking }) {
     <Receipt
       tone={tone}
       title={isPending ? `Confirming with the ${supplierNoun}` : title}
-      // Under “Issued”, a bare date would read as the date of issue.
+      // Under “Issued” or “Cancelled”, a bare date would read as the date of that event.
       subtitle={
-        booking.productState
+        booking.productState || booking.status !== 'confirmed'
           ? `Travel ${formatDate(booking.travelDate)}`
           : formatFullDate(booking.travelDate)
       }
@@ -106,3 +94,9 @@ export default function StatusReceipt({ booking }) {
     </Receipt>
   );
 }
+
+const styles = StyleSheet.create({
+  copyButton: { marginRight: -spacing.md },
+  traveller: { rowGap: spacing.xs },
+  shrinking: { flexShrink: 1 },
+});

@@ -9,6 +9,7 @@ import { ENTRY_ROUTES } from '../../products';
 import BookingCalendar from './BookingCalendar';
 import BookingFilters from './BookingFilters';
 import BookingList from './BookingList';
+import SearchBookingsButton from './SearchBookingsButton';
 
 export default function BookingsScreen({ navigation }) {
   const isOnline = useIsOnline();
@@ -17,30 +18,9 @@ export default function BookingsScreen({ navigation }) {
   const anyBookingQuery = useBookingPages({ limit: 1 });
   const hasNoBookings = anyBookingQuery.data?.pages[0].items.length === 0;
 
-  const screenProps = {
-    title: 'Bookings',
-    isTab: true,
-    actions: (
-      <>
-        <IconButton
-          icon="magnify"
-          label="Search bookings"
-          variant="onPrimary"
-          onPress={() => navigation.navigate('BookingSearch')}
-        />
-        <IconButton
-          icon={isCalendar ? 'format-list-bulleted' : 'calendar-month-outline'}
-          label={isCalendar ? 'Show list' : 'Show calendar'}
-          variant="onPrimary"
-          onPress={() => setIsCalendar(!isCalendar)}
-        />
-      </>
-    ),
-  };
-
   if (hasNoBookings) {
     return (
-      <Screen {...screenProps} onRefresh={anyBookingQuery.refetch}>
+      <Screen title="Bookings" isTab onRefresh={anyBookingQuery.refetch}>
         <EmptyState
           title="No bookings yet — search a flight"
           message="Each trip shows here on its travel date."
@@ -54,9 +34,20 @@ export default function BookingsScreen({ navigation }) {
     );
   }
 
+  const actions = (
+    <>
+      <SearchBookingsButton />
+      <IconButton
+        icon={isCalendar ? 'format-list-bulleted' : 'calendar-month-outline'}
+        label={isCalendar ? 'Show list' : 'Show calendar'}
+        variant="onPrimary"
+        onPress={() => setIsCalendar(!isCalendar)}
+      />
+    </>
+  );
   const header = <BookingFilters filters={filters} onChange={setFilters} />;
   return (
-    <Screen {...screenProps} isScrollable={false}>
+    <Screen title="Bookings" isTab actions={actions} isScrollable={false}>
       {isCalendar ? (
         <BookingCalendar filters={filters} header={header} />
       ) : (

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useBookingAlerts } from '../../api/bookings';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
+import SearchBookingsButton from '../Bookings/SearchBookingsButton';
 
 export default function HeaderActions() {
   const navigation = useNavigation();
@@ -10,12 +11,7 @@ export default function HeaderActions() {
 
   return (
     <Row>
-      <IconButton
-        icon="magnify"
-        label="Search bookings"
-        variant="onPrimary"
-        onPress={() => navigation.navigate('BookingSearch')}
-      />
+      <SearchBookingsButton />
       <IconButton
         icon="bell-outline"
         label={alertCount > 0 ? `Needs attention, ${alertCount}` : 'Needs attention'}

@@ -1,5 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useWindowDimensions } from 'react-native';
 
+import { useBookingAlerts } from '../../api/bookings';
 import { useHome } from '../../api/home';
 import ActionGrid from '../../components/ActionGrid';
 import BookingRow from '../../components/BookingRow';
@@ -16,9 +18,25 @@ import HoldNotice from './HoldNotice';
 import HomeHeader from './HomeHeader';
 
 const TILES = { ...PRODUCTS, forexSim: { label: 'Forex/SIM', icon: 'cash-multiple' } };
+const MAX_FIVE_COLUMN_FONT_SCALE = 1.1;
+
+/** The kinds of booking alert that replace a trip's status. */
+const ALERT_STATUSES = {
+  schedule_changed: { title: 'New timings', tone: 'warning' },
+  check_in_open: { title: 'Check-in open', tone: 'info' },
+};
+
+function getAlertStatus(alerts, booking) {
+  const alert = alerts.find(
+    ({ bookingId, kind }) => bookingId === booking.id && kind in ALERT_STATUSES,
+  );
+  return ALERT_STATUSES[alert?.kind];
+}
 
 export default function HomeScreen({ navigation }) {
   const queryClient = useQueryClient();
+  const { fontScale } = useWindowDimensions();
+  const alerts = useBookingAlerts().data?.items ?? [];
   const homeQuery = useHome();
   const refreshQueries = () =>
     Promise.all(
@@ -36,7 +54,11 @@ export default function HomeScreen({ navigation }) {
   return (
     <Screen isTab header={<HomeHeader />} onRefresh={refreshQueries}>
       <KycNotice />
-      <ActionGrid actions={tiles} columnCount={5} tileSize={48} />
+      <ActionGrid
+        actions={tiles}
+        columnCount={fontScale > MAX_FIVE_COLUMN_FONT_SCALE ? 4 : 5}
+        tileSize={48}
+      />
       {homeQuery.data?.heldBookings.map(booking => (
         <HoldNotice key={booking.id} booking={booking} />
       ))}
@@ -48,7 +70,11 @@ export default function HomeScreen({ navigation }) {
         {({ upcomingBookings }) => (
           <ListCard>
             {upcomingBookings.map(booking => (
-              <BookingRow key={booking.id} booking={booking} />
+              <BookingRow
+                key={booking.id}
+                booking={booking}
+                status={getAlertStatus(alerts, booking)}
+              />
             ))}
             {upcomingBookings.length === 0 && (
               <ListRow

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useInvoices } from '../../api/invoices';
 import ActionBar from '../../components/ActionBar';
-import Column from '../../components/Column';
+import AmountRow from '../../components/AmountRow';
 import EmptyState from '../../components/EmptyState';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
@@ -24,28 +24,21 @@ function InvoiceRow({ invoice, onPress }) {
   const isCredited = isInvoice && invoice.creditablePaise < invoice.totalPaise;
 
   return (
-    <ListRow
+    <AmountRow
       icon={invoice.original ? 'receipt-text-minus-outline' : 'receipt-text-outline'}
-      title={invoice.number}
-      subtitle={joinParts(
-        INVOICE_TITLES[invoice.kind],
-        formatDate(invoice.issueDate, 'D MMM'),
-        invoice.customer.name,
-      )}
-      trailing={
-        invoice.priceMode === 'none' ? undefined : (
-          <Column align="flex-end" gap="xs">
-            <Price
-              paise={invoice.original ? -invoice.totalPaise : invoice.totalPaise}
-              isTrade={invoice.priceMode === 'net'}
-            />
-            {isCredited && (
-              <Pill
-                title={invoice.creditablePaise > 0 ? 'Part credited' : 'Credited'}
-                tone="neutral"
-              />
-            )}
-          </Column>
+      title={INVOICE_TITLES[invoice.kind]}
+      subtitle={joinParts(invoice.number, formatDate(invoice.issueDate, 'D MMM'))}
+      amount={
+        invoice.priceMode !== 'none' && (
+          <Price
+            paise={invoice.original ? -invoice.totalPaise : invoice.totalPaise}
+            isTrade={invoice.priceMode === 'net'}
+          />
+        )
+      }
+      status={
+        isCredited && (
+          <Pill title={invoice.creditablePaise > 0 ? 'Part credited' : 'Credited'} tone="neutral" />
         )
       }
       onPress={onPress}

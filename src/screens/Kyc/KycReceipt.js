@@ -27,10 +27,7 @@ export default function KycReceipt({ agency }) {
         <Text variant="lead">{agency.kycRejectionReason}</Text>
       )}
       {agency.kycReviewState === 'in_review' && (
-        <Text color="textMuted">
-          Meanwhile you can search, top up, and add your logo and markups. Booking opens once we
-          approve.
-        </Text>
+        <Text color="textMuted">You can already search. Booking opens once we approve.</Text>
       )}
       <DetailRow label="Agency" value={agency.name} />
       {Boolean(agency.pan) && (

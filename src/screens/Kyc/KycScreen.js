@@ -6,6 +6,7 @@ import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import KycForm from './KycForm';
 import KycReceipt from './KycReceipt';
+import SetupLinks from './SetupLinks';
 
 /** Shows where the review stands. The owner opens the form from here, or at once if it is new. */
 export default function KycScreen() {
@@ -34,6 +35,7 @@ export default function KycScreen() {
       <QueryContent query={accountQuery}>
         {({ agency }) => <KycReceipt agency={agency} />}
       </QueryContent>
+      {reviewState === 'in_review' && <SetupLinks />}
     </Screen>
   );
 }

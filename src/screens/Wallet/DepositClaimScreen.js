@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { useCreateDepositClaim } from '../../api/wallet';
+import { MAX_TOP_UP_PAISE, useCreateDepositClaim } from '../../api/wallet';
 import ActionBar from '../../components/ActionBar';
 import DiscardGuard from '../../components/DiscardGuard';
 import Form from '../../components/form/Form';
@@ -13,7 +13,7 @@ import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import { createPositiveAmountSchema, createRequiredSchema } from '../../utils/validation';
 import BankAccountCard from './BankAccountCard';
-import { DEPOSIT_METHODS, MAX_TOP_UP_PAISE } from './ledgerLabels';
+import { DEPOSIT_METHODS } from './ledgerLabels';
 
 const SCHEMA = v.object({
   method: v.string(),

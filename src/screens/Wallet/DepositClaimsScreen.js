@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { useDepositClaims } from '../../api/wallet';
-import Column from '../../components/Column';
+import AmountRow from '../../components/AmountRow';
 import EmptyState from '../../components/EmptyState';
-import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import PagedList from '../../components/PagedList';
 import Pill from '../../components/Pill';
@@ -16,19 +15,14 @@ import { DEPOSIT_METHODS, STATE_PILLS } from './ledgerLabels';
 
 function ClaimRow({ claim }) {
   const method = DEPOSIT_METHODS.find(({ value }) => value === claim.method);
-  const amount = (
-    <Column gap="xs" align="flex-end">
-      <Price paise={claim.amountPaise} isTrade />
-      <Pill {...STATE_PILLS[claim.state]} />
-    </Column>
-  );
   return (
     <>
-      <ListRow
+      <AmountRow
         icon="bank-transfer-in"
         title={claim.bankReference}
         subtitle={joinParts(method.label, formatIndiaTime(claim.createdAt))}
-        trailing={amount}
+        amount={<Price paise={claim.amountPaise} isTrade />}
+        status={<Pill {...STATE_PILLS[claim.state]} />}
       />
       {Boolean(claim.rejectionReason) && (
         <TradeOnly>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import Column from '../../components/Column';
-import ListRow from '../../components/ListRow';
+import AmountRow from '../../components/AmountRow';
 import Pill from '../../components/Pill';
 import Price from '../../components/Price';
 import { formatIndiaTime } from '../../utils/dates';
@@ -17,34 +16,16 @@ function getDestination({ type, bookingId, sourceId }) {
   return { topup: ['TopUpResult', { topUpId: sourceId }], cash_deposit: ['DepositClaims'] }[type];
 }
 
-function EntryAmount({ entry }) {
-  const isSettled = entry.state === 'settled';
-  return (
-    <Column gap="xs" align="flex-end">
-      <Price
-        paise={entry.amountPaise}
-        isTrade
-        isSigned={isSettled}
-        color={isSettled && entry.amountPaise > 0 ? 'success' : 'text'}
-      />
-      {isSettled ? (
-        <Price paise={entry.balanceAfterPaise} isTrade variant="caption" color="textMuted" />
-      ) : (
-        <Pill {...STATE_PILLS[entry.state]} />
-      )}
-    </Column>
-  );
-}
-
 export default function LedgerRow({ entry }) {
   const navigation = useNavigation();
   const { icon, title } = ENTRY_TYPES[entry.type];
   // A description is a subject, optionally followed by its reference.
   const [subject, ...references] = entry.description.split(' · ');
   const isPending = entry.state === 'pending';
+  const isSettled = entry.state === 'settled';
   const destination = getDestination(entry);
   return (
-    <ListRow
+    <AmountRow
       icon={isPending ? 'clock-outline' : icon}
       title={title ?? subject}
       subtitle={joinParts(
@@ -52,7 +33,21 @@ export default function LedgerRow({ entry }) {
         ...references,
         isPending && PENDING_NOTES[entry.type],
       )}
-      trailing={<EntryAmount entry={entry} />}
+      amount={
+        <Price
+          paise={entry.amountPaise}
+          isTrade
+          isSigned={isSettled}
+          color={isSettled && entry.amountPaise > 0 ? 'success' : 'text'}
+        />
+      }
+      status={
+        isSettled ? (
+          <Price paise={entry.balanceAfterPaise} isTrade variant="caption" color="textMuted" />
+        ) : (
+          <Pill {...STATE_PILLS[entry.state]} />
+        )
+      }
       onPress={destination && (() => navigation.navigate(...destination))}
     />
   );

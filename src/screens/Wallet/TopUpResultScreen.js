@@ -50,7 +50,7 @@ function TopUpReceipt({ topUp }) {
       />
       <DetailRow label="Started" value={formatIndiaTime(topUp.createdAt)} />
       {Boolean(topUp.gatewayPaymentId) && (
-        <DetailRow label="Payment reference" value={topUp.gatewayPaymentId} />
+        <DetailRow label="Reference" value={topUp.gatewayPaymentId} />
       )}
       {topUp.state === 'settled' && balance && (
         <PriceRow label="Balance now" paise={balance.balancePaise} isTrade />

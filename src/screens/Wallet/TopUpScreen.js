@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { useBalance } from '../../api/balance';
-import { useCreateTopUp } from '../../api/wallet';
+import { MAX_TOP_UP_PAISE, useCreateTopUp } from '../../api/wallet';
 import ActionBar from '../../components/ActionBar';
 import ChipGroup from '../../components/ChipGroup';
 import Form from '../../components/form/Form';
@@ -16,7 +16,6 @@ import SectionHeader from '../../components/SectionHeader';
 import { useIsTradePriceHidden } from '../../store/preferences';
 import { formatAmountInput, formatPaise, parseRupees } from '../../utils/money';
 import { createPositiveAmountSchema } from '../../utils/validation';
-import { MAX_TOP_UP_PAISE } from './ledgerLabels';
 import openCheckout from './openCheckout';
 
 const QUICK_AMOUNTS_PAISE = [200_000, 500_000, 1_000_000, 2_500_000, 5_000_000, 10_000_000];

@@ -64,6 +64,8 @@ export default function WalletScreen({ navigation }) {
   const range = periods.find(period => period.value === filters.period?.[0])?.range;
   const balanceQuery = useBalance();
   const ledgerQuery = useLedgerEntries({ type, state, ...range });
+  const isFiltered = Boolean(type || state || range);
+  const isLedgerEmpty = !isFiltered && ledgerQuery.data?.pages[0].items.length === 0;
 
   function clearFilters() {
     setType(undefined);
@@ -109,24 +111,23 @@ export default function WalletScreen({ navigation }) {
           onPress={() => navigation.navigate('DepositClaim')}
         />
       </ListCard>
-      <TypeChips type={type} onChange={setType} />
+      {!isLedgerEmpty && <TypeChips type={type} onChange={setType} />}
     </>
   );
-  const emptyState =
-    type || state || range ? (
-      <EmptyState
-        icon="filter-off-outline"
-        title="No matching transactions"
-        action={{ title: 'Show all', variant: 'secondary', onPress: clearFilters }}
-      />
-    ) : (
-      <EmptyState
-        icon="wallet-outline"
-        title="No transactions yet"
-        message="Top up your balance to start booking."
-        action={{ title: 'Make your first top-up', onPress: () => navigation.navigate('TopUp') }}
-      />
-    );
+  const emptyState = isFiltered ? (
+    <EmptyState
+      icon="filter-off-outline"
+      title="No matching transactions"
+      action={{ title: 'Show all', variant: 'secondary', onPress: clearFilters }}
+    />
+  ) : (
+    <EmptyState
+      icon="wallet-outline"
+      title="No transactions yet"
+      message="Top up your balance to start booking."
+      action={{ title: 'Make your first top-up', onPress: () => navigation.navigate('TopUp') }}
+    />
+  );
 
   return (
     <Screen

@@ -18,5 +18,3 @@ export const DEPOSIT_METHODS = [
   { value: 'imps', label: 'IMPS' },
   { value: 'cash', label: 'Cash' },
 ];
-
-export const MAX_TOP_UP_PAISE = 1_000_000_000;

@@ -48,7 +48,7 @@ async function openInvoice(fields) {
   await openInCustomerView(['Invoices', BOOKING_PARAMS], {
     'GET /bookings/booking-1/invoices': { items: [createInvoice(fields)] },
   });
-  await pressButton(/^INV/);
+  await pressButton(/00001 · /);
 }
 
 /** Every amount on the screen that is not masked. */

@@ -86,3 +86,12 @@ test('an agency without a GSTIN submits its PAN alone', async () => {
     }),
   );
 });
+
+test('an agency in review is led to what it can set up meanwhile', async () => {
+  const agency = { ...ACCOUNT.agency, kycStatus: 'pending_kyc', kycReviewState: 'in_review' };
+  await openKyc({ replies: { 'GET /me': { ...ACCOUNT, agency } } });
+
+  await pressButton(/^Top up your balance/);
+
+  expect(screen.getByLabelText('Amount')).toBeOnTheScreen();
+});
