@@ -12,8 +12,9 @@ import {
   sendApiRequest,
   test,
 } from './support/app';
-import { bookFlight, downloadPdf, getSheet, openBooking, readPdfText } from './support/bookings';
-import { selectFare } from './support/flights';
+import { bookFlight, downloadPdf, openBooking, readPdfText } from './support/bookings';
+import { searchFlights, selectFare, waitForAllFlights } from './support/flights';
+import { swipeToPay } from './support/review';
 import { addRule, createFlightScope, SANDBOX_URL, setFare, updateOrders } from './support/sandbox';
 
 const FARE = { netPaise: 500_000, commissionPaise: 20_000, penaltyPaise: 300_000 };
@@ -76,7 +77,7 @@ test('a reissue shows fare difference plus penalty, then moves the trip', async 
   await getButton(page, 'Continue').click();
   await expect(getGroup(page, 'Fare difference')).toContainText('₹1,000');
   await expect(getGroup(page, 'Pay from your balance')).toContainText('₹4,000');
-  await getButton(getSheet(page), 'Reissue').click();
+  await getButton(page, 'Confirm reissue').click();
 
   await expect(getText(page, 'Reissue completed')).toBeVisible();
   await expect(getGroup(page, 'Customer pays')).toContainText('₹9,000');
@@ -162,4 +163,28 @@ test('a schedule change needs attention until it is acknowledged', async ({ page
   await getButton(page, 'Back').click();
 
   await expect(getText(page, 'Nothing needs attention')).toBeVisible();
+});
+
+test('a repeat customer’s ticket takes at most 8 taps and no typing', async ({ page }) => {
+  const agency = await createAgency({ balancePaise: 10_000_000 });
+  await bookFlight(agency, [createLeg('BLR', 'HYD', 24)]);
+  await openApp(page, agency);
+  await searchFlights(page, createLeg('BLR', 'COK', 25));
+  await waitForAllFlights(page);
+  await page.reload();
+  await page.evaluate(() => {
+    window.tapCount = 0;
+    document.addEventListener('pointerdown', () => (window.tapCount += 1), true);
+  });
+
+  await getButton(page, 'Flights').click();
+  await getButton(page, /^Bengaluru to Kochi/).click();
+  await selectFare(page);
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Use Rohan Iyer').click();
+  await getButton(page, 'Book').click();
+  await swipeToPay(page);
+
+  await expect(page.getByRole('heading', { name: 'Confirmed', exact: true })).toBeVisible();
+  expect(await page.evaluate(() => window.tapCount)).toBeLessThanOrEqual(8);
 });

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { expect, getButton, getField, getText } from './app';
+import { createAgency, expect, getButton, getField, getText, openApp, sendApiRequest } from './app';
 import { SANDBOX_URL, sendControlRequest } from './sandbox';
 
 /** A name that no parallel test uses. */
@@ -124,4 +124,12 @@ export async function payByCard(checkout) {
   await checkout.getByLabel('Card number').fill('4111 1111 1111 1111');
   await getButton(checkout, /^Pay ₹/).click();
   await expect(checkout.getByText('Payment successful')).toBeVisible();
+}
+
+/** Opens the app with a balance of ₹77,777 and a default markup of ₹263 on `product`. */
+export async function openAppWithMarkup(page, product) {
+  const agency = await createAgency({ balancePaise: 7_777_700 });
+  const rule = { type: 'fixed', value: '26300', appliesTo: 'per_booking' };
+  await sendApiRequest(agency, 'PUT', `/markup-rules/${product}`, rule);
+  await openApp(page, agency);
 }

@@ -19,6 +19,8 @@ const TRAVELLERS = [
   gender: title === 'Mr' ? 'male' : 'female',
 }));
 
+export const LONG_NAMED_TRAVELLER = TRAVELLERS[2];
+
 async function listOffers(agency, criteria) {
   const { sourceIds } = await sendApiRequest(agency, 'POST', '/searches', {
     product: 'flight',
@@ -35,11 +37,17 @@ async function listOffers(agency, criteria) {
 export async function holdFlight(
   agency,
   legs,
-  { travellerCount = 1, markupPaise = 0, hasSeat = false } = {},
+  {
+    travellerCount = 1,
+    travellers = TRAVELLERS.slice(0, travellerCount),
+    markupPaise = 0,
+    hasSeat = false,
+    gst,
+  } = {},
 ) {
   const offers = await listOffers(agency, {
     legs,
-    adultCount: travellerCount,
+    adultCount: travellers.length,
     fareTypes: ['regular'],
   });
   const findOffer = (_, legIndex) =>
@@ -54,13 +62,14 @@ export async function holdFlight(
   const item = {
     quoteId: quote.id,
     expectedNetPaise: quote.netPaise,
-    travellers: TRAVELLERS.slice(0, travellerCount),
+    travellers,
     addOns: hasSeat ? [{ travellerIndex: 0, code: seat.code }] : [],
     markupPaise,
   };
   return sendApiRequest(agency, 'POST', '/booking-groups', {
     items: [item],
     contact: { mobile: '9876543210', email: agency.email },
+    gst,
     isDuplicateAccepted: true,
   });
 }
@@ -86,7 +95,7 @@ export async function openBooking(page, booking) {
 
 export const getSheet = page => page.getByRole('dialog');
 
-/** Presses Open PDF, closes the sheet and returns the download, which a phone would open instead. */
+/** Presses Open PDF, closes any sheet and returns the download, which a phone would open instead. */
 export async function downloadPdf(page) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
@@ -97,7 +106,7 @@ export async function downloadPdf(page) {
   return download;
 }
 
-/** Saves the PDF of the open sheet as `screenshots/documents/<name>.pdf`. */
+/** Saves the PDF of the open sheet or screen as `screenshots/documents/<name>.pdf`. */
 export async function savePdf(page, name) {
   const download = await downloadPdf(page);
   await download.saveAs(`screenshots/documents/${name}.pdf`);
