@@ -2,6 +2,7 @@ import {
   claimDeposit,
   createRegistration,
   createUniqueName,
+  openSetting,
   openTab,
   signIn,
   startTopUp,
@@ -12,10 +13,8 @@ import {
 import {
   createAgency,
   createLeg,
-  expect,
   getButton,
   getField,
-  getText,
   openApp,
   sendApiRequest,
   test,
@@ -23,13 +22,9 @@ import {
 import { bookFlight } from '../support/bookings';
 import { openConsole, openRecord, runAction } from '../support/console';
 import saveScreenshot from '../support/screenshot';
+import saveLoadedScreenshot from '../support/saveLoadedScreenshot';
 
 const goBack = page => getButton(page, 'Back').click();
-
-async function saveLoadedScreenshot(page, text, name) {
-  await expect(getText(page, text).first()).toBeVisible();
-  await saveScreenshot(page, name);
-}
 
 test('sign-in and registration', async ({ page }) => {
   await page.goto('/');
@@ -59,6 +54,9 @@ test('KYC and the admin console', async ({ page }) => {
   await getButton(page, 'Close').click();
   await submitKyc(page, step => saveScreenshot(page, `kyc-${step}`));
   await saveScreenshot(page, 'kyc-in-review');
+  await goBack(page);
+  await saveLoadedScreenshot(page, 'KYC in review.', 'home-kyc-in-review');
+  await getButton(page, 'Open KYC').click();
 
   const consolePage = await openConsole(page);
   const saveConsolePage = pageName =>
@@ -69,7 +67,9 @@ test('KYC and the admin console', async ({ page }) => {
   await runAction(consolePage, 'Reject', {
     Reason: 'The GST certificate is cut off. Upload the whole page.',
   });
+  await page.bringToFront();
   await saveLoadedScreenshot(page, /cut off/, 'kyc-rejected');
+  await consolePage.bringToFront();
   await consolePage.getByRole('link', { name: 'Agencies' }).click();
   await saveConsolePage('agencies');
   await openRecord(consolePage, 'Agencies', name);
@@ -90,8 +90,10 @@ test('wallet', async ({ page }) => {
   await goBack(page);
 
   const checkout = await startTopUp(page, '1,48,250.50', 'Credit card');
-  await saveLoadedScreenshot(page, 'Open the payment page', 'top-up-pending');
   await checkout.screenshot({ path: 'screenshots/390x844/sandbox-checkout.png' });
+  // Chromium slows a background tab to one frame a second.
+  await page.bringToFront();
+  await saveLoadedScreenshot(page, 'Open the payment page', 'top-up-pending');
   await getButton(checkout, 'Simulate a decline').click();
   await saveLoadedScreenshot(page, 'Payment failed', 'top-up-failed');
   await checkout.getByRole('link', { name: 'Try again' }).click();
@@ -107,6 +109,8 @@ test('wallet', async ({ page }) => {
   await goBack(page);
   await bookFlight(agency, [createLeg('DEL', 'BOM', 9)]);
   await saveLoadedScreenshot(page, /Delhi to Mumbai/, 'wallet');
+  await getButton(page, 'Filter').click();
+  await saveScreenshot(page, 'wallet-filter');
 });
 
 test('agency settings', async ({ page }) => {
@@ -152,6 +156,10 @@ test('agency settings', async ({ page }) => {
   await getButton(page, /^Ravi Nair/).click();
   await saveLoadedScreenshot(page, 'Remove user', 'team-user');
   await goBack(page);
+  await getButton(page, 'Add a user').click();
+  await getButton(page, 'Send invitation').click();
+  await saveLoadedScreenshot(page, 'Enter their name.', 'team-invitation-errors');
+  await goBack(page);
   await goBack(page);
 
   await getButton(page, 'Default markups').click();
@@ -159,4 +167,17 @@ test('agency settings', async ({ page }) => {
   await getButton(page, /^Flights/).click();
   await getField(page, 'Percent of net').fill('5');
   await saveScreenshot(page, 'markup');
+  await page.getByRole('radio', { name: 'Fixed amount' }).click();
+  await saveScreenshot(page, 'markup-fixed');
+});
+
+test('a deletion that waits', async ({ page }) => {
+  const agency = await createAgency({ balancePaise: 100_000 });
+  await openApp(page, agency);
+  await openSetting(page, 'Delete my data');
+  await getButton(page, 'Delete agency').click();
+  await getField(page, 'Your password').fill(agency.password);
+  await saveScreenshot(page, 'deletion-password');
+  await getButton(page, 'Delete').click();
+  await saveLoadedScreenshot(page, 'Withdraw request', 'deletion-requested');
 });

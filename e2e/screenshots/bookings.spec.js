@@ -15,6 +15,7 @@ import { bookFlight, getSheet, holdFlight, openBooking, savePdf } from '../suppo
 import { selectFare } from '../support/flights';
 import { addRule, updateOrders } from '../support/sandbox';
 import saveScreenshot from '../support/screenshot';
+import saveLoadedScreenshot from '../support/saveLoadedScreenshot';
 
 const createFundedAgency = () => createAgency({ balancePaise: 50_000_000 });
 const closeSheet = page => getButton(getSheet(page), 'Close').click();
@@ -46,6 +47,7 @@ test('calendar, list and alerts', async ({ page }) => {
   await holdFlight(agency, [createLeg('BOM', 'CCU', 12)]);
   await openApp(page, agency);
 
+  await saveLoadedScreenshot(page, 'left to pay', 'home-alerts');
   await getButton(page, /^Needs attention, /).click();
   await expect(getText(page, 'Schedule changes')).toBeVisible();
   await saveScreenshot(page, 'alerts');
@@ -58,6 +60,7 @@ test('calendar, list and alerts', async ({ page }) => {
   await expect(getText(page, 'Booked Today')).toBeVisible();
   await saveScreenshot(page, 'bookings-list');
   await getButton(page, 'Search bookings').click();
+  await saveScreenshot(page, 'bookings-search-start');
   await getField(page, 'PNR, reference, traveller or phone').fill('nair');
   await expect(getText(page, 'Booked Today')).toBeVisible();
   await saveScreenshot(page, 'bookings-search');
@@ -70,6 +73,12 @@ test('booking detail and its cancellation', async ({ page }) => {
   await saveScreenshot(page, 'booking-confirmed');
   await getButton(page, 'Web check-in').click();
   await saveScreenshot(page, 'booking-check-in');
+  await closeSheet(page);
+  await getButton(page, 'Print ticket').click();
+  await saveScreenshot(page, 'booking-print');
+  await closeSheet(page);
+  await getButton(page, 'Fare rules').click();
+  await saveScreenshot(page, 'booking-rules');
   await closeSheet(page);
   await getButton(page, 'E-mail').click();
   await saveScreenshot(page, 'booking-email');
@@ -104,7 +113,7 @@ test('reissue, modification and partial cancellation', async ({ page }) => {
   await getButton(page, 'Continue').click();
   await expect(getGroup(page, 'Fare difference')).toBeVisible();
   await saveScreenshot(page, 'reissue-quote');
-  await getButton(getSheet(page), 'Reissue').click();
+  await getButton(page, 'Confirm reissue').click();
 
   await expect(getText(page, 'Reissue completed')).toBeVisible();
   await getButton(page, 'Modify').click();
@@ -130,7 +139,12 @@ test('reissue, modification and partial cancellation', async ({ page }) => {
 });
 
 test('documents of nine travellers', async ({ page }) => {
-  await openNewBooking(page, [createLeg('DEL', 'GOI', 14), createLeg('GOI', 'DEL', 19)], {
+  const legs = [
+    createLeg('DEL', 'GOI', 14),
+    createLeg('GOI', 'BLR', 17),
+    createLeg('BLR', 'DEL', 19),
+  ];
+  await openNewBooking(page, legs, {
     travellerCount: 9,
     hasSeat: true,
   });
@@ -144,6 +158,7 @@ test('documents of nine travellers', async ({ page }) => {
   await getButton(page, 'New invoice').click();
   await getButton(page, 'Issue invoice').click();
   await savePdf(page, 'invoice');
+  await getButton(page, 'Back').click();
 
   await getButton(page, 'New invoice').click();
   await page.getByRole('radio', { name: /^GST tax invoice/ }).click();
@@ -155,10 +170,23 @@ test('documents of nine travellers', async ({ page }) => {
   await saveScreenshot(page, 'invoice-form');
   await getButton(page, 'Issue invoice').click();
   await expect(getButton(page, 'Open PDF')).toBeVisible();
-  await saveScreenshot(page, 'invoice-sheet');
+  await saveScreenshot(page, 'invoice-issued');
   await savePdf(page, 'tax-invoice');
+  await getButton(page, 'Back').click();
+
+  for (const [name, fileName] of [
+    [/^Statement at net/, 'statement-net'],
+    [/^Statement without/, 'statement-no-price'],
+  ]) {
+    await getButton(page, 'New invoice').click();
+    await page.getByRole('radio', { name }).click();
+    await getButton(page, 'Issue statement').click();
+    await savePdf(page, fileName);
+    await getButton(page, 'Back').click();
+  }
   await saveScreenshot(page, 'invoices');
-  await getButton(page, /^CRN/).click();
+  await getButton(page, /^Credit note/).click();
+  await saveScreenshot(page, 'invoice-sheet');
   await savePdf(page, 'credit-note');
   await getButton(page, /^Issue a credit note/).click();
   await saveScreenshot(page, 'credit-note-form');

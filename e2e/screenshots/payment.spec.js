@@ -1,7 +1,16 @@
-import { createAgency, createLeg, expect, getButton, getText, openApp, test } from '../support/app';
-import { openFlightReview } from '../support/flights';
+import {
+  createAgency,
+  createLeg,
+  expect,
+  getButton,
+  getFutureDate,
+  getText,
+  openApp,
+  test,
+} from '../support/app';
+import { openFlightReview, searchFlights, selectFare } from '../support/flights';
 import { ADULT, fillTraveller, swipeToPay } from '../support/review';
-import { addRule, updateOrders } from '../support/sandbox';
+import { addRule, refuseCalls, updateOrders } from '../support/sandbox';
 import saveScreenshot from '../support/screenshot';
 
 async function openPayment(page, agencyFields) {
@@ -22,6 +31,8 @@ async function openPayment(page, agencyFields) {
 test('payment with a shortfall', async ({ page }) => {
   await openPayment(page, { balancePaise: 120_000 });
   await saveScreenshot(page, 'payment-shortfall');
+  await getButton(page, 'Don’t book this').click();
+  await saveScreenshot(page, 'payment-release');
 });
 
 test('payment from the balance, which the airline then refuses', async ({ page }) => {
@@ -35,4 +46,22 @@ test('payment from the balance, which the airline then refuses', async ({ page }
   await updateOrders('fail_order', { scope });
   await expect(getText(page, 'is back in your balance')).toBeVisible();
   await saveScreenshot(page, 'booking-failed');
+});
+
+test('a return from two suppliers, of which one fails', async ({ page }) => {
+  const agency = await createAgency({ balancePaise: 10_000_000 });
+  await refuseCalls({ scope: { email: agency.email }, operation: 'confirm_order', count: 1 });
+  await openApp(page, agency);
+  await searchFlights(page, createLeg('BLR', 'CCU', 13), { returnDate: getFutureDate(16) });
+  await selectFare(page, 'Regular');
+  await getButton(page, 'Next flight').click();
+  await selectFare(page, 'Retail');
+  await getButton(page, 'Continue').click();
+  await fillTraveller(page, 'Adult 1', ADULT);
+  await getButton(page, 'Book').click();
+  await expect(page.getByRole('timer')).toBeVisible();
+  await saveScreenshot(page, 'payment-two-bookings');
+  await swipeToPay(page);
+  await expect(getText(page, 'Partly confirmed')).toBeVisible();
+  await saveScreenshot(page, 'group-outcome');
 });

@@ -1,4 +1,4 @@
-import { openTab } from '../support/agency';
+import { openSetting, openTab } from '../support/agency';
 import {
   createAgency,
   createLeg,
@@ -10,8 +10,10 @@ import {
   openFundedApp,
   test,
 } from '../support/app';
+import { bookFlight } from '../support/bookings';
 import { openFlightReview } from '../support/flights';
 import saveScreenshot from '../support/screenshot';
+import saveLoadedScreenshot from '../support/saveLoadedScreenshot';
 
 const DATA_REQUESTS = /\/api\/(home|wallet|bookings|ledger)/;
 
@@ -35,13 +37,43 @@ test('tabs when the server is unreachable', async ({ page }) => {
   await saveTabScreenshots(page, 'error', getButton(page, /Retry/));
 });
 
-test('home and search while offline', async ({ page, context }) => {
+test('home, wallet and search while offline', async ({ page, context }) => {
   await openFundedApp(page);
   await expect(getText(page, 'No upcoming trips')).toBeVisible();
   await context.setOffline(true);
   await saveScreenshot(page, 'home-offline');
+  await openTab(page, 'Wallet');
+  await saveLoadedScreenshot(page, 'Not available offline', 'wallet-offline');
+  await openTab(page, 'Home');
   await getButton(page, 'Flights').click();
   await saveScreenshot(page, 'flight-search-offline');
+});
+
+test('screens with nothing to list', async ({ page }) => {
+  await openFundedApp(page);
+  await getButton(page, 'Needs attention').click();
+  await saveLoadedScreenshot(page, 'Nothing needs attention', 'alerts-empty');
+  await getButton(page, 'Back').click();
+  await openSetting(page, 'Earnings');
+  await saveLoadedScreenshot(page, 'No earnings in this month', 'earnings-empty');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Saved customers').click();
+  await saveLoadedScreenshot(page, 'Nothing saved yet', 'saved-customers-empty');
+});
+
+test('a booking while it loads, and when it fails to', async ({ page }) => {
+  const agency = await createAgency({ balancePaise: 10_000_000 });
+  const booking = await bookFlight(agency, [createLeg('DEL', 'BOM', 7)]);
+  const bookingRequests = new RegExp(`/api/bookings/(upcoming|${booking.id})$`);
+  const heldRoutes = [];
+  await page.route(bookingRequests, route => heldRoutes.push(route));
+  await openApp(page, agency);
+  await getButton(page, new RegExp(booking.title)).click();
+  await saveScreenshot(page, 'booking-loading');
+
+  await page.route(bookingRequests, route => route.abort());
+  await Promise.all(heldRoutes.map(route => route.abort()));
+  await saveLoadedScreenshot(page, 'That didn’t load', 'booking-error');
 });
 
 test('a staff user', async ({ page }) => {
