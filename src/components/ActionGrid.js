@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: 0,
     rowGap: spacing.md,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     paddingVertical: 14,
   },
   action: { alignItems: 'center', gap: 6 },

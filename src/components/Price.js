@@ -4,6 +4,9 @@ import Text from './Text';
 
 const MASK = '₹••••';
 const TABULAR_FIGURES = { fontVariant: ['tabular-nums'] };
+// A large amount shrinks to fit, since breaking it would read as two numbers.
+const LARGE_VARIANTS = ['title', 'display'];
+const FITTED_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 /** Returns a formatter of net, commission, markup or balance, which masks them in customer view. */
 export function useTradePriceFormatter() {
@@ -22,7 +25,12 @@ export default function Price({ paise, isTrade, isSigned, variant = 'strong', st
   const sign = paise < 0 ? '− ' : '+ ';
 
   return (
-    <Text variant={variant} style={[TABULAR_FIGURES, style]} {...props}>
+    <Text
+      variant={variant}
+      style={[TABULAR_FIGURES, style]}
+      {...(LARGE_VARIANTS.includes(variant) && FITTED_LINE)}
+      {...props}
+    >
       {isSigned && paise !== 0 ? sign + format(Math.abs(paise)) : format(paise)}
     </Text>
   );

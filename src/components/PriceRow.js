@@ -16,8 +16,8 @@ export default function PriceRow({ label, variant = 'line', action, ...priceProp
   const variants = VARIANTS[variant];
 
   return (
-    <Row role="group" aria-label={label}>
-      <Row isFlexible>
+    <Row role="group" aria-label={label} justify="flex-end" isWrapping style={styles.row}>
+      <Row style={styles.heading}>
         <Text variant={variants.label} color={variants.labelColor} style={styles.label}>
           {label}
         </Text>
@@ -29,5 +29,8 @@ export default function PriceRow({ label, variant = 'line', action, ...priceProp
 }
 
 const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  // An amount that would leave the label less than this moves below it.
+  heading: { flexGrow: 1, flexBasis: 112 },
   label: { flexShrink: 1 },
 });

@@ -50,9 +50,7 @@ export default function ChangeAmounts({ quote, supplierNoun }) {
 
   return (
     <TradeOnly
-      fallback={
-        <CustomerViewNotice>Turn it off to see the amounts and confirm.</CustomerViewNotice>
-      }
+      fallback={<CustomerViewNotice>You can confirm once you see the amounts.</CustomerViewNotice>}
     >
       <Card gap="sm">
         {quote.kind === 'cancel' ? (

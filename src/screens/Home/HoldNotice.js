@@ -13,10 +13,10 @@ export default function HoldNotice({ booking }) {
     secondsLeft > 0 && (
       <Notice
         icon="timer-sand"
-        title={booking.title}
+        title={`${booking.title}:`}
         action={{ title: 'Pay', label: `Pay for ${booking.title}`, onPress: openPayment }}
       >
-        awaits payment for {formatCountdown(secondsLeft)}
+        {formatCountdown(secondsLeft)} left to pay
       </Notice>
     )
   );

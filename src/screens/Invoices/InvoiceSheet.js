@@ -20,7 +20,7 @@ export default function InvoiceSheet({ invoice, onClose }) {
       onClose={onClose}
     >
       {isHidden ? (
-        <CustomerViewNotice>Turn it off to open this document.</CustomerViewNotice>
+        <CustomerViewNotice>This document is hidden.</CustomerViewNotice>
       ) : (
         <Card gap="sm">
           <InvoiceLines invoice={invoice} />

@@ -101,7 +101,7 @@ export default function PaymentForm({ group, wallet }) {
         <ActionBar
           title="Show amount and pay"
           icon="eye-outline"
-          note="This turns off customer view. Nothing is paid yet."
+          note="This turns off customer view."
           isAvailableOffline
           onPress={toggleTradePrices}
         />

@@ -35,7 +35,7 @@ function openBooking(fields) {
 async function openCancelQuote() {
   await openBooking();
   await pressButton('Cancel');
-  await screen.findByText(/see the amounts and confirm/);
+  await screen.findByText(/once you see the amounts/);
 }
 
 function openPayment() {
