@@ -4,6 +4,6 @@ import html from './html';
 export default function renderFactSection(title, facts) {
   return html`<section><h2>${title}</h2>
     <table>
-      ${facts.filter(([, text]) => text).map(([label, text]) => html`<tr><td class="muted nowrap">${label}</td><td class="right"><b>${text}</b></td></tr>`)}
+      ${facts.filter(([, text]) => text).map(([label, text]) => html`<tr><td class="muted term">${label}</td><td><b>${text}</b></td></tr>`)}
     </table></section>`;
 }

@@ -27,9 +27,9 @@ function renderSegment(journey, segmentIndex, pnr) {
         <p class="grow"><b>${segment.airlineName}</b> ${formatFlightNumber(segment)}</p>
         <p>${joinParts(CABIN_LABELS[journey.cabinClass], pnr && `PNR ${pnr}`)}</p>
       </div>
-      <div class="row">
+      <div class="row top">
         <div class="grow">${renderEndpoint(segment.departure)}</div>
-        <p class="muted nowrap">${formatDuration(segment.durationMinutes)}</p>
+        <p class="muted nowrap inset">${formatDuration(segment.durationMinutes)}</p>
         <div class="grow right">${renderEndpoint(segment.arrival)}</div>
       </div>
     </div>`;

@@ -7,7 +7,7 @@ import html, { Html } from './html';
 const STYLES = new Html(`
   @page { size: A4; margin: 12mm; }
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; }
-  body { margin: 0; color: ${colors.text}; font: 12px/1.45 -apple-system, Roboto, 'Noto Sans', Arial, sans-serif; overflow-wrap: anywhere; }
+  body { margin: 0 1px; color: ${colors.text}; font: 12px/1.45 -apple-system, Roboto, 'Noto Sans', Arial, sans-serif; overflow-wrap: anywhere; }
   h1, h2, p, ul { margin: 0; }
   h1 { font-size: 20px; line-height: 1.2; }
   h2 { margin: 14px 0 6px; color: ${colors.accentText}; font-size: 11px; letter-spacing: 1px; text-transform: uppercase; break-after: avoid; }
@@ -33,6 +33,7 @@ const STYLES = new Html(`
   .lines { white-space: pre-line; }
   .muted { color: ${colors.textMuted}; }
   .label { color: ${colors.textMuted}; font-size: 10px; letter-spacing: 0.5px; text-transform: uppercase; }
+  .term { width: 170px; }
   .time { width: 92px; }
   .lead { font-size: 14px; font-weight: 700; }
   .large { font-size: 20px; font-weight: 700; line-height: 1.25; }
@@ -66,7 +67,7 @@ export default function renderPage({ branding, title, subtitle, body }) {
           </div>
           <div class="right nowrap">
             <p class="large">${title}</p>
-            <p class="muted">${subtitle}</p>
+            <p class="lines muted">${subtitle}</p>
           </div>
         </header>
         ${body}

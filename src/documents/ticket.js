@@ -8,6 +8,7 @@ import { formatFullDate, formatIndiaTime } from '../utils/dates';
 import { formatPaise } from '../utils/money';
 import { capitalize, formatTitledName } from '../utils/text';
 import { listInclusions, listTicketNumbers } from '../utils/travellers';
+import renderFactSection from './factSection';
 import html, { Html } from './html';
 import renderPage from './page';
 
@@ -46,8 +47,9 @@ function renderTravellers(booking) {
 function renderPrice(booking, priceMode) {
   const taxPaise = booking.priceLines.reduce((sum, line) => sum + line.taxPaise, 0);
   const farePaise = priceMode === 'net' ? booking.netPaise : booking.sellPaise;
+  const isFare = getProduct(booking.product).documentName === 'Ticket';
   const rows = [
-    ['Base fare', farePaise - taxPaise],
+    [isFare ? 'Base fare' : 'Base price', farePaise - taxPaise],
     ['Taxes and fees', taxPaise],
     ['Extras', booking.addOnsPaise],
     ['Change and cancellation charges', booking.penaltyPaise],
@@ -63,12 +65,13 @@ function renderPrice(booking, priceMode) {
 /** `priceMode` is `none`, `net` or `marked_up`. */
 export default function renderTicket({ booking, branding, priceMode }) {
   const product = getProduct(booking.product);
+  const { gstDetails } = booking;
 
   const body = html`<div class="banner row">
       <div class="grow">
         <p class="label">${describeStatus({ ...booking, status: 'confirmed' }).title}</p>
         <p class="large">${booking.title}</p>
-        <p>${formatFullDate(booking.travelDate)}</p>
+        <p>${booking.productState && 'Travel on '}${formatFullDate(booking.travelDate)}</p>
       </div>
       ${
         booking.pnr &&
@@ -81,8 +84,15 @@ export default function renderTicket({ booking, branding, priceMode }) {
     </div>
     ${product.renderDocumentSection(booking)}
     ${renderTravellers(booking)}
+    ${
+      gstDetails &&
+      renderFactSection('GST details', [
+        ['Company', gstDetails.companyName],
+        ['GSTIN', gstDetails.gstin],
+      ])
+    }
     ${priceMode !== 'none' && renderPrice(booking, priceMode)}`;
 
-  const subtitle = `${booking.reference} · booked ${formatIndiaTime(booking.createdAt, 'D MMM YYYY')}`;
+  const subtitle = `${booking.reference}\nBooked ${formatIndiaTime(booking.createdAt, 'D MMM YYYY')}`;
   return renderPage({ branding, title: product.documentName, subtitle, body });
 }

@@ -45,6 +45,12 @@ test('a ticket has no Details column if no traveller has any', () => {
   expect(printTicket('none')).not.toContain('<th>Details</th>');
 });
 
+test('a ticket names the company that claims its GST', () => {
+  const gstDetails = { companyName: 'Konkan Steel', gstin: '27AAACR5055K1Z7' };
+
+  expect(printTicket('none', { gstDetails })).toMatch(/Konkan Steel.*27AAACR5055K1Z7/s);
+});
+
 test('a customer’s name stays text', () => {
   expect(printInvoice({ customer: { name: '<script>A & B' } })).toContain(
     '&lt;script&gt;A &amp; B',

@@ -78,7 +78,7 @@ export default function StatusReceipt({ booking }) {
       // Under “Issued” or “Cancelled”, a bare date would read as the date of that event.
       subtitle={
         booking.productState || booking.status !== 'confirmed'
-          ? `Travel ${formatDate(booking.travelDate)}`
+          ? `Travel ${formatDate(booking.travelDate, 'D MMM')}`
           : formatFullDate(booking.travelDate)
       }
       isPending={isPending}
