@@ -25,13 +25,12 @@ export function useBooking(bookingId) {
 }
 
 /** `filters` is `{product?, status?, text?, travelDate?}`. */
-export function useBookingPages(filters, options) {
+export function useBookingPages(filters) {
   return useInfiniteQuery({
     queryKey: ['bookings', 'list', filters],
     queryFn: ({ pageParam }) =>
       sendRequest({ url: '/bookings', params: { ...filters, cursor: pageParam } }),
     ...PAGED_QUERY,
-    ...options,
   });
 }
 

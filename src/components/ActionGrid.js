@@ -11,6 +11,9 @@ function getColumnCount(actionCount) {
   return [5, 6, 9].includes(actionCount) ? 3 : Math.min(4, actionCount);
 }
 
+/** Keeps “check-in” on one line, with a word joiner after its hyphen. */
+const joinHyphenatedWords = title => title.replace('-', '-\u2060');
+
 /** A card of icon tiles. `actions` is `[{title, icon, onPress}]`. */
 export default function ActionGrid({
   actions,
@@ -35,7 +38,7 @@ export default function ActionGrid({
             // Five columns have no room for larger text.
             maxFontSizeMultiplier={columnCount > 4 ? 1 : 1.3}
           >
-            {title}
+            {joinHyphenatedWords(title)}
           </Text>
         </Touchable>
       ))}

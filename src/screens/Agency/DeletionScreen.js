@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { useDeletion, useRequestDeletion, useWithdrawDeletion } from '../../api/agency';
 import ActionBar from '../../components/ActionBar';
 import ConfirmSheet from '../../components/ConfirmSheet';
+import CustomerViewNotice from '../../components/CustomerViewNotice';
 import Form from '../../components/form/Form';
 import FormTextField from '../../components/form/FormTextField';
 import useForm from '../../components/form/useForm';
@@ -11,6 +12,7 @@ import FormCard from '../../components/FormCard';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
+import { TradeOnly } from '../../components/Price';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
@@ -112,11 +114,13 @@ function DeletionDetails({ deletion: { scope, requestedAt, blockers } }) {
       {blockers.length > 0 && (
         <>
           <SectionHeader title={requestedAt ? 'Waiting for' : 'Deletion will wait for'} />
-          <ListCard>
-            {blockers.map(blocker => (
-              <ListRow key={blocker} tone="warning" {...BLOCKERS[blocker]} />
-            ))}
-          </ListCard>
+          <TradeOnly fallback={<CustomerViewNotice>This list is hidden.</CustomerViewNotice>}>
+            <ListCard>
+              {blockers.map(blocker => (
+                <ListRow key={blocker} tone="warning" {...BLOCKERS[blocker]} />
+              ))}
+            </ListCard>
+          </TradeOnly>
         </>
       )}
       <FormCard title="What we delete" icon="delete-outline">

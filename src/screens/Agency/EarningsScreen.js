@@ -51,6 +51,17 @@ function Breakdown({ title, rows, describeKey }) {
 
 function EarningsReport({ report, onSelectMonth }) {
   const total = report.months.find(row => row.key === report.month);
+  const emptyState = (
+    <EmptyState
+      icon="chart-bar"
+      title="No earnings in this month"
+      message="Markup and commission show here once a booking is confirmed."
+    />
+  );
+
+  if (report.months.every(row => row.bookingCount === 0)) {
+    return emptyState;
+  }
   return (
     <>
       <Card>
@@ -70,11 +81,7 @@ function EarningsReport({ report, onSelectMonth }) {
         <LegendRow color="primary" label="Commission" paise={total.commissionPaise} />
       </Card>
       {total.bookingCount === 0 ? (
-        <EmptyState
-          icon="chart-bar"
-          title="No earnings in this month"
-          message="Markup and commission show here once a booking is confirmed."
-        />
+        emptyState
       ) : (
         <>
           <Breakdown

@@ -87,7 +87,9 @@ export default function MarkupScreen({ navigation, route }) {
           label="Markup type"
           options={TYPES}
           value={form.values.type}
-          onChange={type => form.setFieldValue('type', type)}
+          onChange={type =>
+            type !== form.values.type && form.setValues({ ...form.values, type, value: '' })
+          }
         />
         <Card>
           {form.values.type === 'percent' ? (
@@ -105,7 +107,7 @@ export default function MarkupScreen({ navigation, route }) {
                 name="appliesTo"
                 label="Add it"
                 options={BASES}
-                hint="Infants are not counted."
+                hint={form.values.appliesTo === 'per_pax' && 'Infants are not counted.'}
               />
             </>
           )}

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import ActionBar from '../../components/ActionBar';
 import FormCard from '../../components/FormCard';
-import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
+import Text from '../../components/Text';
 import PRODUCTS from '../../constants/products';
 import { getProduct } from '../../products';
 import { formatDate } from '../../utils/dates';
@@ -48,11 +48,13 @@ export default function ReissueReview({ booking, partIndex, offer, onChangeOffer
         action={{ title: 'Change', onPress: onChangeOffer }}
       >
         <Itinerary details={offer.details} />
+        {hasSeat && (
+          <Text variant="caption" color="warning">
+            Chosen seats do not move to this, and are not refunded.
+          </Text>
+        )}
       </FormCard>
       <ChangeQuote booking={booking} flow={flow} />
-      {hasSeat && (
-        <Notice>Chosen seats do not move to the new departure, and are not refunded.</Notice>
-      )}
     </Screen>
   );
 }

@@ -2,9 +2,9 @@ import { useBooking } from '../../api/bookings';
 import CustomerViewButton from '../../components/CustomerViewButton';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
-import { CardsSkeleton } from '../../components/Skeleton';
 import { getProduct } from '../../products';
 import BookingActions from './BookingActions';
+import BookingSkeleton from './BookingSkeleton';
 import ChangeNotices from './ChangeNotices';
 import ContactDetailsCard from './ContactDetailsCard';
 import HistoryCard from './HistoryCard';
@@ -44,7 +44,7 @@ export default function BookingDetailScreen({ route }) {
       actions={<CustomerViewButton />}
       onRefresh={bookingQuery.refetch}
     >
-      <QueryContent query={bookingQuery} skeleton={<CardsSkeleton cardCount={3} />}>
+      <QueryContent query={bookingQuery} skeleton={<BookingSkeleton />}>
         {booking => <BookingContent booking={booking} />}
       </QueryContent>
     </Screen>

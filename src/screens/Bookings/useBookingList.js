@@ -29,8 +29,8 @@ function useStoredMatches(query, filters) {
 }
 
 /** The list's query for a <PagedList>. Without the server, its rows are the stored bookings. */
-export default function useBookingList(filters, options) {
-  const query = useBookingPages(filters, options);
+export default function useBookingList(filters) {
+  const query = useBookingPages(filters);
   const items = useStoredMatches(query, filters).sort((first, second) =>
     second.createdAt.localeCompare(first.createdAt),
   );

@@ -12,6 +12,7 @@ import Price, { TradeOnly } from '../../components/Price';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import { INVOICE_TITLES } from '../../documents/invoice';
+import { useIsTradePriceHidden } from '../../store/preferences';
 import { formatDate } from '../../utils/dates';
 import { findCurrentInvoice } from '../../utils/invoices';
 import { formatPaise } from '../../utils/money';
@@ -19,9 +20,19 @@ import { joinParts } from '../../utils/text';
 import CreditNoteSheet from './CreditNoteSheet';
 import InvoiceSheet from './InvoiceSheet';
 
+/** The props of a document's <Pill>, if it needs one. */
+function describeInvoice({ kind, priceMode, creditablePaise, totalPaise }, isTradePriceHidden) {
+  if (priceMode === 'net') {
+    return !isTradePriceHidden && { title: 'Net price', tone: 'warning' };
+  }
+  const isCredited = ['invoice', 'tax_invoice'].includes(kind) && creditablePaise < totalPaise;
+  return (
+    isCredited && { title: creditablePaise > 0 ? 'Part credited' : 'Credited', tone: 'neutral' }
+  );
+}
+
 function InvoiceRow({ invoice, onPress }) {
-  const isInvoice = ['invoice', 'tax_invoice'].includes(invoice.kind);
-  const isCredited = isInvoice && invoice.creditablePaise < invoice.totalPaise;
+  const pill = describeInvoice(invoice, useIsTradePriceHidden());
 
   return (
     <AmountRow
@@ -36,11 +47,7 @@ function InvoiceRow({ invoice, onPress }) {
           />
         )
       }
-      status={
-        isCredited && (
-          <Pill title={invoice.creditablePaise > 0 ? 'Part credited' : 'Credited'} tone="neutral" />
-        )
-      }
+      status={pill && <Pill {...pill} />}
       onPress={onPress}
     />
   );

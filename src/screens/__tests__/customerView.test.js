@@ -177,3 +177,12 @@ test('a rejected deposit claim hides its reason, which can name an amount', asyn
 
   expect(listAmounts()).toEqual([]);
 });
+
+test('a deletion does not say that the agency owes credit', async () => {
+  await openInCustomerView(['Deletion'], {
+    'GET /me/deletion': { scope: 'agency', requestedAt: null, blockers: ['negative_balance'] },
+  });
+  await screen.findByText('What we delete');
+
+  expect(screen.queryByText('Credit to repay')).toBeNull();
+});

@@ -83,3 +83,24 @@ test('removing an edited user closes the screen without a question', async () =>
 
   await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
 });
+
+test('a percentage does not become an amount when the markup type changes', async () => {
+  await renderApp({ route: ['Markup', { product: 'bus' }] });
+  await typeText('Percent of net', '5');
+
+  await pressButton('Fixed amount', 'radio');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+});
+
+test('an agency that has earned nothing gets no empty chart', async () => {
+  const months = [{ key: '2027-01', bookingCount: 0, markupPaise: 0, commissionPaise: 0 }];
+  await renderApp({
+    route: ['Earnings'],
+    replies: { 'GET /earnings': { month: '2027-01', months } },
+  });
+
+  await screen.findByText('No earnings in this month');
+
+  expect(screen.queryByLabelText('Month')).toBeNull();
+});

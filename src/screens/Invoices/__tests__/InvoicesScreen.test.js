@@ -73,3 +73,11 @@ test('an issued invoice takes the form’s place, with no modal', async () => {
   expect(await screen.findByText('Invoice issued')).toBeOnTheScreen();
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });
+
+test('a statement at net price is marked as such in the list', async () => {
+  const items = [createInvoice({ kind: 'statement', priceMode: 'net', creditablePaise: 0 })];
+
+  await openScreen('Invoices', { [INVOICES_ROUTE]: { ...NO_INVOICES, items } });
+
+  expect(await screen.findByText('Net price')).toBeOnTheScreen();
+});

@@ -92,3 +92,10 @@ test('an abandoned top-up offers another try', async () => {
 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
+
+test('an empty ledger has no types to filter by', async () => {
+  await openWallet({ items: [], nextCursor: null });
+  await screen.findByText('No transactions yet');
+
+  expect(screen.queryByRole('radio', { name: 'Refunds' })).toBeNull();
+});
