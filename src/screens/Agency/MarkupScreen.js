@@ -74,6 +74,13 @@ export default function MarkupScreen({ navigation, route }) {
   });
   const markupPaise = calculateExampleMarkupPaise(form.values);
 
+  function changeType(type) {
+    if (type !== form.values.type) {
+      form.setFieldTouched('value', false, false);
+      form.setValues({ ...form.values, type, value: '' });
+    }
+  }
+
   return (
     <Screen
       title={PRODUCTS[product].label}
@@ -87,9 +94,7 @@ export default function MarkupScreen({ navigation, route }) {
           label="Markup type"
           options={TYPES}
           value={form.values.type}
-          onChange={type =>
-            type !== form.values.type && form.setValues({ ...form.values, type, value: '' })
-          }
+          onChange={changeType}
         />
         <Card>
           {form.values.type === 'percent' ? (

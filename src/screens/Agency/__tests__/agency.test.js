@@ -104,3 +104,13 @@ test('an agency that has earned nothing gets no empty chart', async () => {
 
   expect(screen.queryByLabelText('Month')).toBeNull();
 });
+
+test('the field that a change of markup type empties shows no error', async () => {
+  await renderApp({ route: ['Markup', { product: 'bus' }] });
+  await typeText('Percent of net', '5');
+  await act(async () => fireEvent(screen.getByLabelText('Percent of net'), 'blur'));
+
+  await pressButton('Fixed amount', 'radio');
+
+  expect(screen.queryByText(/Enter an amount/)).toBeNull();
+});
