@@ -8,6 +8,7 @@ import { formatFullDate, formatIndiaTime } from '../utils/dates';
 import { formatPaise } from '../utils/money';
 import { capitalize, formatTitledName } from '../utils/text';
 import { listInclusions, listTicketNumbers } from '../utils/travellers';
+import renderFactSection from './factSection';
 import html, { Html } from './html';
 import renderPage from './page';
 
@@ -18,22 +19,37 @@ function renderQrCode(text) {
   return new Html(qrCode.createSvgTag({ cellSize: 3, margin: 6 }));
 }
 
-function renderTraveller(booking, traveller) {
-  const { hasTicketNumbers } = getProduct(booking.product);
-  return html`<tr>
+/** A column in which no traveller has a value is left out. */
+function renderTravellers(booking) {
+  const { hasTicketNumbers, documentName } = getProduct(booking.product);
+  const travellers = listActiveTravellers(booking);
+  const columns = [
+    hasTicketNumbers && { title: `${documentName} no.`, listValues: listTicketNumbers },
+    { title: 'Details', listValues: listInclusions },
+  ].filter(
+    column =>
+      column && travellers.some(traveller => column.listValues(booking, traveller).length > 0),
+  );
+  const renderRow = traveller => html`<tr>
     <td><b>${formatTitledName(traveller)}</b></td>
     <td class="nowrap">${capitalize(traveller.type)}</td>
-    ${hasTicketNumbers && html`<td>${listTicketNumbers(booking, traveller).join(', ') || '—'}</td>`}
-    <td>${listInclusions(booking, traveller).join(', ') || '—'}</td>
+    ${columns.map(({ listValues }) => html`<td>${listValues(booking, traveller).join(', ') || '—'}</td>`)}
   </tr>`;
+
+  return html`<h2>Travellers</h2>
+    <table>
+      <thead><tr><th>Name</th><th>Type</th>${columns.map(({ title }) => html`<th>${title}</th>`)}</tr></thead>
+      ${travellers.map(renderRow)}
+    </table>`;
 }
 
 /** In `marked_up` mode the markup is inside the base fare, so the net cannot be worked out. */
 function renderPrice(booking, priceMode) {
   const taxPaise = booking.priceLines.reduce((sum, line) => sum + line.taxPaise, 0);
   const farePaise = priceMode === 'net' ? booking.netPaise : booking.sellPaise;
+  const isFare = getProduct(booking.product).documentName === 'Ticket';
   const rows = [
-    ['Base fare', farePaise - taxPaise],
+    [isFare ? 'Base fare' : 'Base price', farePaise - taxPaise],
     ['Taxes and fees', taxPaise],
     ['Extras', booking.addOnsPaise],
     ['Change and cancellation charges', booking.penaltyPaise],
@@ -49,12 +65,13 @@ function renderPrice(booking, priceMode) {
 /** `priceMode` is `none`, `net` or `marked_up`. */
 export default function renderTicket({ booking, branding, priceMode }) {
   const product = getProduct(booking.product);
+  const { gstDetails } = booking;
 
   const body = html`<div class="banner row">
       <div class="grow">
         <p class="label">${describeStatus({ ...booking, status: 'confirmed' }).title}</p>
         <p class="large">${booking.title}</p>
-        <p>${formatFullDate(booking.travelDate)}</p>
+        <p>${booking.productState && 'Travel on '}${formatFullDate(booking.travelDate)}</p>
       </div>
       ${
         booking.pnr &&
@@ -66,13 +83,16 @@ export default function renderTicket({ booking, branding, priceMode }) {
       }
     </div>
     ${product.renderDocumentSection(booking)}
-    <h2>Travellers</h2>
-    <table>
-      <tr><th>Name</th><th>Type</th>${product.hasTicketNumbers && html`<th>${product.documentName} no.</th>`}<th>Details</th></tr>
-      ${listActiveTravellers(booking).map(traveller => renderTraveller(booking, traveller))}
-    </table>
+    ${renderTravellers(booking)}
+    ${
+      gstDetails &&
+      renderFactSection('GST details', [
+        ['Company', gstDetails.companyName],
+        ['GSTIN', gstDetails.gstin],
+      ])
+    }
     ${priceMode !== 'none' && renderPrice(booking, priceMode)}`;
 
-  const subtitle = `${booking.reference} · booked ${formatIndiaTime(booking.createdAt, 'D MMM YYYY')}`;
+  const subtitle = `${booking.reference}\nBooked ${formatIndiaTime(booking.createdAt, 'D MMM YYYY')}`;
   return renderPage({ branding, title: product.documentName, subtitle, body });
 }

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { useSaveMarkupRule } from '../../api/markupRules';
 import ActionBar from '../../components/ActionBar';
 import Card from '../../components/Card';
+import DiscardGuard from '../../components/DiscardGuard';
 import Divider from '../../components/Divider';
 import Form from '../../components/form/Form';
 import FormChipField from '../../components/form/FormChipField';
@@ -13,8 +14,8 @@ import PriceRow from '../../components/PriceRow';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import PRODUCTS from '../../constants/products';
-import { calculatePercentPaise } from '../../utils/markup';
-import { formatAmountInput, formatPaise, parseRupees } from '../../utils/money';
+import { calculateMarkupPaise, parsePercentHundredths, PERCENT_MESSAGE } from '../../utils/markup';
+import { formatAmountInput, formatPaise } from '../../utils/money';
 import { amountSchema, createParsedSchema } from '../../utils/validation';
 
 const TYPES = [
@@ -26,16 +27,11 @@ const BASES = [
   { value: 'per_pax', label: 'Per traveller' },
 ];
 const EXAMPLE = { netPaise: 400_000, travellerCount: 2 };
-
-// Both kinds of value are parsed in hundredths: paise, or hundredths of a percent.
-const HUNDRED_PERCENT = 10_000;
 const MAX_FIXED_PAISE = 100_000_000;
-const parseHundredths = text => parseRupees(text.replace('%', ''));
 
 const VALUE_SCHEMAS = {
   percent: v.pipe(
-    createParsedSchema(parseHundredths, 'Enter a percentage, like 5 or 7.5.'),
-    v.check(hundredths => hundredths <= HUNDRED_PERCENT, 'Enter at most 100.'),
+    createParsedSchema(parsePercentHundredths, PERCENT_MESSAGE),
     v.transform(hundredths => (hundredths / 100).toFixed(2)),
   ),
   fixed: v.pipe(
@@ -60,12 +56,9 @@ function getInitialValues(rule) {
   };
 }
 
-function calculateExampleMarkupPaise({ type, appliesTo, value }) {
-  const hundredths = parseHundredths(value) ?? 0;
-  if (type === 'percent') {
-    return calculatePercentPaise(EXAMPLE.netPaise, hundredths);
-  }
-  return hundredths * (appliesTo === 'per_pax' ? EXAMPLE.travellerCount : 1);
+function calculateExampleMarkupPaise(values) {
+  const { success, output: rule } = v.safeParse(SCHEMA, values);
+  return success ? calculateMarkupPaise(rule, EXAMPLE.netPaise, EXAMPLE.travellerCount) : 0;
 }
 
 export default function MarkupScreen({ navigation, route }) {
@@ -81,6 +74,13 @@ export default function MarkupScreen({ navigation, route }) {
   });
   const markupPaise = calculateExampleMarkupPaise(form.values);
 
+  function changeType(type) {
+    if (type !== form.values.type) {
+      form.setFieldTouched('value', false, false);
+      form.setValues({ ...form.values, type, value: '' });
+    }
+  }
+
   return (
     <Screen
       title={PRODUCTS[product].label}
@@ -94,7 +94,7 @@ export default function MarkupScreen({ navigation, route }) {
           label="Markup type"
           options={TYPES}
           value={form.values.type}
-          onChange={type => form.setFieldValue('type', type)}
+          onChange={changeType}
         />
         <Card>
           {form.values.type === 'percent' ? (
@@ -112,7 +112,7 @@ export default function MarkupScreen({ navigation, route }) {
                 name="appliesTo"
                 label="Add it"
                 options={BASES}
-                hint="Infants are not counted."
+                hint={form.values.appliesTo === 'per_pax' && 'Infants are not counted.'}
               />
             </>
           )}
@@ -128,6 +128,7 @@ export default function MarkupScreen({ navigation, route }) {
         <Divider />
         <PriceRow label="Customer pays" variant="total" paise={EXAMPLE.netPaise + markupPaise} />
       </FormCard>
+      <DiscardGuard hasChanges={form.hasUnsavedChanges} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { registerAgency } from '../../api/auth';
 import ActionBar from '../../components/ActionBar';
+import DiscardGuard from '../../components/DiscardGuard';
 import Form from '../../components/form/Form';
 import FormTextField from '../../components/form/FormTextField';
 import useForm from '../../components/form/useForm';
@@ -13,6 +14,7 @@ import {
   mobileSchema,
   newPasswordSchema,
 } from '../../utils/validation';
+import NewPasswordField from './NewPasswordField';
 
 const SCHEMA = v.object({
   agencyName: createRequiredSchema('Enter your agency’s name.'),
@@ -58,15 +60,10 @@ export default function RegisterScreen({ navigation }) {
           <FormTextField name="name" label="Your name" kind="name" autoComplete="name" />
           <FormTextField name="mobile" label="Mobile number" kind="mobile" />
           <FormTextField name="email" label="E-mail" kind="email" />
-          <FormTextField
-            name="password"
-            label="Password"
-            kind="password"
-            autoComplete="new-password"
-            hint="At least 8 characters."
-          />
+          <NewPasswordField label="Password" />
         </FormCard>
       </Form>
+      <DiscardGuard hasChanges={form.hasUnsavedChanges} />
     </Screen>
   );
 }

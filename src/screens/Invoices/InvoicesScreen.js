@@ -2,65 +2,65 @@ import { useState } from 'react';
 
 import { useInvoices } from '../../api/invoices';
 import ActionBar from '../../components/ActionBar';
-import Column from '../../components/Column';
+import AmountRow from '../../components/AmountRow';
 import EmptyState from '../../components/EmptyState';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import Pill from '../../components/Pill';
-import Price, { useTradePriceFormatter } from '../../components/Price';
+import Price, { TradeOnly } from '../../components/Price';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import { INVOICE_TITLES } from '../../documents/invoice';
+import { useIsTradePriceHidden } from '../../store/preferences';
 import { formatDate } from '../../utils/dates';
+import { findCurrentInvoice } from '../../utils/invoices';
+import { formatPaise } from '../../utils/money';
 import { joinParts } from '../../utils/text';
 import CreditNoteSheet from './CreditNoteSheet';
 import InvoiceSheet from './InvoiceSheet';
 
+/** The props of a document's <Pill>, if it needs one. */
+function describeInvoice({ kind, priceMode, creditablePaise, totalPaise }, isTradePriceHidden) {
+  if (priceMode === 'net') {
+    return !isTradePriceHidden && { title: 'Net price', tone: 'warning' };
+  }
+  const isCredited = ['invoice', 'tax_invoice'].includes(kind) && creditablePaise < totalPaise;
+  return (
+    isCredited && { title: creditablePaise > 0 ? 'Part credited' : 'Credited', tone: 'neutral' }
+  );
+}
+
 function InvoiceRow({ invoice, onPress }) {
-  const isInvoice = ['invoice', 'tax_invoice'].includes(invoice.kind);
-  const isCredited = isInvoice && invoice.creditablePaise < invoice.totalPaise;
+  const pill = describeInvoice(invoice, useIsTradePriceHidden());
 
   return (
-    <ListRow
+    <AmountRow
       icon={invoice.original ? 'receipt-text-minus-outline' : 'receipt-text-outline'}
-      title={invoice.number}
-      subtitle={joinParts(
-        INVOICE_TITLES[invoice.kind],
-        formatDate(invoice.issueDate, 'D MMM'),
-        invoice.customer.name,
-      )}
-      trailing={
-        invoice.priceMode === 'none' ? undefined : (
-          <Column align="flex-end" gap="xs">
-            <Price
-              paise={invoice.original ? -invoice.totalPaise : invoice.totalPaise}
-              isTrade={invoice.priceMode === 'net'}
-            />
-            {isCredited && (
-              <Pill
-                title={invoice.creditablePaise > 0 ? 'Part credited' : 'Credited'}
-                tone="neutral"
-              />
-            )}
-          </Column>
+      title={INVOICE_TITLES[invoice.kind]}
+      subtitle={joinParts(invoice.number, formatDate(invoice.issueDate, 'D MMM'))}
+      amount={
+        invoice.priceMode !== 'none' && (
+          <Price
+            paise={invoice.original ? -invoice.totalPaise : invoice.totalPaise}
+            isTrade={invoice.priceMode === 'net'}
+          />
         )
       }
+      status={pill && <Pill {...pill} />}
       onPress={onPress}
     />
   );
 }
 
-/** Params: `{bookingId, openInvoiceId?}`. For a package, `bookingId` is any of its bookings. */
+/** Params: `{bookingId}`. For a package, `bookingId` is any of its bookings. */
 export default function InvoicesScreen({ navigation, route }) {
-  const { bookingId, openInvoiceId } = route.params;
-  const formatTradePrice = useTradePriceFormatter();
+  const { bookingId } = route.params;
   const invoicesQuery = useInvoices(bookingId);
+  const [openInvoice, setOpenInvoice] = useState(null);
   const [isCrediting, setIsCrediting] = useState(false);
   const { items = [], suggestedCreditPaise = 0 } = invoicesQuery.data ?? {};
-  const currentInvoice = items.find(invoice => invoice.creditablePaise > 0);
-  const openInvoice = items.find(invoice => invoice.id === openInvoiceId);
-  const showInvoice = invoice => navigation.setParams({ openInvoiceId: invoice?.id });
+  const currentInvoice = findCurrentInvoice(items);
 
   return (
     <Screen
@@ -87,17 +87,19 @@ export default function InvoicesScreen({ navigation, route }) {
           ) : (
             <>
               {suggestedCreditPaise > 0 && (
-                <Notice tone="info">
-                  A cancellation refunded {formatTradePrice(suggestedCreditPaise)}. Pass it on with
-                  a credit note.
-                </Notice>
+                <TradeOnly>
+                  <Notice tone="info">
+                    A cancellation refunded {formatPaise(suggestedCreditPaise)}. Pass it on with a
+                    credit note.
+                  </Notice>
+                </TradeOnly>
               )}
               <ListCard>
                 {items.map(invoice => (
                   <InvoiceRow
                     key={invoice.id}
                     invoice={invoice}
-                    onPress={() => showInvoice(invoice)}
+                    onPress={() => setOpenInvoice(invoice)}
                   />
                 ))}
               </ListCard>
@@ -115,7 +117,7 @@ export default function InvoicesScreen({ navigation, route }) {
           )
         }
       </QueryContent>
-      {openInvoice && <InvoiceSheet invoice={openInvoice} onClose={() => showInvoice(null)} />}
+      {openInvoice && <InvoiceSheet invoice={openInvoice} onClose={() => setOpenInvoice(null)} />}
       {isCrediting && currentInvoice && (
         <CreditNoteSheet
           invoice={currentInvoice}

@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
 
 import { useDepositClaims } from '../../api/wallet';
-import Column from '../../components/Column';
+import AmountRow from '../../components/AmountRow';
 import EmptyState from '../../components/EmptyState';
-import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import PagedList from '../../components/PagedList';
 import Pill from '../../components/Pill';
-import Price from '../../components/Price';
+import Price, { TradeOnly } from '../../components/Price';
 import Screen from '../../components/Screen';
 import spacing from '../../constants/spacing';
 import { formatIndiaTime } from '../../utils/dates';
@@ -16,24 +15,21 @@ import { DEPOSIT_METHODS, STATE_PILLS } from './ledgerLabels';
 
 function ClaimRow({ claim }) {
   const method = DEPOSIT_METHODS.find(({ value }) => value === claim.method);
-  const amount = (
-    <Column gap="xs" align="flex-end">
-      <Price paise={claim.amountPaise} isTrade />
-      <Pill {...STATE_PILLS[claim.state]} />
-    </Column>
-  );
   return (
     <>
-      <ListRow
+      <AmountRow
         icon="bank-transfer-in"
         title={claim.bankReference}
         subtitle={joinParts(method.label, formatIndiaTime(claim.createdAt))}
-        trailing={amount}
+        amount={<Price paise={claim.amountPaise} isTrade />}
+        status={<Pill {...STATE_PILLS[claim.state]} />}
       />
       {Boolean(claim.rejectionReason) && (
-        <Notice tone="error" style={styles.reason}>
-          {claim.rejectionReason}
-        </Notice>
+        <TradeOnly>
+          <Notice tone="error" style={styles.reason}>
+            {claim.rejectionReason}
+          </Notice>
+        </TradeOnly>
       )}
     </>
   );

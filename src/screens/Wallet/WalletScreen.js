@@ -11,9 +11,8 @@ import IconButton from '../../components/IconButton';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import PagedList from '../../components/PagedList';
-import { TradeOnly } from '../../components/Price';
 import Screen from '../../components/Screen';
-import { useIsTradePriceHidden } from '../../store/preferences';
+import { useIsTradePriceHidden, useToggleTradePrices } from '../../store/preferences';
 import {
   formatFullDate,
   formatIndiaTime,
@@ -38,15 +37,10 @@ function getDayTitle(entry) {
 }
 
 function TypeChips({ type, onChange }) {
-  const isTradePriceHidden = useIsTradePriceHidden();
-  const types = Object.entries(ENTRY_TYPES).filter(
-    ([, { isTrade }]) => !(isTrade && isTradePriceHidden),
-  );
-
   return (
     <ChipRow>
       <Chip role="radio" title="All" isSelected={!type} onPress={() => onChange(undefined)} />
-      {types.map(([value, { filterLabel }]) => (
+      {Object.entries(ENTRY_TYPES).map(([value, { filterLabel }]) => (
         <Chip
           key={value}
           role="radio"
@@ -60,6 +54,8 @@ function TypeChips({ type, onChange }) {
 }
 
 export default function WalletScreen({ navigation }) {
+  const isTradePriceHidden = useIsTradePriceHidden();
+  const toggleTradePrices = useToggleTradePrices();
   const [type, setType] = useState();
   const [filters, setFilters] = useState({});
   const [isFilterOpen, setIsFilterOpen] = useState(false);
@@ -68,10 +64,24 @@ export default function WalletScreen({ navigation }) {
   const range = periods.find(period => period.value === filters.period?.[0])?.range;
   const balanceQuery = useBalance();
   const ledgerQuery = useLedgerEntries({ type, state, ...range });
+  const isFiltered = Boolean(type || state || range);
+  const isLedgerEmpty = !isFiltered && ledgerQuery.data?.pages[0].items.length === 0;
 
   function clearFilters() {
     setType(undefined);
     setFilters({});
+  }
+
+  if (isTradePriceHidden) {
+    return (
+      <Screen title="Wallet" isTab isHero headerContent={<BalanceCard />}>
+        <EmptyState
+          icon="eye-off-outline"
+          title="Customer view is on"
+          action={{ title: 'Show transactions', variant: 'secondary', onPress: toggleTradePrices }}
+        />
+      </Screen>
+    );
   }
 
   const actions = (
@@ -83,14 +93,12 @@ export default function WalletScreen({ navigation }) {
         hasBadge={Boolean(state || range)}
         onPress={() => setIsFilterOpen(true)}
       />
-      <TradeOnly>
-        <IconButton
-          icon="tray-arrow-down"
-          label="Export"
-          variant="onPrimary"
-          onPress={() => navigation.navigate('Export')}
-        />
-      </TradeOnly>
+      <IconButton
+        icon="tray-arrow-down"
+        label="Export"
+        variant="onPrimary"
+        onPress={() => navigation.navigate('Export')}
+      />
     </>
   );
   const header = (
@@ -103,24 +111,23 @@ export default function WalletScreen({ navigation }) {
           onPress={() => navigation.navigate('DepositClaim')}
         />
       </ListCard>
-      <TypeChips type={type} onChange={setType} />
+      {!isLedgerEmpty && <TypeChips type={type} onChange={setType} />}
     </>
   );
-  const emptyState =
-    type || state || range ? (
-      <EmptyState
-        icon="filter-off-outline"
-        title="No matching transactions"
-        action={{ title: 'Show all', variant: 'secondary', onPress: clearFilters }}
-      />
-    ) : (
-      <EmptyState
-        icon="wallet-outline"
-        title="No transactions yet"
-        message="Top up your balance to start booking."
-        action={{ title: 'Make your first top-up', onPress: () => navigation.navigate('TopUp') }}
-      />
-    );
+  const emptyState = isFiltered ? (
+    <EmptyState
+      icon="filter-off-outline"
+      title="No matching transactions"
+      action={{ title: 'Show all', variant: 'secondary', onPress: clearFilters }}
+    />
+  ) : (
+    <EmptyState
+      icon="wallet-outline"
+      title="No transactions yet"
+      message="Top up your balance to start booking."
+      action={{ title: 'Make your first top-up', onPress: () => navigation.navigate('TopUp') }}
+    />
+  );
 
   return (
     <Screen
