@@ -34,7 +34,9 @@ function Day({ date, isSelected, isInRange, isDisabled, markLabel, onSelect }) {
       onPress={() => onSelect(date)}
       style={[styles.cell, isDisabled && styles.disabled]}
     >
+      {/* Android loses the radius of a collapsed view that later gains a background. */}
       <View
+        collapsable={false}
         style={[
           styles.day,
           date === getToday() && styles.today,
@@ -46,7 +48,7 @@ function Day({ date, isSelected, isInRange, isDisabled, markLabel, onSelect }) {
           {formatDate(date, 'D')}
         </Text>
       </View>
-      <View style={[styles.dot, Boolean(markLabel) && styles.visibleDot]} />
+      <View collapsable={false} style={[styles.dot, Boolean(markLabel) && styles.visibleDot]} />
     </Touchable>
   );
 }
