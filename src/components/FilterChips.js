@@ -6,9 +6,23 @@ import ChipRow from './ChipRow';
 import FilterSheet from './FilterSheet';
 import OptionSheet from './OptionSheet';
 
+function useAllowedSortOptions(sortOptions) {
+  const isTradePriceHidden = useIsTradePriceHidden();
+  return sortOptions.filter(option => !(option.isTrade && isTradePriceHidden));
+}
+
+/** The state of a sort order. The first option is the default, and replaces `isTrade` ones in customer view. */
+export function useSortKey(sortOptions) {
+  const options = useAllowedSortOptions(sortOptions);
+  const [chosenKey, setChosenKey] = useState(null);
+  const { value } = options.find(option => option.value === chosenKey) ?? options[0];
+  return [value, setChosenKey];
+}
+
 /**
  * The chips above a list of results: the filter sheet, the sort order, and shortcuts.
- * @param {Array<{value, label, isTrade?}>} props.sortOptions
+ * @param {Array<{value, label, description?, isTrade?}>} props.sortOptions
+ * @param {string} props.sortKey From `useSortKey`.
  * @param {Array<{title, key, values}>} props.shortcuts Each toggles `values` of the category `key`.
  */
 export default function FilterChips({
@@ -19,23 +33,22 @@ export default function FilterChips({
   sortKey,
   onChangeSort,
   shortcuts,
+  getApplyTitle,
 }) {
-  const isTradePriceHidden = useIsTradePriceHidden();
+  const allowedSortOptions = useAllowedSortOptions(sortOptions);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const activeCount = Object.values(filters).filter(values => values.length > 0).length;
-  const sortOption = sortOptions.find(option => option.value === sortKey);
-  const sortLabel = sortOption.isTrade && isTradePriceHidden ? 'Sorted' : sortOption.label;
+  const sortLabel = sortOptions.find(option => option.value === sortKey).label;
 
   function renderShortcut({ title, key, values }) {
     const currentValues = filters[key] ?? [];
     const isSelected = values.every(value => currentValues.includes(value));
     const otherValues = currentValues.filter(value => !values.includes(value));
+    const { isSingle } = categories.find(category => category.key === key);
+    const selectedValues = isSingle ? values : [...otherValues, ...values];
     const toggle = () =>
-      onChangeFilters({
-        ...filters,
-        [key]: isSelected ? otherValues : [...otherValues, ...values],
-      });
+      onChangeFilters({ ...filters, [key]: isSelected ? otherValues : selectedValues });
     return (
       <Chip key={title} role="checkbox" title={title} isSelected={isSelected} onPress={toggle} />
     );
@@ -63,6 +76,7 @@ export default function FilterChips({
         <FilterSheet
           categories={categories}
           filters={filters}
+          getApplyTitle={getApplyTitle}
           onApply={onChangeFilters}
           onClose={closeSheet}
         />
@@ -70,7 +84,7 @@ export default function FilterChips({
       {openSheet === 'sort' && (
         <OptionSheet
           title="Sort by"
-          options={sortOptions.filter(option => !(option.isTrade && isTradePriceHidden))}
+          options={allowedSortOptions}
           value={sortKey}
           onChange={onChangeSort}
           onClose={closeSheet}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlatList } from 'react-native';
 
 import useRefreshControl from '../hooks/useRefreshControl';
+import { compareSellPrices } from '../utils/offers';
 import Column from './Column';
 import EmptyState from './EmptyState';
 import { useScreenContentStyle } from './Screen';
@@ -13,7 +14,7 @@ import SearchStatus, { SearchPlaceholder } from './SearchStatus';
  */
 export default function OfferList({
   search,
-  offers = [...search.offers].sort((first, second) => first.sellPaise - second.sellPaise),
+  offers = [...search.offers].sort(compareSellPrices),
   renderOffer,
   summary,
   action,

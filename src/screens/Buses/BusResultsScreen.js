@@ -4,7 +4,7 @@ import { useOffers } from '../../api/search';
 import Card from '../../components/Card';
 import CustomerViewButton from '../../components/CustomerViewButton';
 import Divider from '../../components/Divider';
-import FilterChips from '../../components/FilterChips';
+import FilterChips, { useSortKey } from '../../components/FilterChips';
 import OfferList from '../../components/OfferList';
 import OfferPrice from '../../components/OfferPrice';
 import Pill from '../../components/Pill';
@@ -17,6 +17,8 @@ import applyFilters from '../../utils/filters';
 import { formatCount, joinParts } from '../../utils/text';
 import BusSummary from './BusSummary';
 import { FILTER_SHORTCUTS, listFilterCategories, SORT_OPTIONS } from './results';
+
+const formatBusCount = offers => formatCount(offers.length, 'bus', 'buses');
 
 function BusCard({ offer, onPress }) {
   const { hasTracking, seatsLeft, amenities } = offer.details;
@@ -52,7 +54,7 @@ export default function BusResultsScreen({ navigation, route }) {
   const { criteria, selectFor } = route.params;
   const search = useOffers('bus', criteria);
   const [filters, setFilters] = useState({});
-  const [sortKey, setSortKey] = useState('time');
+  const [sortKey, setSortKey] = useSortKey(SORT_OPTIONS);
   const categories = listFilterCategories(search.offers);
   const { compare } = SORT_OPTIONS.find(option => option.value === sortKey);
   const offers = applyFilters(search.offers, categories, filters).sort(compare);
@@ -62,6 +64,9 @@ export default function BusResultsScreen({ navigation, route }) {
       categories={categories}
       filters={filters}
       onChangeFilters={setFilters}
+      getApplyTitle={draft =>
+        `Show ${formatBusCount(applyFilters(search.offers, categories, draft))}`
+      }
       sortOptions={SORT_OPTIONS}
       sortKey={sortKey}
       onChangeSort={setSortKey}
@@ -80,10 +85,7 @@ export default function BusResultsScreen({ navigation, route }) {
         search={search}
         offers={offers}
         controls={controls}
-        summary={joinParts(
-          formatCount(offers.length, 'bus', 'buses'),
-          'price of the cheapest seat',
-        )}
+        summary={joinParts(formatBusCount(offers), 'price of the cheapest seat')}
         renderOffer={offer => (
           <BusCard
             offer={offer}

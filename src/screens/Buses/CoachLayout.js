@@ -8,6 +8,7 @@ import Touchable from '../../components/Touchable';
 import colors from '../../constants/colors';
 import spacing, { MIN_TOUCH_SIZE, radius } from '../../constants/spacing';
 import { formatPaise } from '../../utils/money';
+import { formatWholeRupees } from '../../utils/offers';
 import { capitalize, joinParts } from '../../utils/text';
 
 const ROW_HEIGHT = MIN_TOUCH_SIZE + 2;
@@ -93,12 +94,7 @@ function Seat({ seat, columnEdges, sellPaise, isSelected, onToggle }) {
           adjustsFontSizeToFit
           style={styles.price}
         >
-          {/* Whole rupees fit a seat; the footer has the exact total. */}
-          {isSelected
-            ? seat.number
-            : seat.isAvailable
-              ? formatPaise(Math.ceil(sellPaise / 100) * 100)
-              : 'Sold'}
+          {isSelected ? seat.number : seat.isAvailable ? formatWholeRupees(sellPaise) : 'Sold'}
         </Text>
         {seat.isAvailable && seat.isWomenOnly && (
           <Icon name="gender-female" size={14} color={isSelected ? 'accent' : 'womenOnly'} />

@@ -1,5 +1,6 @@
 // Filters and sorts the offers of a bus search.
 import { formatLocalTime } from '../../utils/dates';
+import { compareSellPrices } from '../../utils/offers';
 
 const TIME_BANDS = [
   { label: 'Before 06:00', endTime: '06:00' },
@@ -62,11 +63,7 @@ export const SORT_OPTIONS = [
     compare: (first, second) =>
       Date.parse(first.details.departsAt) - Date.parse(second.details.departsAt),
   },
-  {
-    value: 'price',
-    label: 'Cheapest',
-    compare: (first, second) => first.sellPaise - second.sellPaise,
-  },
+  { value: 'price', label: 'Cheapest', compare: compareSellPrices },
   {
     value: 'duration',
     label: 'Fastest',

@@ -5,7 +5,7 @@ import { useOffers } from '../../api/search';
 import Column from '../../components/Column';
 import CustomerViewButton from '../../components/CustomerViewButton';
 import EmptyState from '../../components/EmptyState';
-import FilterChips from '../../components/FilterChips';
+import FilterChips, { useSortKey } from '../../components/FilterChips';
 import Notice from '../../components/Notice';
 import Screen, { useScreenContentStyle } from '../../components/Screen';
 import SearchStatus, { SearchPlaceholder } from '../../components/SearchStatus';
@@ -26,7 +26,7 @@ function HotelResults({ navigation, criteria, selectFor }) {
   const contentStyle = useScreenContentStyle();
   const listRef = useRef(null);
   const [filters, setFilters] = useState({});
-  const [sortKey, setSortKey] = useState('popular');
+  const [sortKey, setSortKey] = useSortKey(SORT_OPTIONS);
   const [selectedHotelId, setSelectedHotelId] = useState(null);
   const [proposal, setProposal] = useState(null);
   const search = useOffers('hotel', {

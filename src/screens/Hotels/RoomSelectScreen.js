@@ -7,6 +7,7 @@ import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import SearchStatus, { SearchPlaceholder } from '../../components/SearchStatus';
 import useOfferSelection from '../../hooks/useOfferSelection';
+import { compareSellPrices } from '../../utils/offers';
 import { joinParts } from '../../utils/text';
 import HotelOverview from './HotelOverview';
 import { describeCancellation } from '../../utils/cancellation';
@@ -26,9 +27,7 @@ export default function RoomSelectScreen({ navigation, route }) {
   const search = useOffers('hotel', criteria);
   const [selectedKey, setSelectedKey] = useState(null);
 
-  const offers = keepCheapestOffers(search.offers, getRateKey).sort(
-    (first, second) => first.sellPaise - second.sellPaise,
-  );
+  const offers = keepCheapestOffers(search.offers, getRateKey).sort(compareSellPrices);
   const roomNames = [...new Set(offers.map(offer => offer.details.roomName))];
   const selectedOffer = offers.find(offer => getRateKey(offer) === selectedKey) ?? offers[0];
 

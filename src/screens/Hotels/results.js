@@ -2,6 +2,7 @@
 import applyFilters from '../../utils/filters';
 import { getDateDifference } from '../../utils/dates';
 import { describeCancellation } from '../../utils/cancellation';
+import { compareSellPrices, getEarningsPaise } from '../../utils/offers';
 import { HOTEL_TYPE_LABELS, MEAL_PLAN_LABELS } from './labels';
 
 const PRICE_BANDS = [
@@ -60,11 +61,7 @@ export const FILTER_SHORTCUTS = [
 export const SORT_OPTIONS = [
   // Offers arrive in the catalogue's order.
   { value: 'popular', label: 'Popular', compare: () => 0 },
-  {
-    value: 'price',
-    label: 'Cheapest',
-    compare: (first, second) => first.sellPaise - second.sellPaise,
-  },
+  { value: 'price', label: 'Cheapest', compare: compareSellPrices },
   {
     value: 'stars',
     label: 'Most stars',
@@ -72,10 +69,10 @@ export const SORT_OPTIONS = [
   },
   {
     value: 'earnings',
-    label: 'Best earnings',
+    label: 'Highest earnings',
+    description: 'Commission plus your markup',
     isTrade: true,
-    compare: (first, second) =>
-      second.markupPaise + second.commissionPaise - (first.markupPaise + first.commissionPaise),
+    compare: (first, second) => getEarningsPaise(second) - getEarningsPaise(first),
   },
 ];
 

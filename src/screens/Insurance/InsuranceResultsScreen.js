@@ -8,6 +8,7 @@ import OfferList from '../../components/OfferList';
 import Screen from '../../components/Screen';
 import useOfferSelection from '../../hooks/useOfferSelection';
 import { formatDateRange } from '../../utils/dates';
+import { compareSellPrices } from '../../utils/offers';
 import { formatCount, joinParts } from '../../utils/text';
 import ComparisonSheet from './ComparisonSheet';
 import { describePlan, getRegionLabel, listCoverFacts } from './facts';
@@ -18,7 +19,7 @@ export default function InsuranceResultsScreen({ route }) {
   const search = useOffers('insurance', criteria);
   const { selectOffers } = useOfferSelection();
   const [isComparing, setIsComparing] = useState(false);
-  const offers = [...search.offers].sort((first, second) => first.sellPaise - second.sellPaise);
+  const offers = [...search.offers].sort(compareSellPrices);
   const partyText = formatCount(criteria.ages.length, 'traveller');
 
   const renderOffer = offer => (

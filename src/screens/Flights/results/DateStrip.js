@@ -1,6 +1,6 @@
 import { useLowestFares } from '../../../api/flights';
 import { addToDate, formatDate, getToday } from '../../../utils/dates';
-import { formatPaise } from '../../../utils/money';
+import { formatWholeRupees } from '../../../utils/offers';
 import HeaderStrip from './HeaderStrip';
 
 const NEARBY_DAY_COUNT = 7;
@@ -25,8 +25,7 @@ export default function DateStrip({ criteria, legIndex, currentPaise, onSelect }
 
   const tiles = dates.map(date => {
     const paise = paiseByDate.get(date);
-    // A tile has no room for paise, and rounding up never understates the fare.
-    const price = paise && formatPaise(Math.ceil(paise / 100) * 100);
+    const price = paise && formatWholeRupees(paise);
     return {
       label: price ? `${formatDate(date)}, from ${price}` : formatDate(date),
       caption: formatDate(date, 'ddd D'),

@@ -2,20 +2,20 @@ import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import Column from '../../../components/Column';
+import FilterChips, { useSortKey } from '../../../components/FilterChips';
 import Notice from '../../../components/Notice';
 import { useScreenContentStyle } from '../../../components/Screen';
 import SearchStatus, { SearchPlaceholder } from '../../../components/SearchStatus';
 import SegmentedControl from '../../../components/SegmentedControl';
 import useRefreshControl from '../../../hooks/useRefreshControl';
-import { useIsTradePriceHidden } from '../../../store/preferences';
 import { formatCount } from '../../../utils/text';
 import { isPaired } from './combinations';
 import FareRulesSheet from './FareRulesSheet';
-import { filterFlights } from './filters';
+import { FILTER_SHORTCUTS, filterFlights, listFilterCategories } from './filters';
 import FlightCard from './FlightCard';
-import { getLeadOffer, groupFlights, sortFlights, SORTS } from './flights';
-import ResultControls from './ResultControls';
+import { getLeadOffer, groupFlights, SORT_OPTIONS, sortFlights } from './flights';
 
+const NO_FILTERS = {};
 const RETURN_MODES = [
   { value: true, label: 'Round trip' },
   { value: false, label: 'Each way' },
@@ -28,18 +28,17 @@ const RETURN_MODES = [
 export default function FlightList({ search, trip, emptyState, onShare, onContinue }) {
   const contentStyle = useScreenContentStyle();
   const refreshControl = useRefreshControl(search.refresh);
-  const isTradePriceHidden = useIsTradePriceHidden();
-  const [chosenSortKey, setSortKey] = useState('price');
+  const [sortKey, setSortKey] = useSortKey(SORT_OPTIONS);
   const [filtersByLeg, setFiltersByLeg] = useState({});
   const [rulesOffer, setRulesOffer] = useState(null);
 
   const { legIndex, eligibleOffers } = trip;
-  const sortKey = isTradePriceHidden && SORTS[chosenSortKey].isTrade ? 'price' : chosenSortKey;
-  const filters = filtersByLeg[legIndex];
+  const filters = filtersByLeg[legIndex] ?? NO_FILTERS;
   const setFilters = newFilters => setFiltersByLeg({ ...filtersByLeg, [legIndex]: newFilters });
   const allFlights = useMemo(() => groupFlights(eligibleOffers), [eligibleOffers]);
+  const categories = useMemo(() => listFilterCategories(allFlights), [allFlights]);
   const flights = useMemo(
-    () => sortFlights(filterFlights(allFlights, filters ?? {}), sortKey),
+    () => sortFlights(filterFlights(allFlights, filters), sortKey),
     [allFlights, filters, sortKey],
   );
   const selectedOffer = trip.selection[legIndex];
@@ -76,12 +75,17 @@ export default function FlightList({ search, trip, emptyState, onShare, onContin
         />
       )}
       {allFlights.length > 0 && (
-        <ResultControls
-          flights={allFlights}
-          filters={filters ?? {}}
+        <FilterChips
+          categories={categories}
+          filters={filters}
+          onChangeFilters={setFilters}
+          getApplyTitle={draft =>
+            `Show ${formatCount(filterFlights(allFlights, draft).length, 'flight')}`
+          }
+          sortOptions={SORT_OPTIONS}
           sortKey={sortKey}
-          onFilter={setFilters}
-          onSort={setSortKey}
+          onChangeSort={setSortKey}
+          shortcuts={FILTER_SHORTCUTS}
         />
       )}
       <SearchStatus

@@ -38,9 +38,12 @@ export function filterFlights(flights, filters) {
     .filter(flight => flight.offers.length > 0);
 }
 
-export function countFilters(filters) {
-  return Object.values(filters).flat().length;
-}
+export const FILTER_SHORTCUTS = [
+  { title: 'Non-stop', key: 'stops', values: [0] },
+  { title: 'Morning', key: 'time', values: [6] },
+  { title: 'Refundable', key: 'refund', values: [true] },
+  { title: 'Check-in bag', key: 'baggage', values: [1] },
+];
 
 function listOptions(labelsByValue) {
   return [...new Map(labelsByValue)]

@@ -1,4 +1,5 @@
 // Turns offers into one entry per flight, and sorts them.
+import { compareSellPrices, getEarningsPaise } from '../../../utils/offers';
 
 /**
  * @typedef {object} Flight
@@ -11,10 +12,6 @@
  * @property {number} arrivesAt
  * @property {number} departureHour Local to the origin.
  */
-
-const getEarningsPaise = offer => offer.commissionPaise + offer.markupPaise;
-
-const comparePrices = (first, second) => first.sellPaise - second.sellPaise;
 
 function getFlightKey(journeys) {
   let key = '';
@@ -43,7 +40,7 @@ function createFlight(key, journeys) {
 /** @returns {Flight[]} */
 export function groupFlights(offers) {
   const flightsByKey = new Map();
-  for (const offer of [...offers].sort(comparePrices)) {
+  for (const offer of [...offers].sort(compareSellPrices)) {
     const { journeys } = offer.details;
     const key = getFlightKey(journeys);
     if (!flightsByKey.has(key)) {
@@ -77,6 +74,8 @@ export const SORTS = {
   arrival: { label: 'Earliest arrival', getValue: flight => flight.arrivesAt },
 };
 
+export const SORT_OPTIONS = Object.entries(SORTS).map(([value, sort]) => ({ value, ...sort }));
+
 /** Ties go to the cheaper flight. */
 export function sortFlights(flights, sortKey) {
   return flights
@@ -84,7 +83,7 @@ export function sortFlights(flights, sortKey) {
     .sort(
       (first, second) =>
         first.value - second.value ||
-        comparePrices(first.flight.offers[0], second.flight.offers[0]),
+        compareSellPrices(first.flight.offers[0], second.flight.offers[0]),
     )
     .map(entry => entry.flight);
 }
