@@ -18,11 +18,12 @@ export function useAirlines() {
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<import('./schema').components['schemas']['LowestFareList']>} */
-export function useLowestFares({ criteria, legIndex }) {
+export function useLowestFares({ criteria, legIndex, isEnabled }) {
   return useQuery({
     queryKey: ['lowestFares', criteria, legIndex],
     queryFn: () =>
       sendRequest({ method: 'POST', url: '/flights/lowest-fares', data: { criteria, legIndex } }),
+    enabled: isEnabled,
     staleTime: 0,
   });
 }

@@ -1,5 +1,7 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
+import { applyPackagePricing } from '../utils/offers';
 import { sendRequest } from './client';
 
 const POLL_INTERVAL_MS = 500;
@@ -23,10 +25,13 @@ function combineSources(results) {
 /**
  * Searches every supplier of `product` in parallel. `offers` grows as each one answers, and a
  * supplier that fails hides no other's offers. Draw its states with <SearchStatus> and
- * <SearchPlaceholder>. With `reissuedBookingId`, only that booking's supplier is searched.
+ * <SearchPlaceholder>.
+ * @param {object} [selectFor] See `useOfferSelection`. With its `bookingId`, only that booking's
+ *   supplier is searched. With its `packagePricing`, offers carry the package's markup.
  */
-export function useOffers(product, criteria, reissuedBookingId) {
-  const url = reissuedBookingId ? `/bookings/${reissuedBookingId}/searches` : '/searches';
+export function useOffers(product, criteria, selectFor) {
+  const { bookingId, packagePricing } = selectFor ?? {};
+  const url = bookingId ? `/bookings/${bookingId}/searches` : '/searches';
   const searchQuery = useQuery({
     queryKey: ['search', product, criteria, url],
     queryFn: () => sendRequest({ method: 'POST', url, data: { product, criteria } }),
@@ -43,10 +48,17 @@ export function useOffers(product, criteria, reissuedBookingId) {
     })),
     combine: combineSources,
   });
+  const offers = useMemo(
+    () =>
+      packagePricing
+        ? sources.offers.map(offer => applyPackagePricing(offer, packagePricing))
+        : sources.offers,
+    [sources.offers, packagePricing],
+  );
   const isSearchExpired = sources.sourceError?.code === 'offer_expired';
 
   return {
-    offers: sources.offers,
+    offers,
     markupRule: searchQuery.data?.markupRule ?? null,
     sourceCount: sources.sourceCount,
     loadingSourceCount: sources.loadingSourceCount,

@@ -37,7 +37,7 @@ import visa from './visa';
  */
 
 /**
- * The results screen passes `selectFor.bookingId` to `useOffers`, which searches that booking's supplier.
+ * The results screen passes `selectFor` to `useOffers`, which searches the supplier of its `bookingId`.
  * @typedef {object} ProductReissue
  * @property {(booking, partIndex: number) => string} getPartDate
  * @property {(booking, partIndex: number, date: string) => object} buildCriteria

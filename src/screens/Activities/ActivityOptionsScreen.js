@@ -15,6 +15,7 @@ import useOfferSelection from '../../hooks/useOfferSelection';
 import { formatDate, formatLocalTime } from '../../utils/dates';
 import { calculateMarkupPaise } from '../../utils/markup';
 import { formatPaise } from '../../utils/money';
+import { calculateMarkupSharePaise } from '../../utils/offers';
 import { joinParts } from '../../utils/text';
 import { describeActivity, formatTickets, MAX_TICKET_COUNT } from './facts';
 
@@ -22,7 +23,7 @@ import { describeActivity, formatTickets, MAX_TICKET_COUNT } from './facts';
 export default function ActivityOptionsScreen({ route }) {
   const { criteria, offer, markupRule } = route.params;
   const { details } = offer;
-  const { selectOffers } = useOfferSelection();
+  const { selectFor, selectOffers } = useOfferSelection();
   const [option, setOption] = useState(details.options[0]);
   const [chosenStartTime, setChosenStartTime] = useState(null);
   const [counts, setCounts] = useState({ adult: criteria.adultCount, child: criteria.childCount });
@@ -35,18 +36,17 @@ export default function ActivityOptionsScreen({ route }) {
     .filter(ticket => ticket.count > 0);
   const netPaise = tickets.reduce((sum, ticket) => sum + ticket.netPaise * ticket.count, 0);
   const ticketCount = tickets.reduce((sum, ticket) => sum + ticket.count, 0);
-  const addMarkup = (paise, count) => paise + calculateMarkupPaise(markupRule, paise, count);
+  const addMarkup = (paise, count) =>
+    paise +
+    (selectFor?.packagePricing
+      ? calculateMarkupSharePaise(selectFor.packagePricing, paise)
+      : calculateMarkupPaise(markupRule, paise, count));
 
   function selectTickets() {
     const ticketCounts = Object.fromEntries(tickets.map(({ id, count }) => [id, count]));
     const item = { offerIds: [offer.id], options: { optionId: option.id, startsAt, ticketCounts } };
-    const chosenOffer = {
-      ...offer,
-      netPaise,
-      sellPaise: addMarkup(netPaise, ticketCount),
-      details: { ...details, selection: { optionName: option.name, startsAt, tickets } },
-    };
-    selectOffers({ product: 'activity', criteria, items: [item], offers: [chosenOffer] });
+
+    selectOffers({ product: 'activity', criteria, items: [item], offers: [offer] });
   }
 
   const footer = (

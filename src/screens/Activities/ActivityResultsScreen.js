@@ -15,7 +15,7 @@ import { CATEGORIES, describeActivity } from './facts';
 /** Params: `{criteria, selectFor?}`. */
 export default function ActivityResultsScreen({ navigation, route }) {
   const { criteria, selectFor } = route.params;
-  const search = useOffers('activity', criteria);
+  const search = useOffers('activity', criteria, selectFor);
   const [category, setCategory] = useState(null);
   const categories = [...new Set(search.offers.map(offer => offer.details.category))];
   const offers = search.offers.filter(offer => !category || offer.details.category === category);

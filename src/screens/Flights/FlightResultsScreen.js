@@ -60,7 +60,7 @@ function NoFlights({ criteria, trip, navigation }) {
 function Results({ criteria, navigation }) {
   const { legs } = criteria;
   const { selectFor, selectOffers } = useOfferSelection();
-  const search = useOffers('flight', criteria, selectFor?.bookingId);
+  const search = useOffers('flight', criteria, selectFor);
   const trip = useTripSelection(legs, search);
   const [proposal, setProposal] = useState(null);
   const hasSteps = trip.selection.length > 1;
@@ -101,6 +101,7 @@ function Results({ criteria, navigation }) {
             criteria={criteria}
             legIndex={trip.legIndex}
             currentPaise={lowestPaise}
+            hasNearbyFares={!selectFor}
             onSelect={changeDate}
           />
         </>

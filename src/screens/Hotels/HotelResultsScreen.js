@@ -29,11 +29,15 @@ function HotelResults({ navigation, criteria, selectFor }) {
   const [sortKey, setSortKey] = useSortKey(SORT_OPTIONS);
   const [selectedHotelId, setSelectedHotelId] = useState(null);
   const [proposal, setProposal] = useState(null);
-  const search = useOffers('hotel', {
-    ...criteria,
-    starCounts: filters.starCounts ?? [],
-    types: filters.types ?? [],
-  });
+  const search = useOffers(
+    'hotel',
+    {
+      ...criteria,
+      starCounts: filters.starCounts ?? [],
+      types: filters.types ?? [],
+    },
+    selectFor,
+  );
   const refreshControl = useRefreshControl(search.refresh);
   const offers = useMemo(
     () => listHotelOffers(search.offers, filters, sortKey),

@@ -23,8 +23,8 @@ function getRateKey(offer) {
 /** Params: `{criteria, selectFor?}`, where the destination is one hotel. */
 export default function RoomSelectScreen({ navigation, route }) {
   const { criteria } = route.params;
-  const { selectOffers } = useOfferSelection();
-  const search = useOffers('hotel', criteria);
+  const { selectFor, selectOffers } = useOfferSelection();
+  const search = useOffers('hotel', criteria, selectFor);
   const [selectedKey, setSelectedKey] = useState(null);
 
   const offers = keepCheapestOffers(search.offers, getRateKey).sort(compareSellPrices);

@@ -45,7 +45,7 @@ export default function PackageBuilderScreen({ navigation }) {
   const { draft: storedDraft, saveDraft } = usePackageDraftStore();
   const draft = storedDraft ?? createDraft();
   const markup = usePackageMarkupRule();
-  const picker = useItemPicker(draft, saveDraft);
+  const picker = useItemPicker(draft, saveDraft, markup.rule);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const hasDestinations = draft.destinations.length > 0;

@@ -10,7 +10,8 @@ import { usePackageDraftStore } from '../../store/packageDraft';
 import { formatFlightNumber } from '../Flights/labels';
 import QuoteCard from '../Review/QuoteCard';
 import ReviewForm from '../Review/ReviewForm';
-import { findItem, getPickerRoute } from './draft';
+import { findItem } from './draft';
+import getPickerRoute from './getPickerRoute';
 import { describeItem } from './itemProducts';
 import { createPackageParty } from './party';
 import PriceChanges from './review/PriceChanges';
@@ -61,7 +62,7 @@ export default function PackageReviewScreen({ navigation }) {
   const quotes = results.map(({ quote }) => quote);
 
   function replaceItem(item) {
-    const { name, params } = getPickerRoute(draft, item);
+    const { name, params } = getPickerRoute(draft, item, markup.rule);
     resetSearches(queryClient);
     navigation.replace(name, params);
   }
@@ -100,10 +101,10 @@ export default function PackageReviewScreen({ navigation }) {
       subtitle={formatPackageTitle(draft)}
       quotes={quotes}
       party={createPackageParty(draft.rooms, quotes)}
-      defaultMarkup={{
-        paise: calculatePackageMarkupPaise(markup.rule, draft.rooms, quotes),
-        rule: markup.rule,
-      }}
+      markupRule={markup.rule}
+      getDefaultMarkupPaise={pricedQuotes =>
+        calculatePackageMarkupPaise(markup.rule, draft.rooms, pricedQuotes)
+      }
       knownExtras={results.map(({ item }) => getKnownExtras(draft, item))}
       holdUrl="/packages"
       extendRequest={(request, markupPaise) => ({

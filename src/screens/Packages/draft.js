@@ -127,18 +127,6 @@ export function needsRepricing(draft, item) {
   return JSON.stringify(buildCriteria(draft, item)) !== JSON.stringify(item.criteria);
 }
 
-/** The route on which `item` is picked, or picked again. Its choice returns to the builder. */
-export function getPickerRoute(draft, { key, product, destinationKey, dayOffset, criteria }) {
-  const slot = { key, product, destinationKey, dayOffset, criteria };
-  return {
-    name: ITEM_PRODUCTS[product].resultsRoute,
-    params: {
-      criteria: buildCriteria(draft, slot),
-      selectFor: { routeName: 'PackageBuilder', key: slot },
-    },
-  };
-}
-
 function replaceItem(draft, item) {
   const isNew = !draft.items.some(({ key }) => key === item.key);
   return {

@@ -28,6 +28,12 @@ export function countTravellers(rooms) {
   return { adultCount: count('adult'), childCount: count('child'), infantCount: count('infant') };
 }
 
+/** Those whom a markup per traveller counts: everyone but infants. */
+export function countPayingTravellers(rooms) {
+  const { adultCount, childCount } = countTravellers(rooms);
+  return adultCount + childCount;
+}
+
 function assignGuests(guests, slots) {
   const guestIndexes = [];
   for (const slot of slots) {

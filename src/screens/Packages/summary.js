@@ -6,7 +6,7 @@ import { formatTravellerCounts } from '../Flights/labels';
 import { splitByNet, sumField } from '../Review/reviewValues';
 import { findItem, listStays, needsRepricing } from './draft';
 import { describeItem } from './itemProducts';
-import { countTravellers } from './party';
+import { countPayingTravellers, countTravellers } from './party';
 
 const MAX_ITEM_COUNT = 40;
 
@@ -39,10 +39,9 @@ export function formatPackageSubtitle({ startDate, destinations, rooms }) {
 
 /** The `package` rule applies once, to the net of all `items`. */
 export function calculatePackageMarkupPaise(rule, rooms, items) {
-  const { adultCount, childCount } = countTravellers(rooms);
   return items.length === 0
     ? 0
-    : calculateMarkupPaise(rule, sumField(items, 'netPaise'), adultCount + childCount);
+    : calculateMarkupPaise(rule, sumField(items, 'netPaise'), countPayingTravellers(rooms));
 }
 
 /** Each item's price has its share of the markup, so that none shows a net. */

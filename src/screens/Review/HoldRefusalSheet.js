@@ -1,45 +1,12 @@
-import Card from '../../components/Card';
 import ConfirmSheet from '../../components/ConfirmSheet';
-import Divider from '../../components/Divider';
-import { TradeOnly } from '../../components/Price';
-import PriceRow from '../../components/PriceRow';
 import { getErrorMessage } from '../../utils/errorMessages';
-
-function FareChangeSheet({ previousQuote, quote, onAccept, onSearchAgain, onClose }) {
-  const differencePaise = quote.netPaise - previousQuote.netPaise;
-
-  return (
-    <ConfirmSheet
-      title={differencePaise > 0 ? 'The price has gone up' : 'The price has dropped'}
-      subtitle={quote.title}
-      confirmTitle="Accept and book"
-      cancelTitle="See other options"
-      onConfirm={onAccept}
-      onCancel={onSearchAgain}
-      onClose={onClose}
-    >
-      <Card gap="sm">
-        <TradeOnly>
-          <PriceRow label="Net when you searched" paise={previousQuote.netPaise} />
-          <PriceRow label="Net now" paise={quote.netPaise} />
-          <Divider isDashed />
-        </TradeOnly>
-        <PriceRow
-          label="Difference"
-          variant="total"
-          paise={differencePaise}
-          isSigned
-          color={differencePaise > 0 ? 'error' : 'success'}
-        />
-      </Card>
-    </ConfirmSheet>
-  );
-}
+import FareChangeSheet from './FareChangeSheet';
 
 /** Asks what to do about a refused hold. Every choice closes the sheet first. */
 export default function HoldRefusalSheet({
   refusal,
   quotes,
+  getCustomerTotalPaise,
   onAcceptFare,
   onAcceptDuplicate,
   onRefreshQuotes,
@@ -55,11 +22,14 @@ export default function HoldRefusalSheet({
   const searchAgain = closeThen(() => onSearchAgain(refusal));
 
   if (code === 'fare_changed') {
+    const newQuotes = quotes.map(other => (other === quote ? details.quote : other));
     const acceptFare = closeThen(() => onAcceptFare(details.itemIndex, details.quote));
     return (
       <FareChangeSheet
         previousQuote={quote}
         quote={details.quote}
+        previousTotalPaise={getCustomerTotalPaise(quotes)}
+        totalPaise={getCustomerTotalPaise(newQuotes)}
         onAccept={acceptFare}
         onSearchAgain={searchAgain}
         onClose={onClose}

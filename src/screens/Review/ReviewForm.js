@@ -25,6 +25,7 @@ import {
   buildHoldRequest,
   createInitialValues,
   createReviewSchema,
+  getQuotedMarkupPaise,
   mapHoldFieldPath,
   sumField,
 } from './reviewValues';
@@ -36,7 +37,8 @@ import useReviewSteps, { STEP_COUNT } from './useReviewSteps';
 /**
  * The one review form of every product. `children` describe what is being booked.
  * @param {{slots, indexesByItem}} props.party See `createSharedParty`.
- * @param {{paise: number, rule: object | null}} props.defaultMarkup
+ * @param {object | null} [props.markupRule] With `getDefaultMarkupPaise`, replaces the quotes' own markup.
+ * @param {(quotes: object[]) => number} [props.getDefaultMarkupPaise]
  * @param {string[]} [props.stepTitles] Splits the form into steps. The last three titles name the
  *   travellers, the extras and the rest; earlier ones are screens that came before.
  * @param {object[]} [props.knownExtras] By quote: values that replace the product's initial ones.
@@ -50,7 +52,8 @@ export default function ReviewForm({
   stepTitles,
   quotes,
   party,
-  defaultMarkup,
+  markupRule = quotes[0].markupRule,
+  getDefaultMarkupPaise = getQuotedMarkupPaise,
   knownExtras,
   holdUrl,
   extendRequest = request => request,
@@ -82,9 +85,12 @@ export default function ReviewForm({
 
   const { travellers, contact, hasGst, gst, addOns, markupOverridePaise } = form.values;
   const netPaise = sumField(quotes, 'netPaise');
-  const markupPaise = markupOverridePaise ?? defaultMarkup.paise;
+  const getMarkupPaise = pricedQuotes => markupOverridePaise ?? getDefaultMarkupPaise(pricedQuotes);
+  const markupPaise = getMarkupPaise(quotes);
   const payablePaise = netPaise + sumAddOnsPaise(addOns);
-  const isDefaultPercent = markupOverridePaise === null && defaultMarkup.rule?.type === 'percent';
+  const getCustomerTotalPaise = pricedQuotes =>
+    sumField(pricedQuotes, 'netPaise') + sumAddOnsPaise(addOns) + getMarkupPaise(pricedQuotes);
+  const isDefaultPercent = markupOverridePaise === null && markupRule?.type === 'percent';
 
   useEffect(() => {
     useReviewDraftStore.getState().saveDraft({ travellers, contact, hasGst, gst });
@@ -109,7 +115,7 @@ export default function ReviewForm({
   const bookBar = (
     <ActionBar
       title="Book"
-      totalPaise={payablePaise + markupPaise}
+      totalPaise={getCustomerTotalPaise(quotes)}
       totalCaption={
         isTradePriceHidden ? 'Total' : `Customer pays · you pay ${formatPaise(payablePaise)}`
       }
@@ -184,7 +190,7 @@ export default function ReviewForm({
               netPaise={netPaise}
               commissionPaise={sumField(quotes, 'commissionPaise')}
               markupPaise={markupPaise}
-              markupPercent={isDefaultPercent && Number(defaultMarkup.rule.value)}
+              markupPercent={isDefaultPercent && Number(markupRule.value)}
               addOns={addOns}
               onChangeMarkup={paise => form.setFieldValue('markupOverridePaise', paise)}
             />
@@ -200,6 +206,7 @@ export default function ReviewForm({
         <HoldRefusalSheet
           refusal={holdFlow.refusal}
           quotes={quotes}
+          getCustomerTotalPaise={getCustomerTotalPaise}
           onAcceptFare={(itemIndex, quote) => {
             onReplaceQuote(itemIndex, quote);
             setAcceptedQuoteId(quote.id);

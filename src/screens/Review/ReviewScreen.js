@@ -7,7 +7,7 @@ import { formatDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 import QuoteCard from './QuoteCard';
 import ReviewForm from './ReviewForm';
-import { createSharedParty, getDefaultMarkupPaise } from './reviewValues';
+import { createSharedParty } from './reviewValues';
 
 /** Params: `{product, criteria, items}`, from `useOfferSelection`. */
 export default function ReviewScreen({ navigation, route }) {
@@ -36,7 +36,7 @@ export default function ReviewScreen({ navigation, route }) {
       subtitle={joinParts(quotes[0].title, formatDate(quotes[0].travelDate))}
       quotes={quotes}
       party={createSharedParty(quotes)}
-      defaultMarkup={{ paise: getDefaultMarkupPaise(quotes), rule: quotes[0].markupRule }}
+
       onReplaceQuote={replaceQuote}
       onRefreshQuotes={query.refetch}
       onSearchAgain={searchAgain}

@@ -127,7 +127,7 @@ export function mapHoldFieldPath(path, party) {
 }
 
 /** The quotes' default markup. A fixed one applies once, however many suppliers share the trip. */
-export function getDefaultMarkupPaise(quotes) {
+export function getQuotedMarkupPaise(quotes) {
   return quotes[0].markupRule?.type === 'fixed'
     ? quotes[0].markupPaise
     : sumField(quotes, 'markupPaise');

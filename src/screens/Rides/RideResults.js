@@ -10,8 +10,8 @@ import { formatCount, joinParts } from '../../utils/text';
 import { describeVehicle, listRateFacts } from './facts';
 
 function RideResults({ product, criteria, title, emptyMessage }) {
-  const search = useOffers(product, criteria);
-  const { selectOffers } = useOfferSelection();
+  const { selectFor, selectOffers } = useOfferSelection();
+  const search = useOffers(product, criteria, selectFor);
 
   const renderOffer = offer => (
     <OfferCard

@@ -35,7 +35,7 @@ export default function VisaApplicationScreen({ route }) {
       stepTitles={STEP_TITLES}
       quotes={[quote]}
       party={createSharedParty([quote])}
-      defaultMarkup={{ paise: quote.markupPaise, rule: quote.markupRule }}
+
       onReplaceQuote={(_itemIndex, newQuote) => replaceQuote(quoteIndex, newQuote)}
       onRefreshQuotes={query.refetch}
       onSearchAgain={searchAgain}

@@ -13,13 +13,18 @@ function listNearbyDates(legs, legIndex) {
   ).filter(date => date >= minDate && date <= maxDate);
 }
 
-/** Days around a leg's date, with the lowest fare already seen. `currentPaise` is the open day's. */
-export default function DateStrip({ criteria, legIndex, currentPaise, onSelect }) {
-  const { data } = useLowestFares({ criteria, legIndex });
+/**
+ * Days around a leg's date. `currentPaise` is the open day's lowest fare. With `hasNearbyFares`, the
+ * other days show the lowest already seen, which has the flight markup and is from any supplier.
+ */
+export default function DateStrip({ criteria, legIndex, currentPaise, hasNearbyFares, onSelect }) {
+  const { data } = useLowestFares({ criteria, legIndex, isEnabled: hasNearbyFares });
   const selectedDate = criteria.legs[legIndex].date;
   const dates = listNearbyDates(criteria.legs, legIndex);
 
-  const paiseByDate = new Map(data?.items.map(fare => [fare.date, fare.sellPaise]));
+  // A disabled query still returns what an earlier search has cached.
+  const nearbyFares = (hasNearbyFares && data?.items) || [];
+  const paiseByDate = new Map(nearbyFares.map(fare => [fare.date, fare.sellPaise]));
   paiseByDate.set(selectedDate, currentPaise);
   const lowestPaise = Math.min(...dates.map(date => paiseByDate.get(date) ?? Infinity));
 

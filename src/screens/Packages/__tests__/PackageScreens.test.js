@@ -64,6 +64,33 @@ test('a shared package has its selling price and no other', async () => {
   expect(device.state.sharedTexts[0].match(/₹[\d,.]+/g)).toEqual(['₹10,500']);
 });
 
+test.each([
+  ['percent', '5', '₹10,500'],
+  ['fixed', '200000', '₹11,000'],
+])(
+  'results for a package carry its %s markup, not the product’s',
+  async (type, value, expectedPrice) => {
+    const draft = addHotel(createBareDraft(KOCHI, MUNNAR));
+    const offer = {
+      ...createHotelQuote(draft.items[0].criteria),
+      sellPaise: 1_000_000,
+      cancellationPolicy: [],
+    };
+    await openBuilder(draft, {
+      'GET /markup-rules': { items: [{ ...MARKUP_RULE, type, value }] },
+      'POST /searches': { sourceIds: ['swift'] },
+      'GET /searches/swift/offers': { offers: [offer], isComplete: true },
+    });
+
+    await pressButton(/^Choose a hotel/);
+
+    expect(await screen.findByRole('button', { name: /Net ₹10,000/ })).toHaveTextContent(
+      expectedPrice,
+      { exact: false },
+    );
+  },
+);
+
 test('Review shows by how much a price has changed', async () => {
   await openReview({ quoteFields: { netPaise: 1_080_000 } });
 

@@ -7,7 +7,8 @@ import { usePackageDraftStore } from '../../../store/packageDraft';
 import { showErrorToast } from '../../../utils/toast';
 import { MAX_SEAT_COUNT } from '../../Flights/criteria';
 import { MAX_TRAVELLER_COUNT as MAX_TRANSFER_TRAVELLER_COUNT } from '../../Rides/facts';
-import { fillSlot, getFlightRoute, getPickerRoute } from '../draft';
+import { fillSlot, getFlightRoute } from '../draft';
+import getPickerRoute from '../getPickerRoute';
 import { countTravellers } from '../party';
 
 const REFUSAL_MESSAGES = {
@@ -48,7 +49,7 @@ async function saveSelection({ key: slot, criteria, items }) {
  * Opens a product's own results for a slot, and adds the offer that comes back to the draft.
  * `airportSheetProps` is set while a flight waits for the home airport.
  */
-export default function useItemPicker(draft, saveDraft) {
+export default function useItemPicker(draft, saveDraft, markupRule) {
   const navigation = useNavigation();
   const selection = useRoute().params?.selection;
   const [waitingSlot, setWaitingSlot] = useState(null);
@@ -70,7 +71,7 @@ export default function useItemPicker(draft, saveDraft) {
       showErrorToast({ code }, REFUSAL_MESSAGES);
       return;
     }
-    const { name, params } = getPickerRoute(currentDraft, slot);
+    const { name, params } = getPickerRoute(currentDraft, slot, markupRule);
     navigation.navigate(name, params);
   }
 

@@ -15,7 +15,9 @@ import { usePackageDraftStore } from '../../../store/packageDraft';
 import { useReviewDraftStore } from '../../../store/reviewDraft';
 import { getFailureReason, STATUSES } from '../../../utils/bookingStatus';
 import { formatCount, formatParty, joinParts } from '../../../utils/text';
-import { createDraftFromPackage, getPickerRoute, markUnavailable } from '../draft';
+import { createDraftFromPackage, markUnavailable } from '../draft';
+import getPickerRoute from '../getPickerRoute';
+import usePackageMarkupRule from '../usePackageMarkupRule';
 
 // The other codes say nothing about the item itself.
 const ITEM_FAILURE_CODES = ['fare_changed', 'sold_out', 'supplier_refused'];
@@ -43,6 +45,7 @@ function Failure({ tripPackage }) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { draft: storedDraft, heldPackageId, saveDraft } = usePackageDraftStore();
+  const markup = usePackageMarkupRule();
   const [isConfirming, setIsConfirming] = useState(false);
   const { bookings } = tripPackage;
   const failedBooking = bookings.find(({ failureCode }) =>
@@ -62,7 +65,7 @@ function Failure({ tripPackage }) {
       routes: [
         navigation.getState().routes[0],
         { name: 'PackageBuilder' },
-        ...(item ? [getPickerRoute(draft, item)] : []),
+        ...(item && markup.query.data ? [getPickerRoute(draft, item, markup.rule)] : []),
       ],
     });
   }
@@ -79,6 +82,7 @@ function Failure({ tripPackage }) {
       <Button
         title={failedBooking ? `Replace this ${PRODUCTS[failedBooking.product].noun}` : 'Try again'}
         icon="swap-horizontal"
+        isLoading={markup.query.isLoading}
         onPress={hasOtherDraft ? () => setIsConfirming(true) : reopenPackage}
       />
       {isConfirming && (

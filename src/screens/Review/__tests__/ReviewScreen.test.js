@@ -101,6 +101,18 @@ test('a changed fare is held only after it is accepted', async () => {
   expect(api.listRequests(HOLD_ROUTE)[1].body.items[0].expectedNetPaise).toBe(445_000);
 });
 
+test('a fare change in customer view shows the difference in the selling price', async () => {
+  const quote = createQuote({ id: 'quote-2', netPaise: 440_000, markupPaise: 22_000 });
+  await renderReview({
+    [HOLD_ROUTE]: createErrorReply(409, 'fare_changed', { itemIndex: 0, quote }),
+  });
+  await pressButton('Turn on customer view');
+
+  await bookTraveller();
+
+  expect(await screen.findByLabelText('Difference')).toHaveTextContent('Difference+ ₹420');
+});
+
 test('a markup typed as a percentage changes the selling price', async () => {
   await renderReview();
 
