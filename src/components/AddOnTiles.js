@@ -19,6 +19,32 @@ function summarizeSelections(selections) {
   return `${isOneSeat ? selections[0].label : selections.length} · ${formatPaise(sumAddOnsPaise(selections))}`;
 }
 
+/** With `isAlone` it fills the card as a row. */
+function AddOnTile({ kind, selections, isAlone, onPress }) {
+  const { label, icon } = ADD_ON_KINDS[kind];
+  const summary = summarizeSelections(selections);
+
+  return (
+    <Touchable
+      label={`${label}, ${summary}`}
+      onPress={onPress}
+      style={[styles.tile, isAlone && styles.row]}
+    >
+      <Icon name={icon} size={24} color="accentText" />
+      <Text variant="strong" isFlexible={isAlone} numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Text>
+      <Text
+        variant={isAlone ? 'strong' : 'captionStrong'}
+        align="center"
+        color={selections.length > 0 ? 'success' : 'accentText'}
+      >
+        {summary}
+      </Text>
+    </Touchable>
+  );
+}
+
 /** A tile for each kind of add-on that `sources` offer. Props are <AddOnSheet>'s; travellers have a `type`. */
 export default function AddOnTiles({ sources, travellers, selections, onChange }) {
   const [openKind, setOpenKind] = useState(null);
@@ -31,31 +57,15 @@ export default function AddOnTiles({ sources, travellers, selections, onChange }
 
   return (
     <Card style={styles.tiles}>
-      {kinds.map(kind => {
-        const { label, icon } = ADD_ON_KINDS[kind];
-        const kindSelections = selections.filter(selection => selection.kind === kind);
-        const summary = summarizeSelections(kindSelections);
-        return (
-          <Touchable
-            key={kind}
-            label={`${label}, ${summary}`}
-            onPress={() => setOpenKind(kind)}
-            style={styles.tile}
-          >
-            <Icon name={icon} size={24} color="accentText" />
-            <Text variant="strong" numberOfLines={1} adjustsFontSizeToFit>
-              {label}
-            </Text>
-            <Text
-              variant="captionStrong"
-              align="center"
-              color={kindSelections.length > 0 ? 'success' : 'accentText'}
-            >
-              {summary}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {kinds.map(kind => (
+        <AddOnTile
+          key={kind}
+          kind={kind}
+          selections={selections.filter(selection => selection.kind === kind)}
+          isAlone={kinds.length === 1}
+          onPress={() => setOpenKind(kind)}
+        />
+      ))}
       {openKind && (
         <AddOnSheet
           kind={openKind}
@@ -77,7 +87,19 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: 0,
     paddingHorizontal: spacing.xs,
+    paddingVertical: 0,
+  },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
     paddingVertical: spacing.md,
   },
-  tile: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: 2 },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.lg,
+  },
 });

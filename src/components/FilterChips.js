@@ -68,6 +68,7 @@ export default function FilterChips({
           title={sortLabel}
           label={`Sort, ${sortLabel}`}
           icon="sort"
+          isSelected
           onPress={() => setOpenSheet('sort')}
         />
         {shortcuts.map(renderShortcut)}

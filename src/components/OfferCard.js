@@ -4,7 +4,6 @@ import Column from './Column';
 import Divider from './Divider';
 import OfferHeading from './OfferHeading';
 import OfferPrice from './OfferPrice';
-import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -18,12 +17,14 @@ export default function OfferCard({ offer, onPress, children, ...headingProps })
         <OfferHeading {...headingProps} />
         <Column gap="xs">{children}</Column>
         <Divider />
-        <Row>
-          <Text variant="captionStrong" color={cancellation.color} isFlexible>
-            {cancellation.text}
-          </Text>
-          <OfferPrice offer={offer} />
-        </Row>
+        <OfferPrice
+          offer={offer}
+          title={
+            <Text variant="captionStrong" color={cancellation.color}>
+              {cancellation.text}
+            </Text>
+          }
+        />
       </Card>
     </Touchable>
   );

@@ -1,19 +1,14 @@
-import Column from './Column';
+import HeadingRow from './HeadingRow';
 import IconTile from './IconTile';
-import Row from './Row';
 import Text from './Text';
 
 export default function OfferHeading({ icon, title, subtitle, trailing }) {
   return (
-    <Row gap="md">
-      <IconTile icon={icon} size={44} />
-      <Column isFlexible>
-        <Text variant="heading">{title}</Text>
-        <Text variant="caption" color="textMuted">
-          {subtitle}
-        </Text>
-      </Column>
-      {trailing}
-    </Row>
+    <HeadingRow gap="md" leading={<IconTile icon={icon} size={44} />} trailing={trailing}>
+      <Text variant="heading">{title}</Text>
+      <Text variant="caption" color="textMuted">
+        {subtitle}
+      </Text>
+    </HeadingRow>
   );
 }

@@ -57,6 +57,8 @@ import visa from './visa';
  * @property {(quote: object) => object} getInitialValues
  * @property {(quote: object) => import('valibot').GenericSchema} createSchema Outputs the hold's `extras`.
  * @property {import('react').ComponentType<{name: string, quote: object}>} Fields Form fields under `name`.
+ * @property {(values: object) => boolean} [hasUploads] Extras with this are not kept in the draft, where
+ *   they could pass to another traveller. Going back asks first while it is true.
  */
 
 // Functions, so that Metro loads a product's code on first use.

@@ -54,5 +54,6 @@ export default {
     getInitialValues: quote => ({ documents: mapDocuments(quote, () => null) }),
     createSchema: createExtrasSchema,
     Fields: DocumentCards,
+    hasUploads: ({ documents }) => documents.flatMap(Object.values).some(Boolean),
   },
 };

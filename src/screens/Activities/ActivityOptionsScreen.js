@@ -8,6 +8,7 @@ import Counter from '../../components/Counter';
 import DetailRow from '../../components/DetailRow';
 import ListCard from '../../components/ListCard';
 import OfferHeading from '../../components/OfferHeading';
+import Price from '../../components/Price';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import Text from '../../components/Text';
@@ -16,6 +17,7 @@ import { formatDate, formatLocalTime } from '../../utils/dates';
 import { calculateMarkupPaise } from '../../utils/markup';
 import { formatPaise } from '../../utils/money';
 import { calculateMarkupSharePaise } from '../../utils/offers';
+import sumField from '../../utils/sumField';
 import { joinParts } from '../../utils/text';
 import { describeActivity, formatTickets, MAX_TICKET_COUNT } from './facts';
 
@@ -31,16 +33,25 @@ export default function ActivityOptionsScreen({ route }) {
   const startsAt = option.startTimes.includes(chosenStartTime)
     ? chosenStartTime
     : option.startTimes[0];
-  const tickets = option.ticketTypes
-    .map(type => ({ ...type, count: counts[type.id] ?? 0 }))
-    .filter(ticket => ticket.count > 0);
-  const netPaise = tickets.reduce((sum, ticket) => sum + ticket.netPaise * ticket.count, 0);
-  const ticketCount = tickets.reduce((sum, ticket) => sum + ticket.count, 0);
+  const listTickets = ({ ticketTypes }) =>
+    ticketTypes
+      .map(type => ({ ...type, count: counts[type.id] ?? 0 }))
+      .filter(ticket => ticket.count > 0);
+  const tickets = listTickets(option);
   const addMarkup = (paise, count) =>
     paise +
     (selectFor?.packagePricing
       ? calculateMarkupSharePaise(selectFor.packagePricing, paise)
       : calculateMarkupPaise(markupRule, paise, count));
+
+  /** The price of the chosen tickets under `pricedOption`, or undefined if there are none. */
+  function getTotalPaise(pricedOption) {
+    const pricedTickets = listTickets(pricedOption);
+    const netPaise = pricedTickets.reduce((sum, ticket) => sum + ticket.netPaise * ticket.count, 0);
+    return pricedTickets.length > 0
+      ? addMarkup(netPaise, sumField(pricedTickets, 'count'))
+      : undefined;
+  }
 
   function selectTickets() {
     const ticketCounts = Object.fromEntries(tickets.map(({ id, count }) => [id, count]));
@@ -52,9 +63,9 @@ export default function ActivityOptionsScreen({ route }) {
   const footer = (
     <ActionBar
       title="Continue"
-      totalPaise={ticketCount > 0 ? addMarkup(netPaise, ticketCount) : undefined}
+      totalPaise={getTotalPaise(option)}
       totalCaption={joinParts(formatLocalTime(startsAt), formatTickets(tickets))}
-      disabledReason={ticketCount === 0 && 'Add at least one ticket.'}
+      disabledReason={tickets.length === 0 && 'Add at least one ticket.'}
       onPress={selectTickets}
     />
   );
@@ -76,6 +87,7 @@ export default function ActivityOptionsScreen({ route }) {
             key={other.id}
             title={other.name}
             subtitle={other.description}
+            trailing={listTickets(other).length > 0 && <Price paise={getTotalPaise(other)} />}
             isSelected={other.id === option.id}
             onPress={() => setOption(other)}
           />

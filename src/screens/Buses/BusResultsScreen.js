@@ -8,13 +8,13 @@ import FilterChips, { useSortKey } from '../../components/FilterChips';
 import OfferList from '../../components/OfferList';
 import OfferPrice from '../../components/OfferPrice';
 import Pill from '../../components/Pill';
-import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { formatDate } from '../../utils/dates';
 import applyFilters from '../../utils/filters';
 import { formatCount, joinParts } from '../../utils/text';
+import BusDateStrip from './BusDateStrip';
 import BusSummary from './BusSummary';
 import { FILTER_SHORTCUTS, listFilterCategories, SORT_OPTIONS } from './results';
 
@@ -38,12 +38,14 @@ function BusCard({ offer, onPress }) {
           </Text>
         )}
         <Divider />
-        <Row>
-          <Text variant="strong" isFlexible>
-            {seatsLeft !== null && `${formatCount(seatsLeft, 'seat')} left`}
-          </Text>
-          <OfferPrice offer={offer} />
-        </Row>
+        <OfferPrice
+          offer={offer}
+          title={
+            seatsLeft !== null && (
+              <Text variant="strong">{formatCount(seatsLeft, 'seat')} left</Text>
+            )
+          }
+        />
       </Card>
     </Touchable>
   );
@@ -80,6 +82,12 @@ export default function BusResultsScreen({ navigation, route }) {
       subtitle={formatDate(criteria.date)}
       actions={<CustomerViewButton />}
       isScrollable={false}
+      headerContent={
+        <BusDateStrip
+          date={criteria.date}
+          onSelect={date => navigation.setParams({ criteria: { ...criteria, date } })}
+        />
+      }
     >
       <OfferList
         search={search}

@@ -13,8 +13,7 @@ import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import useSearchCriteria from '../../hooks/useSearchCriteria';
 import { addToDate, formatRelativeDate, getToday } from '../../utils/dates';
-
-const BOOKING_HORIZON_DAYS = 120;
+import getLastBookableDate from './getLastBookableDate';
 
 const describeCity = ({ id, name, stateName }) => ({
   key: id,
@@ -77,7 +76,7 @@ export default function BusSearchScreen() {
         <DateField
           label="Date"
           date={date}
-          maxDate={addToDate(getToday(), BOOKING_HORIZON_DAYS)}
+          maxDate={getLastBookableDate()}
           hasChevron
           onChange={value => update({ date: value })}
         />

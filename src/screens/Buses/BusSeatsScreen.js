@@ -11,6 +11,7 @@ import { useIsTradePriceHidden } from '../../store/preferences';
 import { formatLocalTime } from '../../utils/dates';
 import { calculateMarkupPaise } from '../../utils/markup';
 import { formatPaise } from '../../utils/money';
+import sumField from '../../utils/sumField';
 import { joinParts } from '../../utils/text';
 import CoachLayout from './CoachLayout';
 
@@ -25,7 +26,7 @@ function SeatSelection({ quote, screenProps, onContinue }) {
   );
   const numbers = seats.map(seat => seat.number);
   const lostNumbers = chosenNumbers.filter(number => !numbers.includes(number));
-  const netPaise = seats.reduce((sum, seat) => sum + seat.netPaise, 0);
+  const netPaise = sumField(seats, 'netPaise');
   const addMarkup = (paise, seatCount) =>
     paise + calculateMarkupPaise(quote.markupRule, paise, seatCount);
   const totalPaise = seats.length > 0 ? addMarkup(netPaise, seats.length) : undefined;

@@ -1,6 +1,6 @@
 import Column from '../../components/Column';
+import HeadingRow from '../../components/HeadingRow';
 import IconTile from '../../components/IconTile';
-import Row from '../../components/Row';
 import Text from '../../components/Text';
 import TripLine from '../../components/TripLine';
 
@@ -8,16 +8,12 @@ import TripLine from '../../components/TripLine';
 export default function BusSummary({ details, trailing }) {
   return (
     <Column gap="sm">
-      <Row>
-        <IconTile icon="bus" size={36} />
-        <Column isFlexible>
-          <Text variant="strong">{details.operatorName}</Text>
-          <Text variant="caption" color="textMuted">
-            {details.coachName}
-          </Text>
-        </Column>
-        {trailing}
-      </Row>
+      <HeadingRow leading={<IconTile icon="bus" size={36} />} trailing={trailing}>
+        <Text variant="strong">{details.operatorName}</Text>
+        <Text variant="caption" color="textMuted">
+          {details.coachName}
+        </Text>
+      </HeadingRow>
       <TripLine
         start={{
           time: details.boardingPoint?.time ?? details.departsAt,

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
@@ -16,7 +18,7 @@ function Allowance({ icon, name, baggage }) {
 
 export default function BaggageAllowance({ journey }) {
   return (
-    <Row isWrapping>
+    <Row isWrapping style={styles.row}>
       <Allowance icon="bag-personal-outline" name="Cabin baggage" baggage={journey.cabinBaggage} />
       <Allowance
         icon="bag-suitcase-outline"
@@ -26,3 +28,7 @@ export default function BaggageAllowance({ journey }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexShrink: 1, rowGap: 2 },
+});

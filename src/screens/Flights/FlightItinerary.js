@@ -23,13 +23,7 @@ export default function FlightItinerary({ details, booking, action }) {
       <JourneySummary
         journey={journey}
         note={formatFareType(journey)}
-        trailing={
-          booking?.cancelledPartIndexes.includes(index) ? (
-            <Pill tone="neutral" title="Cancelled" />
-          ) : (
-            index === 0 && action
-          )
-        }
+        trailing={index === 0 && action}
       />
       <Connections segments={journey.segments} />
       <Row justify="space-between" isWrapping>

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useOffers } from '../../api/search';
 import CustomerViewButton from '../../components/CustomerViewButton';
@@ -66,10 +66,8 @@ function Results({ criteria, navigation }) {
   const hasSteps = trip.selection.length > 1;
   const lowestPaise = useMemo(() => getLowestPaise(trip.eligibleOffers), [trip.eligibleOffers]);
 
-  const continueWith = useCallback(
-    offers => selectOffers({ product: 'flight', criteria, items: groupIntoItems(offers), offers }),
-    [selectOffers, criteria],
-  );
+  const continueWith = offers =>
+    selectOffers({ product: 'flight', criteria, items: groupIntoItems(offers), offers });
 
   function changeDate(date) {
     navigation.setParams({
@@ -106,14 +104,17 @@ function Results({ criteria, navigation }) {
           />
         </>
       }
-      footer={hasSteps && <TripTotalBar legs={legs} trip={trip} onContinue={continueWith} />}
+      footer={
+        trip.selection.some(Boolean) && (
+          <TripTotalBar legs={legs} trip={trip} onContinue={continueWith} />
+        )
+      }
     >
       <FlightList
         search={search}
         trip={trip}
         emptyState={<NoFlights criteria={criteria} trip={trip} navigation={navigation} />}
         onShare={!selectFor && (offers => setProposal(createFlightProposal(criteria, offers)))}
-        onContinue={hasSteps ? undefined : continueWith}
       />
       {proposal && <ProposalSheet proposal={proposal} onClose={() => setProposal(null)} />}
     </Screen>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import Column from '../../components/Column';
+import HeadingRow from '../../components/HeadingRow';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import TripLine from '../../components/TripLine';
@@ -23,9 +24,8 @@ export default function JourneySummary({ journey, note, trailing }) {
 
   return (
     <Column gap="sm">
-      <Row>
-        <AirlineBadge code={segments[0].airlineCode} />
-        <Row isFlexible isWrapping gap="none" align="baseline">
+      <HeadingRow leading={<AirlineBadge code={segments[0].airlineCode} />} trailing={trailing}>
+        <Row isWrapping gap="none" align="baseline">
           <Text variant="strong" style={styles.name}>
             {airlineNames.join(' + ')}
           </Text>
@@ -33,8 +33,7 @@ export default function JourneySummary({ journey, note, trailing }) {
             {joinParts(segments.map(formatFlightNumber).join(', '), note)}
           </Text>
         </Row>
-        {trailing}
-      </Row>
+      </HeadingRow>
       <TripLine
         start={describeEndpoint(departure)}
         end={describeEndpoint(arrival)}

@@ -45,6 +45,7 @@ function Seat({ label, seat, initials, isSelected, onSelect }) {
           variant="captionStrong"
           color={isSelected ? 'textInverse' : 'text'}
           maxFontSizeMultiplier={1}
+          style={styles.price}
         >
           {initials || formatSeatPrice(seat)}
         </Text>
@@ -147,6 +148,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.chip,
   },
+  price: { fontSize: 11 },
   free: { backgroundColor: colors.successSurface, borderColor: colors.successSurface },
   paid: { backgroundColor: colors.accentTint, borderColor: colors.inputBorder },
   taken: { backgroundColor: colors.disabled, borderColor: colors.disabled, opacity: 0.5 },

@@ -30,6 +30,11 @@ export const CABIN_LABELS = {
   first: 'First',
 };
 
+export const CABIN_OPTIONS = Object.entries(CABIN_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
+
 export function formatFareType({ fareType, fareLabel }) {
   return FARE_TYPE_LABELS[fareType] ?? fareLabel ?? 'Other';
 }

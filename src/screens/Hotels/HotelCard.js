@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import OfferPrice from '../../components/OfferPrice';
-import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import spacing from '../../constants/spacing';
@@ -23,12 +22,8 @@ function HotelCard({ offer, isSelected, onPress }) {
       <Card isFlush isSelected={isSelected} style={styles.card}>
         <HotelPicture hotel={hotel} style={styles.picture} />
         <Column isFlexible style={styles.body}>
-          <Row justify="space-between" gap="none" isWrapping>
-            <Text variant="heading" style={styles.name}>
-              {hotel.name}
-            </Text>
-            <StarRating starCount={hotel.starCount} />
-          </Row>
+          <Text variant="heading">{hotel.name}</Text>
+          <StarRating starCount={hotel.starCount} />
           <Text variant="caption" color="textMuted">
             {joinParts(HOTEL_TYPE_LABELS[hotel.type], hotel.areaName, MEAL_PLAN_LABELS[mealPlan])}
           </Text>
@@ -48,6 +43,6 @@ const styles = StyleSheet.create({
   card: { minHeight: 132, flexDirection: 'row' },
   picture: { width: '29%' },
   body: { gap: 2, padding: spacing.md },
-  name: { flexShrink: 1, marginRight: spacing.sm },
-  cancellation: { flexGrow: 1, marginBottom: spacing.xs },
+
+  cancellation: { flexGrow: 1 },
 });

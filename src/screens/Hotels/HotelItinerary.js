@@ -7,10 +7,15 @@ import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { radius } from '../../constants/spacing';
-import { formatDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 import HotelPicture from './HotelPicture';
-import { formatFees, formatNights, formatOccupancy, MEAL_PLAN_LABELS } from './labels';
+import {
+  formatFees,
+  formatNights,
+  formatOccupancy,
+  formatStayDate,
+  MEAL_PLAN_LABELS,
+} from './labels';
 import StarRating from './StarRating';
 
 /** The rooms of a stay that have not been cancelled. */
@@ -24,7 +29,7 @@ function StayEnd({ label, date, align }) {
   return (
     <Column isFlexible>
       <Text variant="heading" align={align}>
-        {formatDate(date)}
+        {formatStayDate(date)}
       </Text>
       <Text variant="caption" color="textMuted" align={align}>
         {label}

@@ -13,8 +13,8 @@ import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import useSearchCriteria from '../../hooks/useSearchCriteria';
 import { getCountryName } from '../../utils/countries';
-import { addToDate, formatDate, getDateDifference, getToday } from '../../utils/dates';
-import { formatNights, formatOccupancy } from './labels';
+import { addToDate, getDateDifference, getToday } from '../../utils/dates';
+import { formatNights, formatOccupancy, formatStayDate } from './labels';
 import RoomsSheet, { DEFAULT_ROOM } from './RoomsSheet';
 
 const MAX_NIGHT_COUNT = 30;
@@ -55,14 +55,14 @@ export default function HotelSearchScreen() {
         <Row>
           <SearchField
             label="Check-in"
-            value={formatDate(checkIn)}
+            value={formatStayDate(checkIn)}
             isFlexible
             onPress={() => setOpenSheet('checkIn')}
           />
           <Pill title={formatNights(criteria)} />
           <SearchField
             label="Check-out"
-            value={formatDate(checkOut)}
+            value={formatStayDate(checkOut)}
             align="right"
             isFlexible
             onPress={() => setOpenSheet('checkOut')}

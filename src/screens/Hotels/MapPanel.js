@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import Icon from '../../components/Icon';
 import Notice from '../../components/Notice';
+import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import colors from '../../constants/colors';
 import spacing, { radius } from '../../constants/spacing';
 import HotelMap from './HotelMap';
 
-/** The map above the list, with a handle that hides it. Other props go to <HotelMap>. */
+/** The map above the list, with a button that hides it. Other props go to <HotelMap>. */
 export default function MapPanel({ allOffers, isLoading, ...mapProps }) {
   const [isHidden, setIsHidden] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
@@ -15,6 +17,8 @@ export default function MapPanel({ allOffers, isLoading, ...mapProps }) {
   if (!initialPositions && allOffers.length > 0) {
     setInitialPositions(allOffers.map(offer => offer.details.hotel));
   }
+
+  const toggleTitle = isHidden ? 'Show the map' : 'Hide the map';
 
   if (hasFailed) {
     return (
@@ -38,12 +42,15 @@ export default function MapPanel({ allOffers, isLoading, ...mapProps }) {
         )}
       </View>
       <Touchable
-        label={isHidden ? 'Show the map' : 'Hide the map'}
-        hitSlop={spacing.md}
+        label={toggleTitle}
+        hitSlop={spacing.sm}
         onPress={() => setIsHidden(!isHidden)}
         style={styles.edge}
       >
-        <View style={styles.handle} />
+        <Icon name={isHidden ? 'chevron-down' : 'chevron-up'} size={18} color="accentText" />
+        <Text variant="captionStrong" color="accentText">
+          {toggleTitle}
+        </Text>
       </Touchable>
     </>
   );
@@ -59,7 +66,9 @@ const styles = StyleSheet.create({
   },
   hidden: { display: 'none' },
   edge: {
-    height: 28,
+    minHeight: 32,
+    flexDirection: 'row',
+    gap: spacing.xs,
     marginBottom: -spacing.md,
     zIndex: 1,
     alignItems: 'center',
@@ -68,6 +77,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.header,
     backgroundColor: colors.background,
   },
-  handle: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.inputBorder },
+
   notice: { marginHorizontal: spacing.lg, marginTop: spacing.md },
 });

@@ -37,13 +37,15 @@ function RateRow({ offer, isSelected, onSelect }) {
           color={isSelected ? 'text' : 'textMuted'}
         />
         <Column isFlexible>
-          <Text variant="strong">{MEAL_PLAN_LABELS[mealPlan]}</Text>
-          <Text variant="captionStrong" color={cancellation.color}>
-            {cancellation.text}
-          </Text>
-        </Column>
-        <Column style={styles.price}>
-          <OfferPrice offer={offer} />
+          <OfferPrice
+            offer={offer}
+            title={<Text variant="strong">{MEAL_PLAN_LABELS[mealPlan]}</Text>}
+            detail={
+              <Text variant="captionStrong" color={cancellation.color} style={styles.cancellation}>
+                {cancellation.text}
+              </Text>
+            }
+          />
         </Column>
       </Touchable>
       {isSelected && (
@@ -103,8 +105,13 @@ export default function RoomCard({ offers, selectedOffer, onSelect }) {
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  rate: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
-  price: { maxWidth: '52%' },
+  rate: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  cancellation: { flexShrink: 1 },
   selected: { backgroundColor: colors.accentTint },
   terms: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

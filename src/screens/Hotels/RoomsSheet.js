@@ -1,6 +1,6 @@
 import Button from '../../components/Button';
 import Counter from '../../components/Counter';
-import FormCard from '../../components/FormCard';
+import FormListCard from '../../components/FormListCard';
 import Sheet from '../../components/Sheet';
 
 const MAX_ROOM_COUNT = 6;
@@ -20,10 +20,9 @@ function RoomCard({ number, room, onChange, onRemove }) {
     onChange({ ...room, childAges: [...childAges, DEFAULT_CHILD_AGE].slice(0, count) });
 
   return (
-    <FormCard
+    <FormListCard
       title={`Room ${number}`}
       icon="bed-king-outline"
-      gap="none"
       action={onRemove && { title: 'Remove', label: `Remove room ${number}`, onPress: onRemove }}
     >
       <Counter
@@ -50,7 +49,7 @@ function RoomCard({ number, room, onChange, onRemove }) {
           onChange={newAge => onChange({ ...room, childAges: replaceAt(childAges, index, newAge) })}
         />
       ))}
-    </FormCard>
+    </FormListCard>
   );
 }
 

@@ -5,6 +5,7 @@ import {
   formatLocalTime,
   getDateDifference,
 } from '../../utils/dates';
+import sumField from '../../utils/sumField';
 import { formatCount, joinParts } from '../../utils/text';
 
 export const HOTEL_TYPE_LABELS = {
@@ -33,7 +34,7 @@ export function formatNights({ checkIn, checkOut }) {
 
 /** `1 room · 2 adults, 1 child` */
 export function formatOccupancy(rooms) {
-  const adultCount = rooms.reduce((sum, room) => sum + room.adultCount, 0);
+  const adultCount = sumField(rooms, 'adultCount');
   const childCount = rooms.flatMap(room => room.childAges).length;
   const guests =
     formatCount(adultCount, 'adult') +
@@ -57,4 +58,9 @@ export function formatDeadline(instant) {
   return hotelTime === indiaTime
     ? `${indiaTime} IST`
     : `${hotelTime} hotel time (${indiaTime} IST)`;
+}
+
+/** `Tue, 12 Jan`, which in a narrow column breaks only after the weekday. */
+export function formatStayDate(date) {
+  return formatDate(date, 'ddd, D\u00A0MMM');
 }

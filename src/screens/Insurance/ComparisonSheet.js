@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import Card from '../../components/Card';
+import Column from '../../components/Column';
 import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
@@ -9,23 +10,35 @@ import spacing from '../../constants/spacing';
 import { formatPaise } from '../../utils/money';
 import { listCoverFacts } from './facts';
 
+/** `label` goes above the cells, which leaves them the whole width of a phone. */
 function TableRow({ label, cells, isStrong }) {
   return (
-    <Row gap="none" style={[styles.row, isStrong && styles.strongRow]}>
-      <Text variant="caption" color="textMuted" style={styles.cell}>
-        {label}
-      </Text>
-      {cells.map((cell, index) => (
-        <Text
-          key={index}
-          variant={isStrong ? 'strong' : 'captionStrong'}
-          color={cell ? 'text' : 'textMuted'}
-          style={styles.cell}
-        >
-          {cell ?? 'Not covered'}
+    <Column
+      role="group"
+      aria-label={label ?? 'Plan'}
+      gap="xs"
+      style={[styles.row, isStrong && styles.strongRow]}
+    >
+      {Boolean(label) && (
+        <Text variant="caption" color="textMuted">
+          {label}
         </Text>
-      ))}
-    </Row>
+      )}
+      <Row gap="xs" align="flex-start">
+        {cells.map((cell, index) => (
+          <Text
+            key={index}
+            variant={isStrong ? 'strong' : 'captionStrong'}
+            color={cell ? 'text' : 'textMuted'}
+            numberOfLines={isStrong ? 1 : undefined}
+            adjustsFontSizeToFit={isStrong}
+            style={styles.cell}
+          >
+            {cell ?? 'Not covered'}
+          </Text>
+        ))}
+      </Row>
+    </Column>
   );
 }
 
@@ -35,14 +48,10 @@ export default function ComparisonSheet({ offers, onClose }) {
   const coverNames = [...new Set(coversByPlan.flatMap(Object.keys))];
 
   return (
-    <Sheet
-      title="Compare plans"
-      subtitle="Limits for each traveller. Scroll sideways for more."
-      onClose={onClose}
-    >
+    <Sheet title="Compare plans" subtitle="Limits for each traveller" onClose={onClose}>
       <Card isFlush>
         <ScrollView horizontal contentContainerStyle={styles.table}>
-          <TableRow label="Plan" cells={offers.map(offer => offer.details.planName)} isStrong />
+          <TableRow cells={offers.map(offer => offer.details.planName)} isStrong />
           {coverNames.map(name => (
             <TableRow key={name} label={name} cells={coversByPlan.map(covers => covers[name])} />
           ))}
@@ -58,8 +67,9 @@ export default function ComparisonSheet({ offers, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  table: { flexDirection: 'column' },
-  row: { minHeight: 48, borderBottomWidth: 1, borderBottomColor: colors.border },
+  table: { flexGrow: 1, flexDirection: 'column' },
+  row: { padding: spacing.md, borderBottomWidth: 1, borderBottomColor: colors.border },
   strongRow: { backgroundColor: colors.accentTint },
-  cell: { width: 100, paddingLeft: spacing.md },
+  // Four plans fit across the narrowest phone, and more scroll sideways.
+  cell: { flexGrow: 1, width: 72 },
 });

@@ -10,6 +10,7 @@ import OptionSheet from '../../components/OptionSheet';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
+import Text from '../../components/Text';
 import TextField from '../../components/TextField';
 import useSearchCriteria from '../../hooks/useSearchCriteria';
 import { addToDate, getDateDifference, getToday } from '../../utils/dates';
@@ -97,7 +98,8 @@ export default function InsuranceSearchScreen() {
           />
         </Row>
       </FormCard>
-      <FormCard title="Travellers" icon="account-multiple-outline" note="Age when the cover starts">
+      <FormCard title="Travellers" icon="account-multiple-outline">
+        <Text color="textMuted">Enter each age on the day that the cover starts.</Text>
         {ages.map(renderAge)}
         {ages.length < MAX_TRAVELLER_COUNT && (
           <Button

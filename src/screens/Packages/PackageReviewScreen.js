@@ -2,19 +2,20 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { resetSearches } from '../../api/search';
 import ActionBar from '../../components/ActionBar';
+import ListCard from '../../components/ListCard';
 import Notice from '../../components/Notice';
 import { QueryPlaceholder } from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import { CardsSkeleton } from '../../components/Skeleton';
 import { usePackageDraftStore } from '../../store/packageDraft';
 import { formatFlightNumber } from '../Flights/labels';
-import QuoteCard from '../Review/QuoteCard';
 import ReviewForm from '../Review/ReviewForm';
 import { findItem } from './draft';
 import getPickerRoute from './getPickerRoute';
 import { describeItem } from './itemProducts';
 import { createPackageParty } from './party';
 import PriceChanges from './review/PriceChanges';
+import QuoteRow from './review/QuoteRow';
 import useRepricedItems from './review/useRepricedItems';
 import { calculatePackageMarkupPaise, formatPackageTitle } from './summary';
 import usePackageMarkupRule from './usePackageMarkupRule';
@@ -122,9 +123,11 @@ export default function PackageReviewScreen({ navigation }) {
       }
     >
       <PriceChanges results={results} />
-      {results.map(({ item, quote }) => (
-        <QuoteCard key={item.key} quote={quote} />
-      ))}
+      <ListCard>
+        {results.map(({ item, quote }) => (
+          <QuoteRow key={item.key} quote={quote} />
+        ))}
+      </ListCard>
     </ReviewForm>
   );
 }

@@ -1,4 +1,4 @@
-import { sumField } from '../Review/reviewValues';
+import sumField from '../../utils/sumField';
 import { buildCriteria } from './draft';
 import ITEM_PRODUCTS from './itemProducts';
 import { countPayingTravellers } from './party';

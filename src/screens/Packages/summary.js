@@ -1,9 +1,10 @@
 // A draft's title, prices and readiness.
 import { formatDateRange, getToday } from '../../utils/dates';
 import { calculateMarkupPaise } from '../../utils/markup';
+import sumField from '../../utils/sumField';
 import { formatCount, joinParts } from '../../utils/text';
 import { formatTravellerCounts } from '../Flights/labels';
-import { splitByNet, sumField } from '../Review/reviewValues';
+import { splitByNet } from '../Review/reviewValues';
 import { findItem, listStays, needsRepricing } from './draft';
 import { describeItem } from './itemProducts';
 import { countPayingTravellers, countTravellers } from './party';

@@ -3,18 +3,13 @@ import { useState } from 'react';
 import Card from '../../components/Card';
 import LinkButton from '../../components/LinkButton';
 import Sheet from '../../components/Sheet';
-import TermsCards from '../../components/TermsCards';
 import { getProduct } from '../../products';
+import QuoteTerms from './QuoteTerms';
 
 /** What one quote covers, with a link to its rules. */
 export default function QuoteCard({ quote }) {
   const [isRulesOpen, setIsRulesOpen] = useState(false);
-  const {
-    Itinerary,
-    rulesTitle = 'Rules',
-    formatDeadline,
-    cancellationSteps,
-  } = getProduct(quote.product);
+  const { Itinerary, rulesTitle = 'Rules' } = getProduct(quote.product);
 
   return (
     <Card>
@@ -24,12 +19,7 @@ export default function QuoteCard({ quote }) {
       />
       {isRulesOpen && (
         <Sheet title={rulesTitle} subtitle={quote.title} onClose={() => setIsRulesOpen(false)}>
-          <TermsCards
-            terms={quote.terms}
-            netPaise={quote.netPaise}
-            cancellationSteps={cancellationSteps}
-            formatInstant={formatDeadline && (instant => formatDeadline(instant, quote.details))}
-          />
+          <QuoteTerms quote={quote} />
         </Sheet>
       )}
     </Card>

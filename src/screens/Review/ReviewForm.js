@@ -4,6 +4,7 @@ import { useAccount } from '../../api/account';
 import ActionBar from '../../components/ActionBar';
 import AddOnTiles from '../../components/AddOnTiles';
 import CustomerViewButton from '../../components/CustomerViewButton';
+import DiscardGuard from '../../components/DiscardGuard';
 import Form from '../../components/form/Form';
 import useForm from '../../components/form/useForm';
 import { useBookingRestriction } from '../../components/KycNotice';
@@ -15,6 +16,7 @@ import { useIsTradePriceHidden } from '../../store/preferences';
 import { useReviewDraftStore } from '../../store/reviewDraft';
 import { sumAddOnsPaise } from '../../utils/addOns';
 import { formatPaise } from '../../utils/money';
+import sumField from '../../utils/sumField';
 import { formatName } from '../../utils/text';
 import ContactCard from './ContactCard';
 import FundingNotice from './FundingNotice';
@@ -23,11 +25,11 @@ import HoldRefusalSheet from './HoldRefusalSheet';
 import PriceCard from './PriceCard';
 import {
   buildHoldRequest,
+  createDraft,
   createInitialValues,
   createReviewSchema,
   getQuotedMarkupPaise,
   mapHoldFieldPath,
-  sumField,
 } from './reviewValues';
 import TravellerCard from './TravellerCard';
 import { getSlotName } from './travellerRules';
@@ -83,7 +85,7 @@ export default function ReviewForm({
   });
   const steps = useReviewSteps(form, Boolean(stepTitles));
 
-  const { travellers, contact, hasGst, gst, addOns, markupOverridePaise } = form.values;
+  const { travellers, extras, addOns, markupOverridePaise } = form.values;
   const netPaise = sumField(quotes, 'netPaise');
   const getMarkupPaise = pricedQuotes => markupOverridePaise ?? getDefaultMarkupPaise(pricedQuotes);
   const markupPaise = getMarkupPaise(quotes);
@@ -92,9 +94,17 @@ export default function ReviewForm({
     sumField(pricedQuotes, 'netPaise') + sumAddOnsPaise(addOns) + getMarkupPaise(pricedQuotes);
   const isDefaultPercent = markupOverridePaise === null && markupRule?.type === 'percent';
 
+  const hasUploads = quotes.some((quote, index) =>
+    getProduct(quote.product).extras?.hasUploads?.(extras[index]),
+  );
+
+  // Saving only on an edit keeps a render under Payment from restoring a draft that was paid for.
+  const saveDraft = useEffectEvent(() =>
+    useReviewDraftStore.getState().saveDraft(createDraft(quotes, form.values)),
+  );
   useEffect(() => {
-    useReviewDraftStore.getState().saveDraft({ travellers, contact, hasGst, gst });
-  }, [travellers, contact, hasGst, gst]);
+    saveDraft();
+  }, [form.values]);
 
   // An accepted fare is booked once its quote has replaced the old one.
   const isAcceptedQuoteShown = quotes.some(quote => quote.id === acceptedQuoteId);
@@ -202,6 +212,10 @@ export default function ReviewForm({
           </>
         )}
       </Form>
+      <DiscardGuard
+        hasChanges={hasUploads && steps.stepIndex === 0}
+        title="Discard the uploaded documents?"
+      />
       {holdFlow.refusal && (
         <HoldRefusalSheet
           refusal={holdFlow.refusal}

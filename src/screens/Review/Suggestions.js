@@ -6,7 +6,7 @@ import ChipRow from '../../components/ChipRow';
 import { useFormField } from '../../components/form/Form';
 import useDebouncedValue from '../../hooks/useDebouncedValue';
 import { formatDate } from '../../utils/dates';
-import { formatName } from '../../utils/text';
+import { formatMobile, formatName } from '../../utils/text';
 
 const SUGGESTION_COUNT = 5;
 
@@ -57,7 +57,7 @@ export function TravellerSuggestions({ name, slot }) {
 
   function fillTraveller(item) {
     const values = setIn(form.values, name, convertToFormValues(item, slot));
-    const contact = { mobile: item.mobile, email: item.email };
+    const contact = { mobile: formatMobile(item.mobile), email: item.email };
     form.setValues(name === 'travellers.0' ? { ...values, contact } : values);
   }
 

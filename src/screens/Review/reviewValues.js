@@ -2,6 +2,8 @@
 import * as v from 'valibot';
 
 import { getProduct } from '../../products';
+import sumField from '../../utils/sumField';
+import { formatMobile } from '../../utils/text';
 import {
   createRequiredSchema,
   emailSchema,
@@ -19,10 +21,6 @@ const GST_SCHEMA = v.object({
   ...CONTACT_ENTRIES,
 });
 
-export function sumField(rows, field) {
-  return rows.reduce((sum, row) => sum + row[field], 0);
-}
-
 /**
  * The travellers that the form asks for, where every quote covers the same people.
  * `indexesByItem[itemIndex][slotIndex]` is the traveller who takes that slot of that quote.
@@ -37,14 +35,24 @@ export function createSharedParty(quotes) {
   return { slots, indexesByItem: quotes.map(() => slots.map((_, index) => index)) };
 }
 
+/** Equal for quotes whose extras carry over, such as two vehicles for one trip. */
+const getExtrasKey = quote => `${quote.product}:${quote.title}`;
+
+/** The part of the form's values that outlives the screen. */
+export function createDraft(quotes, { travellers, contact, hasGst, gst, extras }) {
+  const entries = quotes.flatMap((quote, index) =>
+    getProduct(quote.product).extras?.hasUploads ? [] : [[getExtrasKey(quote), extras[index]]],
+  );
+  return { travellers, contact, hasGst, gst, extrasByKey: Object.fromEntries(entries) };
+}
+
 /** Fills each slot from the draft's traveller of the same type and position, if it has one. */
 export function createInitialValues({ quotes, party, user, draft, knownExtras = [] }) {
-  const contact = { mobile: user?.mobile ?? '', email: user?.email ?? '' };
+  const contact = { mobile: formatMobile(user?.mobile ?? ''), email: user?.email ?? '' };
   return {
-    contact,
-    hasGst: false,
-    gst: { gstin: '', companyName: '', address: '', ...contact },
-    ...draft,
+    contact: draft?.contact ?? contact,
+    hasGst: draft?.hasGst ?? false,
+    gst: draft?.gst ?? { gstin: '', companyName: '', address: '', ...contact },
     travellers: party.slots.map((slot, index) => {
       const sameTypeTravellers = draft?.travellers.filter(({ type }) => type === slot.type) ?? [];
       return (
@@ -53,6 +61,7 @@ export function createInitialValues({ quotes, party, user, draft, knownExtras = 
     }),
     extras: quotes.map((quote, index) => ({
       ...getProduct(quote.product).extras?.getInitialValues(quote),
+      ...draft?.extrasByKey[getExtrasKey(quote)],
       ...knownExtras[index],
     })),
     addOns: [],

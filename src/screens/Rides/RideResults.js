@@ -7,6 +7,7 @@ import Screen from '../../components/Screen';
 import useOfferSelection from '../../hooks/useOfferSelection';
 import { formatDate } from '../../utils/dates';
 import { formatCount, joinParts } from '../../utils/text';
+import { getCity } from '../Flights/labels';
 import { describeVehicle, listRateFacts } from './facts';
 
 function RideResults({ product, criteria, title, emptyMessage }) {
@@ -67,7 +68,7 @@ export function CabResultsScreen({ route }) {
 /** Params: `{criteria, selectFor?}`. */
 export function TransferResultsScreen({ route }) {
   const { criteria } = route.params;
-  const names = [`${criteria.airportCode} airport`, criteria.place.name];
+  const names = [`${getCity(criteria.airportCode)} airport`, criteria.place.name];
   const title = (criteria.direction === 'from_airport' ? names : names.reverse()).join(' to ');
 
   return (

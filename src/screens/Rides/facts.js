@@ -35,8 +35,8 @@ export function listRateFacts(details) {
     ['Allowance', allowance],
     ['Beyond that', formatExtraRates(details)],
     ['Journey', details.durationMinutes && `About ${formatDuration(details.durationMinutes)}`],
-    ['Includes', details.inclusions.join(', ')],
-    ['Paid to the driver', details.exclusions.join(', ')],
+    ['Includes', joinParts(...details.inclusions)],
+    ['Paid to the driver', joinParts(...details.exclusions)],
   ];
 }
 

@@ -1,7 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import ChoiceRow from '../../components/ChoiceRow';
-import FormCard from '../../components/FormCard';
+import FormListCard from '../../components/FormListCard';
 import Price from '../../components/Price';
 import Text from '../../components/Text';
+import spacing from '../../constants/spacing';
 import { formatDate } from '../../utils/dates';
 import { SPEEDS } from './labels';
 
@@ -13,7 +16,7 @@ const SINGLE_SPEED_NOTES = {
 
 export default function DeliveryCard({ quotes, selectedIndex, onSelect }) {
   return (
-    <FormCard title="Delivery" icon="clock-fast" gap="none">
+    <FormListCard title="Delivery" icon="clock-fast">
       {quotes.map(({ details, sellPaise }, index) => (
         <ChoiceRow
           key={details.speed}
@@ -26,10 +29,14 @@ export default function DeliveryCard({ quotes, selectedIndex, onSelect }) {
         />
       ))}
       {quotes.length === 1 && (
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" style={styles.note}>
           {SINGLE_SPEED_NOTES[quotes[0].details.speed]}
         </Text>
       )}
-    </FormCard>
+    </FormListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { marginBottom: spacing.md },
+});

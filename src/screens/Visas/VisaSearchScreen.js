@@ -2,17 +2,18 @@ import { useState } from 'react';
 
 import { useVisaCountries } from '../../api/visas';
 import ActionBar from '../../components/ActionBar';
-import Column from '../../components/Column';
 import Counter from '../../components/Counter';
 import DateSheet from '../../components/DateSheet';
 import Divider from '../../components/Divider';
 import EmptyState from '../../components/EmptyState';
 import FormCard from '../../components/FormCard';
+import FormListCard from '../../components/FormListCard';
 import Notice from '../../components/Notice';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import { CardsSkeleton } from '../../components/Skeleton';
+import useSearchCriteria from '../../hooks/useSearchCriteria';
 import { addToDate, formatDate, getToday } from '../../utils/dates';
 import VisaCountrySheet from './VisaCountrySheet';
 
@@ -24,37 +25,30 @@ const COUNTERS = {
   infantCount: { title: 'Infants', subtitle: 'Under 2' },
 };
 
-export default function VisaSearchScreen({ navigation }) {
+export default function VisaSearchScreen() {
   const countriesQuery = useVisaCountries();
-  const [criteria, setCriteria] = useState(() => ({
-    country: null,
-    travelDate: addToDate(getToday(), DEFAULT_LEAD_DAY_COUNT),
-    adultCount: 1,
-    childCount: 0,
-    infantCount: 0,
-  }));
-  const [openSheet, setOpenSheet] = useState(null);
-  const [isSubmitted, setIsSubmitted] = useState(false);
   const countries = countriesQuery.data?.items ?? [];
-  const country = countries.find(({ code }) => code === criteria.country);
-  const update = changes => setCriteria({ ...criteria, ...changes });
+  const findCountry = countryCode => countries.find(({ code }) => code === countryCode);
+  const { criteria, update, errors, submit } = useSearchCriteria('visa', {
+    defaults: { country: null, adultCount: 1, childCount: 0, infantCount: 0 },
+    defaultDates: { travelDate: addToDate(getToday(), DEFAULT_LEAD_DAY_COUNT) },
+    getErrors: ({ country, travelDate }) => ({
+      country: !findCountry(country) && 'Choose the country to visit.',
+      travelDate: travelDate <= getToday() && 'Choose a date after today.',
+    }),
+    getResultsRoute: () => 'VisaResults',
+  });
+  const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
-
-  function search() {
-    setIsSubmitted(true);
-    if (country) {
-      navigation.navigate('VisaResults', { criteria });
-    }
-  }
 
   const fields = (
     <>
       <FormCard title="Trip" icon="passport">
         <SearchField
           label="Country"
-          value={country?.name}
+          value={findCountry(criteria.country)?.name}
           placeholder="Choose a country"
-          error={isSubmitted && !country && 'Choose the country to visit.'}
+          error={errors.country}
           hasChevron
           onPress={() => setOpenSheet('country')}
         />
@@ -62,23 +56,22 @@ export default function VisaSearchScreen({ navigation }) {
         <SearchField
           label="Travel date"
           value={formatDate(criteria.travelDate)}
+          error={errors.travelDate}
           hasChevron
           onPress={() => setOpenSheet('date')}
         />
       </FormCard>
-      <FormCard title="Travellers" icon="account-multiple-outline">
-        <Column>
-          {Object.entries(COUNTERS).map(([name, counterProps]) => (
-            <Counter
-              key={name}
-              value={criteria[name]}
-              max={MAX_COUNT_PER_TYPE}
-              onChange={count => update({ [name]: count })}
-              {...counterProps}
-            />
-          ))}
-        </Column>
-      </FormCard>
+      <FormListCard title="Travellers" icon="account-multiple-outline">
+        {Object.entries(COUNTERS).map(([name, counterProps]) => (
+          <Counter
+            key={name}
+            value={criteria[name]}
+            max={MAX_COUNT_PER_TYPE}
+            onChange={count => update({ [name]: count })}
+            {...counterProps}
+          />
+        ))}
+      </FormListCard>
       <Notice tone="accent">
         Every traveller needs a passport that is valid for 6 months after the travel date.
       </Notice>
@@ -96,7 +89,7 @@ export default function VisaSearchScreen({ navigation }) {
     <Screen
       title="Visas"
       footer={
-        countries.length > 0 && <ActionBar title="Find visas" icon="magnify" onPress={search} />
+        countries.length > 0 && <ActionBar title="Find visas" icon="magnify" onPress={submit} />
       }
     >
       <QueryContent query={countriesQuery} skeleton={<CardsSkeleton cardCount={2} />}>

@@ -1,5 +1,4 @@
 import Card from '../../components/Card';
-import Column from '../../components/Column';
 import Divider from '../../components/Divider';
 import OfferPrice from '../../components/OfferPrice';
 import Pill from '../../components/Pill';
@@ -16,15 +15,15 @@ export default function VisaTypeCard({ offers, onPress }) {
   return (
     <Touchable onPress={() => onPress()}>
       <Card>
-        <Row align="flex-start">
-          <Column isFlexible>
-            <Text variant="heading">{details.name}</Text>
+        <OfferPrice
+          offer={offers[0]}
+          title={<Text variant="heading">{details.name}</Text>}
+          detail={
             <Text variant="caption" color="textMuted">
               {formatStay(details)}
             </Text>
-          </Column>
-          <OfferPrice offer={offers[0]} />
-        </Row>
+          }
+        />
         <Row gap="xs" isWrapping>
           {offers.map(({ id, details: { speed, expectedDate } }) => (
             <Pill

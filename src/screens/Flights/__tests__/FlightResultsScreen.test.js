@@ -37,6 +37,23 @@ test('Continue asks for a quote of the selected fare', async () => {
   expect(api.listRequests('POST /quotes')[0].body).toEqual({ offerIds: ['flexi'] });
 });
 
+test('the bottom bar names the selected fare', async () => {
+  await renderResults([createFlightOffer()]);
+
+  await pressText('Saver');
+
+  expect(screen.getByText('IndiGo 06:15 · Saver')).toBeOnTheScreen();
+});
+
+test('customer view does not call a fare an agent’s', async () => {
+  await renderResults([createFlightOffer({ fareType: 'series' })]);
+  await screen.findByText('Agent special');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Turn on customer view' }));
+
+  expect(screen.getByText('Special fare')).toBeOnTheScreen();
+});
+
 test('fare rules show the offer’s penalty when its quote fails', async () => {
   await renderResults([createFlightOffer()]);
   await pressText('Saver');

@@ -1,17 +1,7 @@
 import { useLowestFares } from '../../../api/flights';
+import HeaderStrip, { listNearbyDates } from '../../../components/HeaderStrip';
 import { addToDate, formatDate, getToday } from '../../../utils/dates';
 import { formatWholeRupees } from '../../../utils/offers';
-import HeaderStrip from './HeaderStrip';
-
-const NEARBY_DAY_COUNT = 7;
-
-function listNearbyDates(legs, legIndex) {
-  const minDate = legs[legIndex - 1]?.date ?? getToday();
-  const maxDate = legs[legIndex + 1]?.date ?? addToDate(getToday(), 1, 'years');
-  return Array.from({ length: 2 * NEARBY_DAY_COUNT + 1 }, (_, index) =>
-    addToDate(legs[legIndex].date, index - NEARBY_DAY_COUNT),
-  ).filter(date => date >= minDate && date <= maxDate);
-}
 
 /**
  * Days around a leg's date. `currentPaise` is the open day's lowest fare. With `hasNearbyFares`, the
@@ -19,8 +9,13 @@ function listNearbyDates(legs, legIndex) {
  */
 export default function DateStrip({ criteria, legIndex, currentPaise, hasNearbyFares, onSelect }) {
   const { data } = useLowestFares({ criteria, legIndex, isEnabled: hasNearbyFares });
-  const selectedDate = criteria.legs[legIndex].date;
-  const dates = listNearbyDates(criteria.legs, legIndex);
+  const { legs } = criteria;
+  const selectedDate = legs[legIndex].date;
+  const dates = listNearbyDates(
+    selectedDate,
+    legs[legIndex - 1]?.date ?? getToday(),
+    legs[legIndex + 1]?.date ?? addToDate(getToday(), 1, 'years'),
+  );
 
   // A disabled query still returns what an earlier search has cached.
   const nearbyFares = (hasNearbyFares && data?.items) || [];
@@ -34,7 +29,8 @@ export default function DateStrip({ criteria, legIndex, currentPaise, hasNearbyF
     return {
       label: price ? `${formatDate(date)}, from ${price}` : formatDate(date),
       caption: formatDate(date, 'ddd D'),
-      value: price ?? '—',
+      value: price ?? (date === selectedDate ? '—' : 'Check'),
+      isPrompt: !price,
       isHighlighted: paise === lowestPaise,
     };
   });

@@ -36,20 +36,21 @@ function FareContent({ offer, otherFareCount }) {
   const journey = offer.details.journeys[0];
 
   return (
-    <Row isFlexible>
-      <Column isFlexible style={styles.texts}>
+    <OfferPrice
+      offer={offer}
+      title={
         <Text variant="strong">
           {formatFareType(journey)}
           {otherFareCount > 0 && (
-            <Text variant="captionStrong" color="accentText">
-              {` +${formatCount(otherFareCount, 'fare')}`}
-            </Text>
+            <Text
+              variant="captionStrong"
+              color="accentText"
+            >{` +${formatCount(otherFareCount, 'fare')}`}</Text>
           )}
         </Text>
-        <BaggageAllowance journey={journey} />
-      </Column>
-      <OfferPrice offer={offer} />
-    </Row>
+      }
+      detail={<BaggageAllowance journey={journey} />}
+    />
   );
 }
 
@@ -57,9 +58,7 @@ function FareContent({ offer, otherFareCount }) {
 export function LeadFare({ offer, otherFareCount }) {
   return (
     <View style={styles.fare}>
-      <Row>
-        <FareContent offer={offer} otherFareCount={otherFareCount} />
-      </Row>
+      <FareContent offer={offer} otherFareCount={otherFareCount} />
       {isPaired(offer) && (
         <Text variant="caption" color="textMuted">
           Return pair only
@@ -77,16 +76,18 @@ export default function FareRow({ offer, isSelected, onSelect }) {
       onPress={() => onSelect(offer)}
       style={[styles.fare, isSelected && styles.selected]}
     >
-      <Row>
+      <Row align="flex-start">
         <Icon
           name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
           color={isSelected ? 'text' : 'textMuted'}
         />
-        <FareContent offer={offer} />
+        <Column isFlexible style={styles.texts}>
+          <FareContent offer={offer} />
+          <Text variant="caption" color="textMuted">
+            {formatConditions(offer)}
+          </Text>
+        </Column>
       </Row>
-      <Text variant="caption" color="textMuted" style={styles.conditions}>
-        {formatConditions(offer)}
-      </Text>
     </Touchable>
   );
 }
@@ -101,5 +102,4 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.accentTint },
   texts: { gap: 2 },
-  conditions: { marginLeft: 20 + spacing.sm },
 });

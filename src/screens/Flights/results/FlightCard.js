@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import Divider from '../../../components/Divider';
@@ -11,6 +10,7 @@ import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import spacing from '../../../constants/spacing';
+import { useIsTradePriceHidden } from '../../../store/preferences';
 import { formatDate } from '../../../utils/dates';
 import { formatPaise } from '../../../utils/money';
 import { joinParts } from '../../../utils/text';
@@ -22,9 +22,11 @@ import { getLeadOffer } from './flights';
 const AGENT_FARE_TYPES = ['series', 'pre_purchased', 'group'];
 
 function Highlight({ offer, isCheapest }) {
+  const isTradePriceHidden = useIsTradePriceHidden();
   const seatsLeft = formatSeatsLeft(offer);
   if (AGENT_FARE_TYPES.includes(offer.details.journeys[0].fareType)) {
-    return <Pill icon="star-four-points" title={joinParts('Agent special', seatsLeft)} />;
+    const name = isTradePriceHidden ? 'Special fare' : 'Agent special';
+    return <Pill icon="star-four-points" title={joinParts(name, seatsLeft)} />;
   }
   if (isCheapest) {
     return <Pill tone="success" title="Cheapest" />;
@@ -56,18 +58,10 @@ function formatExtraBaggage({ extraBaggage }) {
 }
 
 /**
- * One flight. It opens to all its fares while one is `selectedOffer`. Without `onContinue` it has no
- * button of its own. Pass stable callbacks, so that selecting a fare renders no other card.
+ * One flight. It opens to all its fares while one is `selectedOffer`. Pass stable
+ * callbacks, so that selecting a fare renders no other card.
  */
-function FlightCard({
-  flight,
-  sortKey,
-  isCheapest,
-  selectedOffer,
-  onSelect,
-  onShowRules,
-  onContinue,
-}) {
+function FlightCard({ flight, sortKey, isCheapest, selectedOffer, onSelect, onShowRules }) {
   const leadOffer = getLeadOffer(flight, sortKey);
   const highlight = <Highlight offer={leadOffer} isCheapest={isCheapest} />;
 
@@ -97,19 +91,10 @@ function FlightCard({
       </Column>
       <Divider />
       <Row style={styles.footer}>
-        <Column isFlexible align="flex-start">
-          <Text variant="caption" color="textMuted">
-            {formatExtraBaggage(selectedOffer.details.journeys[0])}
-          </Text>
-          <LinkButton
-            title="Fare rules"
-            variant="captionStrong"
-            onPress={() => onShowRules(selectedOffer)}
-          />
-        </Column>
-        {onContinue && (
-          <Button title="Continue" isSmall isRound onPress={() => onContinue([selectedOffer])} />
-        )}
+        <Text variant="caption" color="textMuted" isFlexible>
+          {formatExtraBaggage(selectedOffer.details.journeys[0])}
+        </Text>
+        <LinkButton title="Fare rules" onPress={() => onShowRules(selectedOffer)} />
       </Row>
     </Card>
   );

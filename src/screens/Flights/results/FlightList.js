@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import Column from '../../../components/Column';
@@ -7,6 +7,8 @@ import Notice from '../../../components/Notice';
 import { useScreenContentStyle } from '../../../components/Screen';
 import SearchStatus, { SearchPlaceholder } from '../../../components/SearchStatus';
 import SegmentedControl from '../../../components/SegmentedControl';
+import spacing from '../../../constants/spacing';
+import useReducedMotion from '../../../hooks/useReducedMotion';
 import useRefreshControl from '../../../hooks/useRefreshControl';
 import { formatCount } from '../../../utils/text';
 import { isPaired } from './combinations';
@@ -15,6 +17,7 @@ import { FILTER_SHORTCUTS, filterFlights, listFilterCategories } from './filters
 import FlightCard from './FlightCard';
 import { getLeadOffer, groupFlights, SORT_OPTIONS, sortFlights } from './flights';
 
+const CARD_LAYOUT_DELAY_MS = 50;
 const NO_FILTERS = {};
 const RETURN_MODES = [
   { value: true, label: 'Round trip' },
@@ -22,10 +25,12 @@ const RETURN_MODES = [
 ];
 
 /**
- * The open leg's flights. Each leg keeps its own filters. `onContinue` puts a button on the open
- * card. `onShare` takes one offer for each listed flight.
+ * The open leg's flights. Each leg keeps its own filters. `onShare`
+ * takes one offer for each listed flight.
  */
-export default function FlightList({ search, trip, emptyState, onShare, onContinue }) {
+export default function FlightList({ search, trip, emptyState, onShare }) {
+  const listRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
   const contentStyle = useScreenContentStyle();
   const refreshControl = useRefreshControl(search.refresh);
   const [sortKey, setSortKey] = useSortKey(SORT_OPTIONS);
@@ -42,7 +47,24 @@ export default function FlightList({ search, trip, emptyState, onShare, onContin
     [allFlights, filters, sortKey],
   );
   const selectedOffer = trip.selection[legIndex];
+  const openIndex = flights.findIndex(flight => flight.offers.includes(selectedOffer));
   const legSearch = { ...search, offers: eligibleOffers };
+
+  // An open card can be taller than the screen, and closing one above it moves it out of view.
+  const revealOpenCard = useEffectEvent(() => {
+    if (openIndex >= 0) {
+      listRef.current.scrollToIndex({
+        index: openIndex,
+        viewOffset: spacing.md,
+        animated: !isMotionReduced,
+      });
+    }
+  });
+  const openKey = flights[openIndex]?.key;
+  useEffect(() => {
+    const timeoutId = setTimeout(() => revealOpenCard(), CARD_LAYOUT_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [openKey]);
 
   function shareFlights() {
     const getShownOffer = flight =>
@@ -59,7 +81,6 @@ export default function FlightList({ search, trip, emptyState, onShare, onContin
         selectedOffer={flight.offers.includes(selectedOffer) ? selectedOffer : null}
         onSelect={trip.selectOffer}
         onShowRules={setRulesOffer}
-        onContinue={onContinue}
       />
     );
   }
@@ -105,11 +126,15 @@ export default function FlightList({ search, trip, emptyState, onShare, onContin
     <>
       <FlatList
         key={legIndex}
+        ref={listRef}
         data={flights}
         extraData={selectedOffer}
         keyExtractor={flight => flight.key}
         renderItem={renderFlight}
         initialNumToRender={6}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          listRef.current.scrollToOffset({ offset: index * averageItemLength })
+        }
         ListHeaderComponent={header}
         ListEmptyComponent={
           <SearchPlaceholder

@@ -1,7 +1,7 @@
+import HeaderStrip from '../../../components/HeaderStrip';
 import { formatDate, formatLocalTime } from '../../../utils/dates';
 import { formatPaise } from '../../../utils/money';
 import { joinParts } from '../../../utils/text';
-import HeaderStrip from './HeaderStrip';
 
 function formatChoice(offer) {
   const { departure } = offer.details.journeys[0].segments[0];

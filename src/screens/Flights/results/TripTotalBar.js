@@ -1,7 +1,21 @@
 import ActionBar from '../../../components/ActionBar';
+import { formatLocalTime } from '../../../utils/dates';
+import sumField from '../../../utils/sumField';
+import { joinParts } from '../../../utils/text';
+import { formatFareType } from '../labels';
 import { groupIntoItems } from './combinations';
 
-/** The running total of a trip that is chosen leg by leg, and the step that comes next. */
+/** `IndiGo 06:15 · Saver` */
+function describeOffer({
+  details: {
+    journeys: [journey],
+  },
+}) {
+  const { airlineName, departure } = journey.segments[0];
+  return joinParts(`${airlineName} ${formatLocalTime(departure.time)}`, formatFareType(journey));
+}
+
+/** The total of the chosen fares, and the step that comes next. */
 export default function TripTotalBar({ legs, trip, onContinue }) {
   const { selection, legIndex } = trip;
   const offers = selection.filter(Boolean);
@@ -12,8 +26,12 @@ export default function TripTotalBar({ legs, trip, onContinue }) {
   return (
     <ActionBar
       title={hasOtherMissingLeg ? 'Next flight' : 'Continue'}
-      totalPaise={offers.reduce((total, offer) => total + offer.sellPaise, 0)}
-      totalCaption={`${offers.length} of ${legs.length} flights chosen`}
+      totalPaise={sumField(offers, 'sellPaise')}
+      totalCaption={
+        selection.length === 1
+          ? describeOffer(offers[0])
+          : `${offers.length} of ${legs.length} flights chosen`
+      }
       note={bookingCount > 1 && `These make ${bookingCount} separate bookings, paid together.`}
       disabledReason={!selection[legIndex] && `Choose a flight from ${origin} to ${destination}.`}
       onPress={() =>

@@ -10,9 +10,7 @@ import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
 import { joinParts } from '../../../utils/text';
 import { MAX_SEAT_COUNT } from '../criteria';
-import { CABIN_LABELS, formatTravellerCounts } from '../labels';
-
-const CABIN_OPTIONS = Object.entries(CABIN_LABELS).map(([value, label]) => ({ value, label }));
+import { CABIN_LABELS, CABIN_OPTIONS, formatTravellerCounts } from '../labels';
 
 function TravellersSheet({ criteria, onChange, onClose }) {
   const { adultCount, childCount, infantCount, cabinClass } = criteria;

@@ -9,6 +9,7 @@ import {
   KOCHI,
   MUNNAR,
 } from '../../../../dev/testing/packages';
+import { createQuote } from '../../../../dev/testing/quotes';
 import renderApp from '../../../../dev/testing/renderApp';
 import { usePackageDraftStore } from '../../../store/packageDraft';
 
@@ -95,6 +96,16 @@ test('Review shows by how much a price has changed', async () => {
   await openReview({ quoteFields: { netPaise: 1_080_000 } });
 
   expect(await screen.findByText('+ ₹800')).toBeOnTheScreen();
+});
+
+test('Review says of each item whether it is refundable', async () => {
+  const cancellationPolicy = [{ startsAt: '2020-01-01T00:00:00Z', penaltyPaise: 1_000_000 }];
+
+  await openReview({ quoteFields: { terms: { ...createQuote().terms, cancellationPolicy } } });
+
+  expect(await screen.findByRole('button', { name: /Non-refundable/ })).toHaveTextContent(
+    /Harbour House/,
+  );
 });
 
 test('Review offers to replace an item that is gone', async () => {

@@ -1,10 +1,13 @@
 import { Fragment, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import Chip from '../../../components/Chip';
+import Column from '../../../components/Column';
 import Divider from '../../../components/Divider';
-import FormCard from '../../../components/FormCard';
+import FormListCard from '../../../components/FormListCard';
 import OptionSheet from '../../../components/OptionSheet';
 import Row from '../../../components/Row';
+import spacing from '../../../constants/spacing';
 import { addToDate, formatDate, formatDateRange } from '../../../utils/dates';
 import { formatCount } from '../../../utils/text';
 import { createSlot, findItem, getFlightRoute, listItems } from '../draft';
@@ -45,10 +48,9 @@ export default function DestinationCard({ draft, stay, index, sellPaiseByKey, on
     !findItem(draft, 'flight', key);
 
   return (
-    <FormCard
+    <FormListCard
       title={city.name}
       icon={POSITION_ICONS[index]}
-      gap="none"
       action={{
         title: `${nightsText} · Edit`,
         label: `Edit ${city.name}, ${nightsText}`,
@@ -56,11 +58,13 @@ export default function DestinationCard({ draft, stay, index, sellPaiseByKey, on
       }}
     >
       {!findItem(draft, 'hotel', key) && (
-        <EmptySlot
-          icon="bed-king-outline"
-          title={`Choose a hotel for ${formatDateRange(stay.checkIn, stay.checkOut)}`}
-          onPress={() => onPick(createSlot('hotel', key))}
-        />
+        <Column style={styles.slot}>
+          <EmptySlot
+            icon="bed-king-outline"
+            title={`Choose a hotel for ${formatDateRange(stay.checkIn, stay.checkOut)}`}
+            onPress={() => onPick(createSlot('hotel', key))}
+          />
+        </Column>
       )}
       {listItems(draft, key).map((item, itemIndex) => (
         <Fragment key={item.key}>
@@ -74,7 +78,7 @@ export default function DestinationCard({ draft, stay, index, sellPaiseByKey, on
           />
         </Fragment>
       ))}
-      <Row isWrapping>
+      <Row gap="none" isWrapping style={styles.chips}>
         {canAddFlight && (
           <Chip
             icon="plus"
@@ -108,6 +112,11 @@ export default function DestinationCard({ draft, stay, index, sellPaiseByKey, on
           onClose={sheetProps.onClose}
         />
       )}
-    </FormCard>
+    </FormListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  slot: { marginTop: spacing.sm },
+  chips: { columnGap: spacing.sm, marginBottom: spacing.sm },
+});

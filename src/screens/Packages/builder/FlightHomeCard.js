@@ -1,4 +1,4 @@
-import FormCard from '../../../components/FormCard';
+import FormListCard from '../../../components/FormListCard';
 import { createSlot, findItem, getFlightRoute } from '../draft';
 import EmptySlot from './EmptySlot';
 import ItemRow from './ItemRow';
@@ -9,7 +9,7 @@ export default function FlightHomeCard({ draft, sellPaiseByKey, onChange, onPick
 
   if (item) {
     return (
-      <FormCard title="Flight home" icon="home-circle" gap="none">
+      <FormListCard title="Flight home" icon="home-circle">
         <ItemRow
           draft={draft}
           item={item}
@@ -17,7 +17,7 @@ export default function FlightHomeCard({ draft, sellPaiseByKey, onChange, onPick
           onChange={onChange}
           onPick={onPick}
         />
-      </FormCard>
+      </FormListCard>
     );
   }
   return (

@@ -2,16 +2,15 @@ import { useState } from 'react';
 
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import Column from '../../../components/Column';
-import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import Pill from '../../../components/Pill';
 import Price from '../../../components/Price';
+import Row from '../../../components/Row';
 import Sheet from '../../../components/Sheet';
-import PRODUCTS from '../../../constants/products';
 import { getProduct } from '../../../products';
 import { needsRepricing, removeItem } from '../draft';
 import { describeItem } from '../itemProducts';
+import ItemSummary from '../ItemSummary';
 
 function getFlag(draft, item) {
   if (needsRepricing(draft, item)) {
@@ -34,7 +33,7 @@ function getFlag(draft, item) {
 export default function ItemRow({ draft, item, sellPaise, onChange, onPick }) {
   const [isOpen, setIsOpen] = useState(false);
   const { Itinerary } = getProduct(item.product);
-  const { title, caption } = describeItem(item);
+  const { title } = describeItem(item);
   const flag = getFlag(draft, item);
 
   function changeItem() {
@@ -56,18 +55,17 @@ export default function ItemRow({ draft, item, sellPaise, onChange, onPick }) {
 
   return (
     <>
-      <ListRow
-        icon={PRODUCTS[item.product].icon}
-        title={title}
-        subtitle={caption}
-        trailing={
-          <Column align="flex-end" gap="xs">
-            <Price paise={sellPaise} color={flag ? 'textMuted' : 'text'} />
-            {flag && <Pill title={flag.title} tone={flag.tone} />}
-          </Column>
-        }
+      <ItemSummary
+        item={item}
+        trailing={<Price paise={sellPaise} color={flag ? 'textMuted' : 'text'} />}
         onPress={() => setIsOpen(true)}
-      />
+      >
+        {flag && (
+          <Row>
+            <Pill title={flag.title} tone={flag.tone} />
+          </Row>
+        )}
+      </ItemSummary>
       {isOpen && (
         <Sheet title={title} footer={footer} onClose={() => setIsOpen(false)}>
           {flag && <Notice tone={flag.tone}>{flag.message}</Notice>}

@@ -7,11 +7,9 @@ import Divider from '../../../components/Divider';
 import OptionSheet from '../../../components/OptionSheet';
 import Row from '../../../components/Row';
 import SearchField from '../../../components/SearchField';
-import { CABIN_LABELS, getCity } from '../../Flights/labels';
+import { CABIN_LABELS, CABIN_OPTIONS, getCity } from '../../Flights/labels';
 import { formatOccupancy } from '../../Hotels/labels';
 import RoomsSheet from '../../Hotels/RoomsSheet';
-
-const CABIN_OPTIONS = Object.entries(CABIN_LABELS).map(([value, label]) => ({ value, label }));
 
 /** What every item shares. The flight fields appear with the first flight. */
 export default function TripCard({ draft, onChange }) {
@@ -21,7 +19,7 @@ export default function TripCard({ draft, onChange }) {
 
   return (
     <Card gap="sm">
-      <Row>
+      <Row align="flex-start">
         <DateField
           label="Starts"
           date={draft.startDate}
@@ -39,7 +37,7 @@ export default function TripCard({ draft, onChange }) {
       {draft.homeAirportCode && (
         <>
           <Divider />
-          <Row>
+          <Row align="flex-start">
             <SearchField
               label="Home airport"
               value={`${getCity(draft.homeAirportCode)} (${draft.homeAirportCode})`}

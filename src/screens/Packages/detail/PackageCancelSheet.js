@@ -11,9 +11,9 @@ import useIsOnline from '../../../hooks/useIsOnline';
 import useSecondsUntil from '../../../hooks/useSecondsUntil';
 import { formatCountdown } from '../../../utils/dates';
 import { OFFLINE_REASON } from '../../../utils/errorMessages';
+import sumField from '../../../utils/sumField';
 import ChangeAmounts from '../../BookingChanges/ChangeAmounts';
 import getChangeErrorMessage from '../../BookingChanges/changeMessages';
-import { sumField } from '../../Review/reviewValues';
 
 const AMOUNT_FIELDS = ['paidPaise', 'refundPaise', 'commissionChangePaise'];
 

@@ -5,8 +5,8 @@ import { TradeOnly } from '../../../components/Price';
 import PriceRow from '../../../components/PriceRow';
 import { useIsTradePriceHidden } from '../../../store/preferences';
 import { isTicketed } from '../../../utils/bookings';
+import sumField from '../../../utils/sumField';
 import { MarkupEditor } from '../../BookingDetail/PriceCard';
-import { sumField } from '../../Review/reviewValues';
 
 export default function PackagePriceCard({ tripPackage }) {
   const [isEditing, setIsEditing] = useState(false);

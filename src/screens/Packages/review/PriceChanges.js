@@ -1,4 +1,4 @@
-import FormCard from '../../../components/FormCard';
+import FormListCard from '../../../components/FormListCard';
 import ListRow from '../../../components/ListRow';
 import Price from '../../../components/Price';
 import PRODUCTS from '../../../constants/products';
@@ -16,7 +16,7 @@ export default function PriceChanges({ results }) {
 
   return (
     changedResults.length > 0 && (
-      <FormCard title="Changed since you chose" icon="update" gap="none">
+      <FormListCard title="Changed since you chose" icon="update">
         {changedResults.map(({ item, quote }) => {
           const { title, caption } = describeItem(quote);
           const differencePaise = quote.netPaise - item.netPaise;
@@ -39,7 +39,7 @@ export default function PriceChanges({ results }) {
             />
           );
         })}
-      </FormCard>
+      </FormListCard>
     )
   );
 }

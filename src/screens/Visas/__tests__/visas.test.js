@@ -106,6 +106,18 @@ test('a missing document stops the documents step', async () => {
   expect(await screen.findByText('Add a photo to continue.')).toBeOnTheScreen();
 });
 
+test('leaving an application with uploads asks first', async () => {
+  await openApplication();
+  await completeTraveller();
+  await completeDocuments();
+  await pressButton('Back');
+  await pressButton('Back');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard the uploaded documents?')).toBeOnTheScreen();
+});
+
 test('going back a step keeps the traveller', async () => {
   await openApplication();
   await completeTraveller();

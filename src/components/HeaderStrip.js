@@ -1,14 +1,34 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
-import colors from '../../../constants/colors';
-import spacing, { MIN_TOUCH_SIZE, radius } from '../../../constants/spacing';
+import { addToDate } from '../utils/dates';
+import colors from '../constants/colors';
+import spacing, { MIN_TOUCH_SIZE, radius } from '../constants/spacing';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const NEARBY_DAY_COUNT = 7;
+
+/** The week on each side of `date`, as far as it is from `minDate` to `maxDate`. */
+export function listNearbyDates(date, minDate, maxDate) {
+  return Array.from({ length: 2 * NEARBY_DAY_COUNT + 1 }, (_, index) =>
+    addToDate(date, index - NEARBY_DAY_COUNT),
+  ).filter(other => other >= minDate && other <= maxDate);
+}
+
+function getValueColor(tile, isSelected) {
+  if (isSelected) {
+    return 'text';
+  }
+  if (tile.isPrompt) {
+    return 'textMutedInverse';
+  }
+  return tile.isHighlighted ? 'successInverse' : 'textInverse';
+}
 
 /**
  * Two-line choices on the navy header, scrolled so that the selected one is second.
- * @param {Array<{caption: string, value: string, label?: string, isHighlighted: boolean}>} props.tiles
+ * @param {Array<{caption: string, value: string, label?: string, isHighlighted?, isPrompt?}>} props.tiles
  */
 export default function HeaderStrip({ label, tiles, selectedIndex, minTileWidth, onSelect }) {
   const scrollRef = useRef(null);
@@ -30,7 +50,7 @@ export default function HeaderStrip({ label, tiles, selectedIndex, minTileWidth,
     >
       {tiles.map((tile, index) => {
         const isSelected = index === selectedIndex;
-        const valueColor = tile.isHighlighted ? 'successInverse' : 'textInverse';
+
         return (
           <Touchable
             key={index}
@@ -40,12 +60,17 @@ export default function HeaderStrip({ label, tiles, selectedIndex, minTileWidth,
             onPress={() => onSelect(index)}
             style={[styles.tile, { width }, isSelected && styles.selected]}
           >
-            <Text variant="caption" color={isSelected ? 'text' : 'textInverse'} numberOfLines={1}>
+            <Text
+              variant="caption"
+              color={isSelected ? 'text' : 'textInverse'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {tile.caption}
             </Text>
             <Text
-              variant="strong"
-              color={isSelected ? 'text' : valueColor}
+              variant={tile.isPrompt ? 'body' : 'strong'}
+              color={getValueColor(tile, isSelected)}
               numberOfLines={1}
               adjustsFontSizeToFit
             >

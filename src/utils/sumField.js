@@ -1,0 +1,3 @@
+export default function sumField(rows, field) {
+  return rows.reduce((sum, row) => sum + row[field], 0);
+}
