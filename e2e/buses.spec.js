@@ -1,4 +1,13 @@
-import { expect, getButton, getField, getGroup, getText, openFundedApp, test } from './support/app';
+import {
+  expect,
+  getButton,
+  getField,
+  getFutureDate,
+  getGroup,
+  getText,
+  openFundedApp,
+  test,
+} from './support/app';
 import { downloadPdf, readPdfText } from './support/bookings';
 import {
   chooseStops,
@@ -44,6 +53,18 @@ test('the AC filter hides other coaches', async ({ page }) => {
 
   await expect(getText(page, /^12 buses/)).toBeVisible();
   await expect(getText(page, /Non-AC/)).toHaveCount(0);
+});
+
+test('the date strip searches another day', async ({ page }) => {
+  await openFundedApp(page);
+  await searchBuses(page, 40);
+  const searchRequest = page.waitForRequest(request =>
+    request.postData()?.includes(getFutureDate(41)),
+  );
+
+  await page.getByRole('radiogroup', { name: 'Date' }).getByRole('radio').nth(8).click();
+
+  expect((await searchRequest).postDataJSON().criteria.destination.name).toBe('Goa');
 });
 
 test('a seventh seat cannot be selected', async ({ page }) => {

@@ -150,6 +150,23 @@ test('a seat, a meal, baggage and insurance reach the supplier', async ({ page }
   ]);
 });
 
+test('an opened flight stays in view when the one above it closes', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await searchFlights(page, createLeg('DEL', 'HYD', 21));
+  await waitForAllFlights(page);
+  await getFlightCards(page, /\+\d fares/)
+    .first()
+    .click();
+
+  await getFlightCards(page, /\+\d fares/)
+    .first()
+    .click();
+
+  await expect(
+    page.getByRole('radiogroup', { name: 'Fares' }).getByRole('radio').first(),
+  ).toBeInViewport();
+});
+
 test('GST details reach the airline', async ({ page }) => {
   await openFlightReview(page, createLeg('BLR', 'CCU', 23));
   await fillTraveller(page, 'Adult 1', ADULT);

@@ -13,7 +13,7 @@ import {
   getHotelCards,
   openHotelReview,
   searchHotels,
-  selectRefundableRoom,
+  selectRefundableRate,
   waitForAllOffers,
 } from './support/hotels';
 import { bookAndPay, fillTwoAdults } from './support/review';
@@ -37,12 +37,8 @@ test('a hotel is booked, and its voucher has the guests and their requests', asy
 
 test('a room abroad shows its fee at the hotel, and deadlines in both zones', async ({ page }) => {
   await searchHotels(page, 'Dubai');
-  await waitForAllOffers(page);
-  await getHotelCards(page).first().click();
-  await page
-    .getByRole('radio', { name: /Free cancellation/ })
-    .first()
-    .click();
+
+  await selectRefundableRate(page);
 
   await expect(getText(page, 'Tourism fee AED 45')).toBeVisible();
   await expect(getText(page, /14:00 hotel time \(.*15:30 IST\)/).first()).toBeVisible();
@@ -94,7 +90,8 @@ test('the list stays usable when the map fails', async ({ page }) => {
   await searchHotels(page, 'Kochi');
   await expect(getText(page, 'The map didn’t load.')).toBeVisible();
 
-  await selectRefundableRoom(page);
+  await selectRefundableRate(page);
+  await getButton(page, 'Continue').click();
 
   await expect(getGroup(page, 'Adult 2')).toContainText('Room 1');
 });

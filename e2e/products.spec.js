@@ -39,6 +39,18 @@ test('an hourly cab’s voucher has its allowance and extra rates', async ({ pag
   expect(text).toContain('₹13 a km · ₹156 an hour');
 });
 
+test('the pickup address is kept when another vehicle is chosen', async ({ page }) => {
+  await openFundedApp(page);
+  await searchCabs(page);
+  await getButton(page, /Sedan/).click();
+  await getField(page, 'Pickup address').fill('12 Janpath');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /Hatchback/).click();
+
+  await expect(getField(page, 'Pickup address')).toHaveValue('12 Janpath');
+});
+
 test('a return cab is cancelled and refunded', async ({ page }) => {
   await openFundedApp(page);
   await bookCab(page, 'Return');

@@ -1,6 +1,6 @@
 import { createAgency, expect, getButton, getGroup, getText, openApp, test } from '../support/app';
 import { savePdf } from '../support/bookings';
-import { getHotelCards, searchHotels, waitForAllOffers } from '../support/hotels';
+import { searchHotels, selectRefundableRate, waitForAllOffers } from '../support/hotels';
 import { bookAndPay, fillTwoAdults } from '../support/review';
 import saveScreenshot from '../support/screenshot';
 
@@ -9,6 +9,8 @@ test('hotels', async ({ page }) => {
   await searchHotels(page, 'Dubai');
   await waitForAllOffers(page);
   await saveScreenshot(page, 'hotel-results');
+  await getButton(page, 'Hide the map').click();
+  await saveScreenshot(page, 'hotel-results-list');
   await getButton(page, 'Filters').click();
   await saveScreenshot(page, 'hotel-filters');
   await getButton(page, 'Close').click();
@@ -26,12 +28,7 @@ test('hotels', async ({ page }) => {
   await getButton(page, 'Close').click();
   await getButton(page, 'Search hotels').click();
 
-  await getHotelCards(page).first().click();
-  await page
-    .getByRole('radio', { name: /Free cancellation/ })
-    .first()
-    .click();
-  await waitForAllOffers(page);
+  await selectRefundableRate(page);
   await saveScreenshot(page, 'hotel-room-select');
   await getButton(page, 'Continue').click();
   await expect(getGroup(page, 'Adult 1')).toBeVisible();
@@ -50,4 +47,21 @@ test('hotels with a failed map', async ({ page }) => {
   await waitForAllOffers(page);
   await expect(getText(page, 'The map didn’t load.')).toBeVisible();
   await saveScreenshot(page, 'hotel-results-map-failed');
+});
+
+test('two rooms with a child', async ({ page }) => {
+  await openApp(page, await createAgency());
+  await searchHotels(page, 'Jaipur');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Rooms and guests/).click();
+  await getButton(page, 'Increase Children').click();
+  await getButton(page, 'Add a room').click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Search hotels').click();
+  await selectRefundableRate(page);
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Terms').click();
+  await saveScreenshot(page, 'hotel-terms');
+  await getButton(page, 'Close').click();
+  await saveScreenshot(page, 'hotel-review-family');
 });

@@ -17,6 +17,7 @@ import {
   startPackage,
 } from '../support/packages';
 import { bookAndPay, fillTwoAdults, swipeToPay } from '../support/review';
+import { saveSharedQuote } from '../support/proposals';
 import { refuseCalls } from '../support/sandbox';
 import saveScreenshot from '../support/screenshot';
 
@@ -36,6 +37,12 @@ test('packages', async ({ page }) => {
 
   await getButton(page, 'Share quote').click();
   await saveScreenshot(page, 'package-quote');
+  await saveSharedQuote(page, 'quote-package');
+  await getButton(page, /^Delhi to Kochi/).click();
+  await saveScreenshot(page, 'package-item');
+  await getButton(page, 'Close').click();
+  await getButton(getGroup(page, 'Kochi'), 'Add transfer').click();
+  await saveScreenshot(page, 'package-transfer');
   await getButton(page, 'Close').click();
   await getButton(page, /^Edit Kochi/).click();
   await getButton(page, 'Increase Nights').click();
@@ -51,6 +58,7 @@ test('packages', async ({ page }) => {
   await saveScreenshot(page, 'package-detail');
   await getButton(page, 'Print itinerary').click();
   await page.getByRole('radio', { name: /Package price/ }).click();
+  await saveScreenshot(page, 'package-itinerary');
   await savePdf(page, 'package-itinerary');
   await getButton(page, 'Cancel').click();
   await expect(getText(page, 'Refund for each part')).toBeVisible();

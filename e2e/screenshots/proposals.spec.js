@@ -1,6 +1,7 @@
 import { createAgency, createLeg, getButton, openApp, test } from '../support/app';
 import { searchFlights, waitForAllFlights } from '../support/flights';
 import { searchHotels, waitForAllOffers } from '../support/hotels';
+import { saveSharedQuote } from '../support/proposals';
 import saveScreenshot from '../support/screenshot';
 
 async function saveProposal(page, name) {
@@ -9,9 +10,7 @@ async function saveProposal(page, name) {
     await page.getByRole('dialog').getByRole('checkbox').nth(index).click();
   }
   await saveScreenshot(page, name);
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Share PDF').click();
-  await (await download).saveAs(`screenshots/${name}.pdf`);
+  await saveSharedQuote(page, name);
 }
 
 test('a quote of flights', async ({ page }) => {

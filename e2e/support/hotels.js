@@ -24,21 +24,21 @@ export async function waitForAllOffers(page) {
   await expect(page.getByRole('progressbar', { name: 'Search progress' })).toBeHidden();
 }
 
-/** From the results, picks the first hotel's first rate that is free to cancel, and continues. */
-export async function selectRefundableRoom(page) {
+/** From the results, opens a hotel and selects its first rate that is free to cancel. */
+export async function selectRefundableRate(page, hotelIndex = 0) {
   await waitForAllOffers(page);
-  await getHotelCards(page).first().click();
+  await getHotelCards(page).nth(hotelIndex).click();
   await page
     .getByRole('radio', { name: /Free cancellation/ })
     .first()
     .click();
   await waitForAllOffers(page);
-  await getButton(page, 'Continue').click();
 }
 
 /** From Home to Review. */
 export async function openHotelReview(page, destinationName, options) {
   await searchHotels(page, destinationName, options);
-  await selectRefundableRoom(page);
+  await selectRefundableRate(page);
+  await getButton(page, 'Continue').click();
   await expect(getGroup(page, 'Adult 1')).toBeVisible();
 }

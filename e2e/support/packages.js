@@ -1,6 +1,6 @@
 import { expect, getButton, getFutureDate, getGroup, pickDate } from './app';
 import { selectFare } from './flights';
-import { chooseDestination, getHotelCards, waitForAllOffers } from './hotels';
+import { chooseDestination, selectRefundableRate } from './hotels';
 
 export async function addDestination(page, cityName) {
   await getButton(page, 'Add destination').click();
@@ -23,14 +23,8 @@ async function waitForBuilder(page) {
 }
 
 /** From hotel results, picks a rate that is free to cancel. */
-export async function pickRoom(page, hotelIndex = 0) {
-  await waitForAllOffers(page);
-  await getHotelCards(page).nth(hotelIndex).click();
-  await page
-    .getByRole('radio', { name: /Free cancellation/ })
-    .first()
-    .click();
-  await waitForAllOffers(page);
+export async function pickRoom(page, hotelIndex) {
+  await selectRefundableRate(page, hotelIndex);
   await getButton(page, 'Continue').click();
   await waitForBuilder(page);
 }

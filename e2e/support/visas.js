@@ -11,14 +11,20 @@ const APPLICANT = {
 
 // Each function calls `onStep` with the name of every filled screen that it passes.
 
-/** From Home to the documents of a single-entry UAE tourist visa. */
-export async function openVisaDocuments(page, onStep = () => {}) {
+/** From Home to the visas of the UAE. */
+export async function searchVisas(page, onStep = () => {}) {
   await getButton(page, 'Visas').click();
   await getButton(page, /^Country, /).click();
+  await onStep('countries');
   await getField(page, 'Country').fill('dubai');
   await getButton(page, /^United Arab Emirates/).click();
   await onStep('search');
   await getButton(page, 'Find visas').click();
+}
+
+/** From Home to the documents of a single-entry UAE tourist visa. */
+export async function openVisaDocuments(page, onStep = () => {}) {
+  await searchVisas(page, onStep);
   const visaCard = getButton(page, /^Tourist visa.*single entry/);
   await expect(visaCard).toBeVisible();
   await onStep('results');
