@@ -78,6 +78,19 @@ test('a domestic return is chosen each way under a running total', async ({ page
   expect(listRoutes(await getOrder())).toEqual(['BLR-CCU', 'CCU-BLR']);
 });
 
+test('the outbound flight stays chosen when the return moves to another day', async ({ page }) => {
+  await searchFlights(page, createLeg('DEL', 'CCU', 22), { returnDate: getFutureDate(26) });
+  await selectFare(page);
+  await getButton(page, 'Next flight').click();
+  const response = page.waitForResponse(/\/api\/searches$/);
+
+  await page.getByRole('radiogroup', { name: 'Date' }).getByRole('radio').last().click();
+
+  await response;
+  await waitForAllFlights(page);
+  await expect(getText(page, '1 of 2 flights chosen')).toBeVisible();
+});
+
 test('a return from two suppliers is two bookings paid together', async ({ page }) => {
   await searchFlights(page, createLeg('BLR', 'CCU', 13), { returnDate: getFutureDate(16) });
   await selectFare(page, 'Regular');

@@ -43,7 +43,7 @@ export function createHotelQuote({ checkIn, checkOut, rooms }, fields) {
 }
 
 /** Two adults from 10 March 2099, with two nights in each city and no items. */
-export function createBareDraft(...cities) {
+export function createDraftWithoutItems(...cities) {
   return cities.reduce(addDestination, {
     ...createDraft(),
     startDate: '2099-03-10',

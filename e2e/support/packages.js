@@ -40,19 +40,19 @@ async function pickFlight(page) {
   await waitForBuilder(page);
 }
 
-export async function addFirstFlight(page, cityName, homeAirportCode) {
+async function addFirstFlight(page, cityName, homeAirportCode) {
   await getButton(getGroup(page, cityName), 'Add flight').click();
   await page.getByRole('textbox', { name: 'City, airport or code' }).fill(homeAirportCode);
   await getButton(page, new RegExp(`^${homeAirportCode}, `)).click();
   await pickFlight(page);
 }
 
-export async function addFlightHome(page) {
+async function addFlightHome(page) {
   await getButton(page, 'Add a flight home').click();
   await pickFlight(page);
 }
 
-export async function addTransfer(page, cityName) {
+async function addTransfer(page, cityName) {
   await getButton(getGroup(page, cityName), 'Add transfer').click();
   await getButton(page, 'See vehicles').click();
   await getButton(page, /Sedan.*seats/)
@@ -61,7 +61,7 @@ export async function addTransfer(page, cityName) {
   await waitForBuilder(page);
 }
 
-export async function addActivity(page, cityName) {
+async function addActivity(page, cityName) {
   await getButton(getGroup(page, cityName), 'Add activity').click();
   await page.getByRole('dialog').getByRole('radio').nth(1).click();
   await getButton(page, /(Sightseeing|Culture|Food|Nature|Adventure) · .*₹/)

@@ -4,11 +4,11 @@ import BusItinerary from '../screens/Buses/BusItinerary';
 
 /** A lost seat returns the agent to the same bus, with its layout loaded again. */
 function handleUnavailable(refusal, navigation) {
-  const isSeatLost = refusal.code === 'sold_out';
-  if (isSeatLost) {
+  const isSeatSold = refusal.code === 'sold_out';
+  if (isSeatSold) {
     navigation.popTo('BusSeats', {}, { merge: true });
   }
-  return isSeatLost;
+  return isSeatSold;
 }
 
 /** @type {import('.').ProductDefinition} */

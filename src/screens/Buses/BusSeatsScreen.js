@@ -25,7 +25,7 @@ function SeatSelection({ quote, screenProps, onContinue }) {
     layout.filter(seat => seat.number === number && seat.isAvailable),
   );
   const numbers = seats.map(seat => seat.number);
-  const lostNumbers = chosenNumbers.filter(number => !numbers.includes(number));
+  const unavailableNumbers = chosenNumbers.filter(number => !numbers.includes(number));
   const netPaise = sumField(seats, 'netPaise');
   const addMarkup = (paise, seatCount) =>
     paise + calculateMarkupPaise(quote.markupRule, paise, seatCount);
@@ -56,9 +56,10 @@ function SeatSelection({ quote, screenProps, onContinue }) {
 
   return (
     <Screen {...screenProps} footer={footer}>
-      {lostNumbers.length > 0 && (
+      {unavailableNumbers.length > 0 && (
         <Notice tone="error">
-          No longer free: {lostNumbers.join(', ')}. Choose another seat. Your travellers are kept.
+          No longer free: {unavailableNumbers.join(', ')}. Choose another seat. Your travellers are
+          kept.
         </Notice>
       )}
       <CoachLayout

@@ -14,7 +14,7 @@ import { capitalize, joinParts } from '../../utils/text';
 const ROW_HEIGHT = MIN_TOUCH_SIZE + 2;
 const AISLE_WEIGHT = 0.3;
 
-const LOOKS = {
+const SEAT_STATES = {
   available: {
     label: 'Available',
     border: colors.success,
@@ -51,7 +51,7 @@ function listColumnEdges(seats) {
   );
 }
 
-function getLookName(seat, isSelected) {
+function getSeatState(seat, isSelected) {
   if (!seat.isAvailable) {
     return 'sold';
   }
@@ -62,7 +62,7 @@ function getLookName(seat, isSelected) {
 }
 
 function Seat({ seat, columnEdges, sellPaise, isSelected, onToggle }) {
-  const { border, fill } = LOOKS[getLookName(seat, isSelected)];
+  const { border, fill } = SEAT_STATES[getSeatState(seat, isSelected)];
   const isBerth = seat.length > 1 || seat.width > 1;
   const left = columnEdges[seat.column];
   const frame = {
@@ -138,7 +138,7 @@ export default function CoachLayout({ layout, ...deckProps }) {
   return (
     <>
       <Row justify="space-between" isWrapping>
-        {Object.values(LOOKS).map(({ label, key }) => (
+        {Object.values(SEAT_STATES).map(({ label, key }) => (
           <Row key={label} gap="xs">
             <View style={[styles.legendKey, { backgroundColor: key }]} />
             <Text variant="caption" color="textMuted">

@@ -54,7 +54,7 @@ function HotelResults({ navigation, criteria, selectFor }) {
   );
 
   // Scrolling moves the selection only once the selected hotel has left the screen.
-  const followScroll = useCallback(({ viewableItems }) => {
+  const selectVisibleHotel = useCallback(({ viewableItems }) => {
     const hotelIds = viewableItems.map(({ item }) => item.details.hotelId);
     setSelectedHotelId(hotelId =>
       hotelIds.includes(hotelId) ? hotelId : (hotelIds[0] ?? hotelId),
@@ -70,7 +70,7 @@ function HotelResults({ navigation, criteria, selectFor }) {
   }
 
   // A distant card has no measured position until the list has scrolled near it.
-  function approachCard({ index, averageItemLength }) {
+  function retryScrollToIndex({ index, averageItemLength }) {
     listRef.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
     setTimeout(() => listRef.current && revealHotel(offers[index].details.hotelId), 100);
   }
@@ -116,8 +116,8 @@ function HotelResults({ navigation, criteria, selectFor }) {
         contentContainerStyle={contentStyle}
         refreshControl={refreshControl}
         viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={followScroll}
-        onScrollToIndexFailed={approachCard}
+        onViewableItemsChanged={selectVisibleHotel}
+        onScrollToIndexFailed={retryScrollToIndex}
         ListHeaderComponent={
           <Column gap="md">
             <FilterChips

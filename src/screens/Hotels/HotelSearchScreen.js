@@ -48,7 +48,7 @@ export default function HotelSearchScreen() {
           label="Where"
           place={destination}
           error={errors.destination}
-          isLarge={destination?.kind !== 'hotel'}
+          isLarge
           onChange={place => update({ destination: place })}
         />
         <Divider />

@@ -16,7 +16,7 @@ const PRICE_BANDS = [
 const PIN_COLUMN_COUNT = 4.5;
 const PIN_ROW_COUNT = 7;
 
-const toOptions = labels => Object.entries(labels).map(([value, label]) => ({ value, label }));
+const listOptions = labels => Object.entries(labels).map(([value, label]) => ({ value, label }));
 
 function getPriceBandIndex({ sellPaise, details }) {
   const roomNightCount =
@@ -31,7 +31,7 @@ export const FILTER_CATEGORIES = [
     label: 'Stars',
     options: [7, 6, 5, 4, 3, 2, 1].map(value => ({ value, label: `${value} star` })),
   },
-  { key: 'types', label: 'Type', options: toOptions(HOTEL_TYPE_LABELS) },
+  { key: 'types', label: 'Type', options: listOptions(HOTEL_TYPE_LABELS) },
   {
     key: 'priceBands',
     label: 'Price a night',
@@ -41,7 +41,7 @@ export const FILTER_CATEGORIES = [
   {
     key: 'mealPlans',
     label: 'Meals',
-    options: toOptions(MEAL_PLAN_LABELS),
+    options: listOptions(MEAL_PLAN_LABELS),
     isMatch: (offer, mealPlan) => offer.details.mealPlan === mealPlan,
   },
   {

@@ -26,7 +26,7 @@ import { formatFees, formatNights, formatOccupancy, MEAL_PLAN_LABELS } from '../
  */
 
 const formatStart = dateTime => `${formatDate(dateTime, 'D MMM')}, ${formatLocalTime(dateTime)}`;
-const toPlace = (kind, { id, name }) => ({ kind, id, name });
+const createPlace = (kind, { id, name }) => ({ kind, id, name });
 const createEvent = (dateTime, title, ...lines) => ({
   date: getLocalDate(dateTime),
   time: formatLocalTime(dateTime),
@@ -91,7 +91,7 @@ const flight = {
 const hotel = {
   resultsRoute: 'HotelResults',
   buildCriteria: ({ stay, rooms }, { details }) => ({
-    destination: details ? toPlace('hotel', details.hotel) : toPlace('city', stay.city),
+    destination: details ? createPlace('hotel', details.hotel) : createPlace('city', stay.city),
     checkIn: stay.checkIn,
     checkOut: stay.checkOut,
     rooms,
@@ -148,7 +148,9 @@ const transfer = {
     return {
       direction,
       airportCode: stay.city.airportCode,
-      place: hotelItem ? toPlace('hotel', hotelItem.details.hotel) : toPlace('city', stay.city),
+      place: hotelItem
+        ? createPlace('hotel', hotelItem.details.hotel)
+        : createPlace('city', stay.city),
       ...(direction === 'from_airport' && landing ? landing : { date, time }),
       travellerCount,
       luggageCount: travellerCount,
@@ -197,7 +199,7 @@ function buildActivityOptions(item, criteria, details) {
 const activity = {
   resultsRoute: 'ActivityResults',
   buildCriteria: ({ stay, date, counts }) => ({
-    city: toPlace('city', stay.city),
+    city: createPlace('city', stay.city),
     // A shorter stay moves the activity to its last day.
     date: getDateDifference(date, stay.checkOut) < 0 ? stay.checkOut : date,
     adultCount: counts.adultCount,

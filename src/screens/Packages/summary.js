@@ -59,15 +59,17 @@ export function priceDraft({ rooms, items }, markupRule) {
 
 /** Why the draft cannot be reviewed yet, or null. */
 export function getIncompleteReason(draft) {
-  const bareDestination = draft.destinations.find(({ key }) => !findItem(draft, 'hotel', key));
+  const destinationWithoutHotel = draft.destinations.find(
+    ({ key }) => !findItem(draft, 'hotel', key),
+  );
   const unavailableItem = draft.items.find(
     item => item.isUnavailable && !needsRepricing(draft, item),
   );
   if (draft.startDate < getToday()) {
     return 'The start date has passed. Choose a new one.';
   }
-  if (bareDestination) {
-    return `${bareDestination.city.name} needs a hotel.`;
+  if (destinationWithoutHotel) {
+    return `${destinationWithoutHotel.city.name} needs a hotel.`;
   }
   if (unavailableItem) {
     return `Change or remove ${describeItem(unavailableItem).title}.`;

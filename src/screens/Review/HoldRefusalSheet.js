@@ -15,15 +15,15 @@ export default function HoldRefusalSheet({
 }) {
   const { code, details } = refusal;
   const quote = quotes[details.itemIndex ?? 0];
-  const closeThen = action => () => {
+  const wrapWithClose = action => () => {
     onClose();
     action();
   };
-  const searchAgain = closeThen(() => onSearchAgain(refusal));
+  const searchAgain = wrapWithClose(() => onSearchAgain(refusal));
 
   if (code === 'fare_changed') {
     const newQuotes = quotes.map(other => (other === quote ? details.quote : other));
-    const acceptFare = closeThen(() => onAcceptFare(details.itemIndex, details.quote));
+    const acceptFare = wrapWithClose(() => onAcceptFare(details.itemIndex, details.quote));
     return (
       <FareChangeSheet
         previousQuote={quote}
@@ -43,7 +43,7 @@ export default function HoldRefusalSheet({
         message={`Booking ${details.reference} has the same travellers, trip and date. Booking again charges you again.`}
         confirmTitle="Book again"
         cancelTitle="Don’t book"
-        onConfirm={closeThen(onAcceptDuplicate)}
+        onConfirm={wrapWithClose(onAcceptDuplicate)}
         onClose={onClose}
       />
     );
@@ -54,7 +54,7 @@ export default function HoldRefusalSheet({
         title="That one has gone"
         message={getErrorMessage(refusal)}
         confirmTitle="Choose again"
-        onConfirm={closeThen(onRefreshQuotes)}
+        onConfirm={wrapWithClose(onRefreshQuotes)}
         onClose={onClose}
       />
     );

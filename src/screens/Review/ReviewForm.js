@@ -17,7 +17,6 @@ import { useReviewDraftStore } from '../../store/reviewDraft';
 import { sumAddOnsPaise } from '../../utils/addOns';
 import { formatPaise } from '../../utils/money';
 import sumField from '../../utils/sumField';
-import { formatName } from '../../utils/text';
 import ContactCard from './ContactCard';
 import FundingNotice from './FundingNotice';
 import GstCard from './GstCard';
@@ -25,14 +24,14 @@ import HoldRefusalSheet from './HoldRefusalSheet';
 import PriceCard from './PriceCard';
 import {
   buildHoldRequest,
-  createDraft,
+  createReviewDraft,
   createInitialValues,
   createReviewSchema,
   getQuotedMarkupPaise,
   mapHoldFieldPath,
 } from './reviewValues';
 import TravellerCard from './TravellerCard';
-import { getSlotName } from './travellerRules';
+import { formatTypedName, getSlotName } from './travellerRules';
 import useHoldFlow from './useHoldFlow';
 import useReviewSteps, { STEP_COUNT } from './useReviewSteps';
 
@@ -100,7 +99,7 @@ export default function ReviewForm({
 
   // Saving only on an edit keeps a render under Payment from restoring a draft that was paid for.
   const saveDraft = useEffectEvent(() =>
-    useReviewDraftStore.getState().saveDraft(createDraft(quotes, form.values)),
+    useReviewDraftStore.getState().saveDraft(createReviewDraft(quotes, form.values)),
   );
   useEffect(() => {
     saveDraft();
@@ -153,7 +152,12 @@ export default function ReviewForm({
         steps.isLast ? (
           bookBar
         ) : (
-          <ActionBar title="Continue" isAvailableOffline onPress={steps.openNextStep} />
+          <ActionBar
+            title="Continue"
+            note={restriction}
+            isAvailableOffline
+            onPress={steps.openNextStep}
+          />
         )
       }
     >
@@ -191,7 +195,7 @@ export default function ReviewForm({
               travellers={party.slots.map(({ type }, index) => ({
                 index,
                 type,
-                name: formatName(travellers[index]) || getSlotName(party.slots, index),
+                name: formatTypedName(travellers[index]) || getSlotName(party.slots, index),
               }))}
               selections={addOns}
               onChange={selections => form.setFieldValue('addOns', selections)}

@@ -7,6 +7,7 @@ import { useFormField } from '../../components/form/Form';
 import useDebouncedValue from '../../hooks/useDebouncedValue';
 import { formatDate } from '../../utils/dates';
 import { formatMobile, formatName } from '../../utils/text';
+import { formatTypedName } from './travellerRules';
 
 const SUGGESTION_COUNT = 5;
 
@@ -48,11 +49,11 @@ function convertToFormValues(saved, slot) {
 /** Saved travellers that match the name typed under `name`. The first traveller also fills the contact. */
 export function TravellerSuggestions({ name, slot }) {
   const form = useFormikContext();
-  const text = useDebouncedValue(formatName(getIn(form.values, name)).slice(0, 100));
+  const text = useDebouncedValue(formatTypedName(getIn(form.values, name)).slice(0, 100));
   const saved = useSavedTravellers({ text, type: slot.type, limit: SUGGESTION_COUNT }).data;
   const isInForm = item =>
     form.values.travellers.some(
-      traveller => traveller.title && formatName(traveller) === formatName(item),
+      traveller => traveller.title && formatTypedName(traveller) === formatName(item),
     );
 
   function fillTraveller(item) {

@@ -39,7 +39,7 @@ export function createSharedParty(quotes) {
 const getExtrasKey = quote => `${quote.product}:${quote.title}`;
 
 /** The part of the form's values that outlives the screen. */
-export function createDraft(quotes, { travellers, contact, hasGst, gst, extras }) {
+export function createReviewDraft(quotes, { travellers, contact, hasGst, gst, extras }) {
   const entries = quotes.flatMap((quote, index) =>
     getProduct(quote.product).extras?.hasUploads ? [] : [[getExtrasKey(quote), extras[index]]],
   );

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { addToDate, getDateDifference, getToday } from '../../utils/dates';
 import { FIELD_MESSAGES } from '../../utils/errorMessages';
-import { capitalize } from '../../utils/text';
+import { capitalize, formatName } from '../../utils/text';
 import {
   nameSchema,
   panSchema,
@@ -45,6 +45,11 @@ export function createBlankTraveller(slot) {
     nationality: 'IN',
     pan: '',
   };
+}
+
+/** The name in a traveller's form values, without a last name that was typed and then hidden. */
+export function formatTypedName(traveller) {
+  return formatName(traveller.hasNoLastName ? { ...traveller, lastName: '' } : traveller);
 }
 
 export function getTypeByAge(age) {

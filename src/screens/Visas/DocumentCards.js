@@ -1,7 +1,7 @@
 import { useFormField } from '../../components/form/Form';
 import FormUploadField from '../../components/form/FormUploadField';
 import FormCard from '../../components/FormCard';
-import { formatName } from '../../utils/text';
+import { formatTypedName } from '../Review/travellerRules';
 import { DOCUMENTS } from './labels';
 
 /** Each traveller's uploads, under `<name>.documents`. */
@@ -11,7 +11,7 @@ export default function DocumentCards({ name, quote }) {
   return travellers.map((traveller, index) => (
     <FormCard
       key={index}
-      title={formatName(traveller.hasNoLastName ? { ...traveller, lastName: '' } : traveller)}
+      title={formatTypedName(traveller)}
       icon="passport"
       note={travellers.length > 1 && `${index + 1} of ${travellers.length}`}
     >

@@ -1,5 +1,5 @@
 import { createFlightOffer } from '../../../../dev/testing/flightOffers';
-import { addToSelection, canFollow, groupIntoItems } from '../results/combinations';
+import { addToSelection, canFollow, findSameOffer, groupIntoItems } from '../results/combinations';
 import { filterFlights } from '../results/filters';
 import { groupFlights, sortFlights } from '../results/flights';
 
@@ -94,6 +94,17 @@ test('leaving a paired fare clears its partner', () => {
   const outbound = createFlightOffer();
 
   expect(addToSelection(selection, outbound)).toEqual([outbound, null]);
+});
+
+test.each([
+  ['the same fare and price', {}, true],
+  ['another price', { netPaise: 410_000 }, false],
+  ['another fare', { fareType: 'flexi' }, false],
+  ['another day', { departure: '2099-03-11T06:15' }, false],
+])('a choice and a later search’s offer with %s', (_, fields, expected) => {
+  const laterOffer = createFlightOffer(fields);
+
+  expect(findSameOffer([laterOffer], createFlightOffer()) === laterOffer).toBe(expected);
 });
 
 test('offers of one supplier share a quote', () => {

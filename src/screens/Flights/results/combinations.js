@@ -1,10 +1,27 @@
 // Which offers can be bought together, one for each leg of a trip.
+import { getFlightKey } from './flights';
 
 const MIN_CONNECTION_MS = 60 * 60 * 1000;
 
 export const getLegIndex = offer => offer.details.journeys[0].legIndex;
 
 export const isPaired = offer => offer.pairingKeys.length > 0;
+
+function getFareKey({ details: { journeys }, pairingKeys }) {
+  const fares = journeys.map(({ legIndex, fareType, fareLabel }) => [
+    legIndex,
+    fareType,
+    fareLabel,
+  ]);
+  return [getFlightKey(journeys), fares, pairingKeys].join();
+}
+
+/** `offer` itself among `offers`, or else a later search's offer of the same flight, fare and price. */
+export function findSameOffer(offers, offer) {
+  const isEquivalent = other =>
+    other.netPaise === offer.netPaise && getFareKey(other) === getFareKey(offer);
+  return offers.find(other => other.id === offer.id) ?? offers.find(isEquivalent) ?? null;
+}
 
 function arePartners(first, second) {
   return (

@@ -13,7 +13,7 @@ import { compareSellPrices, getEarningsPaise } from '../../../utils/offers';
  * @property {number} departureHour Local to the origin.
  */
 
-function getFlightKey(journeys) {
+export function getFlightKey(journeys) {
   let key = '';
   for (const { segments } of journeys) {
     for (const { airlineCode, flightNo, departure } of segments) {

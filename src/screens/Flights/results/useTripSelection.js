@@ -1,7 +1,13 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { isInternationalTrip, isReturnTrip } from '../criteria';
-import { addToSelection, canFollow, coversEveryLeg, getLegIndex } from './combinations';
+import {
+  addToSelection,
+  canFollow,
+  coversEveryLeg,
+  findSameOffer,
+  getLegIndex,
+} from './combinations';
 
 /**
  * The offer chosen for each leg, and the offers that the open leg can have. A return is either
@@ -15,9 +21,8 @@ export default function useTripSelection(legs, { offers, isLoading }) {
     () => isReturnTrip(legs) && isInternationalTrip(legs),
   );
 
-  const { offersById, hasCombinedOffers, canSplit } = useMemo(
+  const { hasCombinedOffers, canSplit } = useMemo(
     () => ({
-      offersById: new Map(offers.map(offer => [offer.id, offer])),
       hasCombinedOffers: offers.some(offer => offer.details.journeys.length > 1),
       canSplit: coversEveryLeg(offers, legs.length),
     }),
@@ -29,13 +34,17 @@ export default function useTripSelection(legs, { offers, isLoading }) {
   const legIndex = isCombined ? 0 : openLegIndex;
   const journeyCount = isCombined ? legs.length : 1;
 
-  // A new search has new offers, so a choice from an earlier one lapses.
-  const selection = chosenOffers
+  // Another date for one leg searches every leg again. A choice lasts if it is still on offer.
+  const currentOffers = useMemo(
+    () => chosenOffers.map(offer => offer && findSameOffer(offers, offer)),
+    [chosenOffers, offers],
+  );
+  if (currentOffers.some((offer, index) => offer && offer.id !== chosenOffers[index].id)) {
+    setChosenOffers(chosenOffers.map((offer, index) => currentOffers[index] ?? offer));
+  }
+  const selection = currentOffers
     .slice(0, isCombined ? 1 : legs.length)
-    .map(
-      offer =>
-        (offer?.details.journeys.length === journeyCount && offersById.get(offer.id)) || null,
-    );
+    .map(offer => (offer?.details.journeys.length === journeyCount ? offer : null));
   const previousOffer = selection.slice(0, legIndex).findLast(Boolean);
 
   const [legOffers, eligibleOffers] = useMemo(() => {

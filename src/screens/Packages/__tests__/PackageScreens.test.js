@@ -4,7 +4,7 @@ import { createErrorReply } from '../../../../dev/testing/createFakeApi';
 import { pressButton } from '../../../../dev/testing/interactions';
 import {
   addHotel,
-  createBareDraft,
+  createDraftWithoutItems,
   createHotelQuote,
   KOCHI,
   MUNNAR,
@@ -29,7 +29,7 @@ async function openReview({
   getOffers = offer => ({ offers: [offer], isComplete: true }),
   quoteFields,
 }) {
-  const draft = addHotel(createBareDraft(KOCHI));
+  const draft = addHotel(createDraftWithoutItems(KOCHI));
   const quote = createHotelQuote(draft.items[0].criteria, quoteFields);
   const offer = { ...quote, id: 'offer-1', pairingKeys: [], cancellationPolicy: [] };
   await openBuilder(draft, {
@@ -41,14 +41,14 @@ async function openReview({
 }
 
 test('Review is disabled until every destination has a hotel', async () => {
-  await openBuilder(addHotel(createBareDraft(KOCHI, MUNNAR)));
+  await openBuilder(addHotel(createDraftWithoutItems(KOCHI, MUNNAR)));
 
   expect(await screen.findByText('Munnar needs a hotel.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Review' })).toBeDisabled();
 });
 
 test('no price shows until the markup rule is known', async () => {
-  await openBuilder(addHotel(createBareDraft(KOCHI)), {
+  await openBuilder(addHotel(createDraftWithoutItems(KOCHI)), {
     'GET /markup-rules': createErrorReply(400, 'invalid_value'),
   });
 
@@ -57,7 +57,7 @@ test('no price shows until the markup rule is known', async () => {
 });
 
 test('a shared package has its selling price and no other', async () => {
-  const { device } = await openBuilder(addHotel(createBareDraft(KOCHI)));
+  const { device } = await openBuilder(addHotel(createDraftWithoutItems(KOCHI)));
 
   await pressButton('Share quote');
   await pressButton('Share text');
@@ -71,7 +71,7 @@ test.each([
 ])(
   'results for a package carry its %s markup, not the product’s',
   async (type, value, expectedPrice) => {
-    const draft = addHotel(createBareDraft(KOCHI, MUNNAR));
+    const draft = addHotel(createDraftWithoutItems(KOCHI, MUNNAR));
     const offer = {
       ...createHotelQuote(draft.items[0].criteria),
       sellPaise: 1_000_000,

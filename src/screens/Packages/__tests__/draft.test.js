@@ -1,7 +1,7 @@
 import {
   addFlight,
   addHotel,
-  createBareDraft,
+  createDraftWithoutItems,
   KOCHI,
   MUNNAR,
 } from '../../../../dev/testing/packages';
@@ -24,11 +24,11 @@ const FAMILY_ROOMS = [
   { adultCount: 1, childAges: [7] },
 ];
 
-const createHotelDraft = () => addHotel(addHotel(createBareDraft(KOCHI, MUNNAR)), 1);
+const createHotelDraft = () => addHotel(addHotel(createDraftWithoutItems(KOCHI, MUNNAR)), 1);
 const listFlags = draft => draft.items.map(item => needsRepricing(draft, item));
 
 test('dates follow from the order of the destinations', () => {
-  const draft = createBareDraft(KOCHI, MUNNAR);
+  const draft = createDraftWithoutItems(KOCHI, MUNNAR);
 
   const stays = listStays(swapDestinations(setNights(draft, draft.destinations[1].key, 3), 0));
 
@@ -58,13 +58,16 @@ test('removing a destination removes its items and flags the later ones', () => 
 });
 
 test('the flight home leaves the last destination on the last day', () => {
-  const { legs } = buildCriteria(createBareDraft(KOCHI, MUNNAR), createSlot('flight', null));
+  const { legs } = buildCriteria(
+    createDraftWithoutItems(KOCHI, MUNNAR),
+    createSlot('flight', null),
+  );
 
   expect(legs).toEqual([{ origin: 'COK', destination: 'DEL', date: '2099-03-14' }]);
 });
 
 test('a pickup at the airport follows a flight that lands after midnight', () => {
-  const draft = addFlight(createBareDraft(KOCHI), '2099-03-10T23:00');
+  const draft = addFlight(createDraftWithoutItems(KOCHI), '2099-03-10T23:00');
   const slot = createSlot('transfer', draft.destinations[0].key, {
     criteria: { direction: 'from_airport', time: '10:00' },
   });
@@ -73,7 +76,7 @@ test('a pickup at the airport follows a flight that lands after midnight', () =>
 });
 
 test('an activity stays within a shortened stay', () => {
-  const draft = createBareDraft(KOCHI);
+  const draft = createDraftWithoutItems(KOCHI);
   const { key } = draft.destinations[0];
 
   const { date } = buildCriteria(
@@ -115,7 +118,7 @@ test('each guest fills the matching slot of every quote', () => {
 });
 
 test('the itinerary has every day, with a check-in after the flight there', () => {
-  const draft = addFlight(addHotel(createBareDraft(KOCHI)), '2099-03-10T18:00');
+  const draft = addFlight(addHotel(createDraftWithoutItems(KOCHI)), '2099-03-10T18:00');
 
   expect(listDays(draft).map(day => day.events.map(event => event.title))).toEqual([
     ['Fly Delhi to Mumbai', 'Check in at Harbour House'],

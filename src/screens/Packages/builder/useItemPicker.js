@@ -14,7 +14,7 @@ import { countTravellers } from '../party';
 const REFUSAL_MESSAGES = {
   same_airport: 'This flight would start and end at the same airport.',
   too_many_passengers: `A flight takes up to ${MAX_SEAT_COUNT} travellers, and one infant an adult.`,
-  too_many_riders: `A transfer takes up to ${MAX_TRANSFER_TRAVELLER_COUNT} travellers.`,
+  too_many_transfer_travellers: `A transfer takes up to ${MAX_TRANSFER_TRAVELLER_COUNT} travellers.`,
 };
 
 function findRefusalCode(draft, { product, destinationKey }) {
@@ -29,8 +29,8 @@ function findRefusalCode(draft, { product, destinationKey }) {
   ) {
     return 'too_many_passengers';
   }
-  const hasTooManyRiders = adultCount + childCount > MAX_TRANSFER_TRAVELLER_COUNT;
-  return product === 'transfer' && hasTooManyRiders ? 'too_many_riders' : null;
+  const exceedsTransferLimit = adultCount + childCount > MAX_TRANSFER_TRAVELLER_COUNT;
+  return product === 'transfer' && exceedsTransferLimit ? 'too_many_transfer_travellers' : null;
 }
 
 async function saveSelection({ key: slot, criteria, items }) {

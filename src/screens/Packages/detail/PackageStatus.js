@@ -15,7 +15,8 @@ import { usePackageDraftStore } from '../../../store/packageDraft';
 import { useReviewDraftStore } from '../../../store/reviewDraft';
 import { getFailureReason, STATUSES } from '../../../utils/bookingStatus';
 import { formatCount, formatParty, joinParts } from '../../../utils/text';
-import { createDraftFromPackage, markUnavailable } from '../draft';
+import createDraftFromPackage from '../createDraftFromPackage';
+import { markUnavailable } from '../draft';
 import getPickerRoute from '../getPickerRoute';
 import usePackageMarkupRule from '../usePackageMarkupRule';
 
@@ -57,8 +58,8 @@ function Failure({ tripPackage }) {
     const draft = createDraftFromPackage(tripPackage);
     const item = draft.items.find(({ key }) => key === failedBooking?.id);
     // An item whose price rose can be booked again at the new one.
-    const isGone = item && failedBooking.failureCode !== 'fare_changed';
-    saveDraft(isGone ? markUnavailable(draft, item) : draft);
+    const isUnavailable = item && failedBooking.failureCode !== 'fare_changed';
+    saveDraft(isUnavailable ? markUnavailable(draft, item) : draft);
     useReviewDraftStore.getState().restoreDraft();
     resetSearches(queryClient);
     navigation.reset({

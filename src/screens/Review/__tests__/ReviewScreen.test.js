@@ -29,7 +29,7 @@ async function bookTraveller(lastName = 'Iyer') {
   await pressButton('Book');
 }
 
-const replyInTurn =
+const createReplySequence =
   (...replies) =>
   () =>
     replies.shift();
@@ -71,7 +71,9 @@ test('a field error from the server appears under its field', async () => {
 });
 
 test('a hold whose outcome is unknown is repeated with the same key', async () => {
-  const api = await renderReview({ [HOLD_ROUTE]: replyInTurn(NETWORK_FAILURE, createHeldGroup()) });
+  const api = await renderReview({
+    [HOLD_ROUTE]: createReplySequence(NETWORK_FAILURE, createHeldGroup()),
+  });
   await bookTraveller();
   await screen.findByText(/can’t reach Safardesk/);
 
@@ -87,7 +89,7 @@ test('a hold whose outcome is unknown is repeated with the same key', async () =
 test('a changed fare is held only after it is accepted', async () => {
   const quote = createQuote({ id: 'quote-2', netPaise: 445_000 });
   const api = await renderReview({
-    [HOLD_ROUTE]: replyInTurn(
+    [HOLD_ROUTE]: createReplySequence(
       createErrorReply(409, 'fare_changed', { itemIndex: 0, quote }),
       createHeldGroup(),
     ),

@@ -5,7 +5,7 @@ import { createErrorReply, NETWORK_FAILURE } from '../../../../dev/testing/creat
 import createMemoryDevice from '../../../../dev/testing/createMemoryDevice';
 import { pressButton, typeText } from '../../../../dev/testing/interactions';
 import { createQuote, createSlot } from '../../../../dev/testing/quotes';
-import renderApp from '../../../../dev/testing/renderApp';
+import renderApp, { ACCOUNT } from '../../../../dev/testing/renderApp';
 
 const DETAILS = {
   countryName: 'Vietnam',
@@ -38,11 +38,12 @@ function createVisaQuote({
   });
 }
 
-function openApplication(holdReply = NETWORK_FAILURE) {
+function openApplication(holdReply = NETWORK_FAILURE, account = ACCOUNT) {
   return renderApp({
     route: ['VisaApplication', { items: [{ offerIds: ['normal'] }, { offerIds: ['express'] }] }],
     device: createMemoryDevice({ pickResults: [PICKED, PICKED] }),
     replies: {
+      'GET /me': account,
       'POST /quotes': createVisaQuote,
       'POST /uploads': {
         id: 'upload-1',
@@ -95,6 +96,15 @@ test('a passport that expires too soon stops the traveller step', async () => {
 
   expect(await screen.findByText(/valid for at least 6 months/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Step 2 of 4: Travellers')).toBeOnTheScreen();
+});
+
+test('an agency that cannot book is told so before it uploads anything', async () => {
+  const agency = { ...ACCOUNT.agency, kycStatus: 'pending_kyc' };
+
+  await openApplication(NETWORK_FAILURE, { ...ACCOUNT, agency });
+
+  await screen.findByLabelText('Step 2 of 4: Travellers');
+  expect(screen.getByText(/^You can book once/)).toBeOnTheScreen();
 });
 
 test('a missing document stops the documents step', async () => {
