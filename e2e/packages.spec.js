@@ -69,6 +69,17 @@ test('a family’s package of every product books with one payment and has one i
   expect(text).not.toContain('₹');
 });
 
+test('a staff user builds and books a package', async ({ page }) => {
+  await openApp(page, await createAgency({ role: 'staff', balancePaise: 100_000_000 }));
+  await buildHotelPackage(page, 70);
+  await getButton(page, 'Review').click();
+  await fillTwoAdults(page);
+
+  await bookAndPay(page);
+
+  await expect(getText(page, 'Tickets and vouchers')).toBeVisible();
+});
+
 test('a package is cancelled as a whole', async ({ page }) => {
   const agency = await openAppWithPackageMarkup(page);
   await bookHotelPackage(page, 60);

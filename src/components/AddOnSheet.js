@@ -4,7 +4,7 @@ import ADD_ON_KINDS from '../constants/addOns';
 import { getProduct } from '../products';
 import { isSameScope, sumAddOnsPaise } from '../utils/addOns';
 import { formatPaise } from '../utils/money';
-import { getInitials } from '../utils/text';
+import { getInitials, joinParts } from '../utils/text';
 import Button from './Button';
 import Chip from './Chip';
 import ChipRow from './ChipRow';
@@ -67,6 +67,7 @@ export default function AddOnSheet({ kind, sources, travellers, selections, onCh
   const scopeSelections = selections.filter(selection => isSameScope(selection, scope));
   const findSelection = index =>
     scopeSelections.find(selection => selection.travellerIndex === index);
+  const travellerName = travellers.find(({ index }) => index === travellerIndex).name;
   const totalPaise = sumAddOnsPaise(selections.filter(selection => selection.kind === kind));
 
   function selectAddOn(code) {
@@ -142,7 +143,7 @@ export default function AddOnSheet({ kind, sources, travellers, selections, onCh
   return (
     <Sheet
       title={ADD_ON_KINDS[kind].sheetTitle}
-      subtitle={scopes.length === 1 ? getScopeLabel(scope) : undefined}
+      subtitle={joinParts(getScopeLabel(scope), `for ${travellerName}`)}
       controls={(scopes.length > 1 || travellers.length > 1) && controls}
       footer={
         <Button

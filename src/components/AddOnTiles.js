@@ -56,7 +56,7 @@ export default function AddOnTiles({ sources, travellers, selections, onChange }
   }
 
   return (
-    <Card style={styles.tiles}>
+    <Card isFlush style={styles.tiles}>
       {kinds.map(kind => (
         <AddOnTile
           key={kind}
@@ -83,12 +83,7 @@ export default function AddOnTiles({ sources, travellers, selections, onChange }
 }
 
 const styles = StyleSheet.create({
-  tiles: {
-    flexDirection: 'row',
-    gap: 0,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: 0,
-  },
+  tiles: { flexDirection: 'row', paddingHorizontal: spacing.xs },
   tile: {
     flex: 1,
     alignItems: 'center',

@@ -26,12 +26,7 @@ function BusCard({ offer, onPress }) {
   return (
     <Touchable onPress={onPress}>
       <Card>
-        <BusSummary
-          details={offer.details}
-          trailing={
-            hasTracking && <Pill tone="info" icon="map-marker-radius" title="Live tracking" />
-          }
-        />
+        <BusSummary details={offer.details} />
         {amenities.length > 0 && (
           <Text variant="caption" color="textMuted">
             {joinParts(...amenities)}
@@ -44,6 +39,9 @@ function BusCard({ offer, onPress }) {
             seatsLeft !== null && (
               <Text variant="strong">{formatCount(seatsLeft, 'seat')} left</Text>
             )
+          }
+          detail={
+            hasTracking && <Pill tone="info" icon="map-marker-radius" title="Live tracking" />
           }
         />
       </Card>

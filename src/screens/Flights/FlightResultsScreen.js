@@ -22,6 +22,14 @@ import LegTabs from './results/LegTabs';
 import TripTotalBar from './results/TripTotalBar';
 import useTripSelection from './results/useTripSelection';
 
+const MAX_TITLE_LENGTH = 26;
+
+/** The route, by its airport codes where the header would cut the destination's name off. */
+function formatTitle(criteria) {
+  const route = formatSearchRoute(criteria);
+  return route.length > MAX_TITLE_LENGTH ? formatSearchRoute(criteria, code => code) : route;
+}
+
 function getLowestPaise(offers) {
   const prices = offers.filter(offer => !isPaired(offer)).map(offer => offer.sellPaise);
   return prices.length > 0 ? prices.reduce((lowest, price) => Math.min(lowest, price)) : undefined;
@@ -77,7 +85,7 @@ function Results({ criteria, navigation }) {
 
   return (
     <Screen
-      title={formatSearchRoute(criteria)}
+      title={formatTitle(criteria)}
       subtitle={joinParts(
         formatSearchDates(criteria),
         formatTravellerCounts(criteria),

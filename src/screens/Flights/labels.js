@@ -94,9 +94,9 @@ export function getCity(code) {
 }
 
 /** `Delhi to Dubai`, or `DEL – BOM – GOI` for a multi-city trip. */
-export function formatSearchRoute({ legs }) {
+export function formatSearchRoute({ legs }, formatAirport = getCity) {
   if (legs.length === 1 || isReturnTrip(legs)) {
-    return `${getCity(legs[0].origin)} to ${getCity(legs[0].destination)}`;
+    return `${formatAirport(legs[0].origin)} to ${formatAirport(legs[0].destination)}`;
   }
   const codes = legs.flatMap(leg => [leg.origin, leg.destination]);
   return codes.filter((code, index) => code !== codes[index - 1]).join(' – ');

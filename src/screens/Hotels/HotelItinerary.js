@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import Column from '../../components/Column';
 import DetailRow from '../../components/DetailRow';
+import HeadingRow from '../../components/HeadingRow';
 import Notice from '../../components/Notice';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
@@ -43,17 +44,17 @@ export default function HotelItinerary({ details, extras, booking, action }) {
 
   return (
     <>
-      <Row gap="md" align="flex-start">
-        <HotelPicture hotel={hotel} style={styles.picture} />
-        <Column isFlexible align="flex-start">
-          <Text variant="heading">{hotel.name}</Text>
-          <StarRating starCount={hotel.starCount} />
-          <Text variant="caption" color="textMuted">
-            {hotel.address}
-          </Text>
-        </Column>
-        {action}
-      </Row>
+      <HeadingRow
+        gap="md"
+        leading={<HotelPicture hotel={hotel} style={styles.picture} />}
+        trailing={action}
+      >
+        <Text variant="heading">{hotel.name}</Text>
+        <StarRating starCount={hotel.starCount} />
+        <Text variant="caption" color="textMuted">
+          {hotel.address}
+        </Text>
+      </HeadingRow>
       <Row>
         <StayEnd date={details.checkIn} label={`From ${hotel.checkInTime}`} />
         <Pill title={formatNights(details)} />

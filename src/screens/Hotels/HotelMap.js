@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button';
-import Price from '../../components/Price';
+import Text from '../../components/Text';
 import colors from '../../constants/colors';
 import spacing, { radius } from '../../constants/spacing';
 import { useDevice } from '../../device/DeviceContext';
 import { fitRegion, getRegionBounds } from '../../utils/mapRegions';
 import { formatPaise } from '../../utils/money';
+import { formatWholeRupees } from '../../utils/offers';
 import { listPinnedOffers } from './results';
 
 function createPin(offer, isSelected, onSelect) {
@@ -21,11 +22,13 @@ function createPin(offer, isSelected, onSelect) {
     onPress: () => onSelect(id),
     content: (
       <View style={[styles.pin, isSelected && styles.selectedPin]}>
-        <Price
-          paise={offer.sellPaise}
+        <Text
           variant="captionStrong"
           color={isSelected ? 'accent' : 'text'}
-        />
+          maxFontSizeMultiplier={1.15}
+        >
+          {formatWholeRupees(offer.sellPaise)}
+        </Text>
       </View>
     ),
   };

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 
-import ChoiceRow from '../../components/ChoiceRow';
 import Divider from '../../components/Divider';
 import Notice from '../../components/Notice';
-import Price from '../../components/Price';
 import Sheet from '../../components/Sheet';
 import { formatProposalText, renderProposal } from '../../documents/proposal';
+import OptionRow from './OptionRow';
 import ProposalButtons from './ProposalButtons';
 
 const MAX_OPTION_COUNT = 5;
@@ -55,11 +54,8 @@ export default function ProposalSheet({ proposal, onClose }) {
         keyExtractor={option => option.key}
         ItemSeparatorComponent={Divider}
         renderItem={({ item: option }) => (
-          <ChoiceRow
-            role="checkbox"
-            title={option.title}
-            subtitle={option.lines[0]}
-            trailing={<Price paise={option.sellPaise} />}
+          <OptionRow
+            option={option}
             isSelected={options.includes(option)}
             onPress={() => toggleOption(option)}
           />

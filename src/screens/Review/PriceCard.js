@@ -7,6 +7,7 @@ import Price, { TradeOnly } from '../../components/Price';
 import PriceRow from '../../components/PriceRow';
 import { formatAddOn } from '../../utils/addOns';
 import { formatPaise } from '../../utils/money';
+import { joinParts } from '../../utils/text';
 
 /** The words that follow the amount in "You earn ₹…". */
 function describeEarnings({ markupPaise, commissionPaise }) {
@@ -25,6 +26,7 @@ export default function PriceCard({
   markupPaise,
   markupPercent,
   addOns,
+  travellers,
   onChangeMarkup,
 }) {
   const [isMarkupOpen, setIsMarkupOpen] = useState(false);
@@ -47,7 +49,14 @@ export default function PriceCard({
       </TradeOnly>
       <PriceRow label="Selling price" variant="subtotal" paise={netPaise + markupPaise} />
       {addOns.map((addOn, index) => (
-        <PriceRow key={index} label={formatAddOn(addOn)} paise={addOn.pricePaise} />
+        <PriceRow
+          key={index}
+          label={joinParts(
+            formatAddOn(addOn),
+            travellers.length > 1 && travellers[addOn.travellerIndex].name,
+          )}
+          paise={addOn.pricePaise}
+        />
       ))}
       {earnedPaise > 0 && (
         <TradeOnly>

@@ -93,6 +93,11 @@ export default function ReviewForm({
     sumField(pricedQuotes, 'netPaise') + sumAddOnsPaise(addOns) + getMarkupPaise(pricedQuotes);
   const isDefaultPercent = markupOverridePaise === null && markupRule?.type === 'percent';
 
+  const namedTravellers = party.slots.map(({ type }, index) => ({
+    index,
+    type,
+    name: formatTypedName(travellers[index]) || getSlotName(party.slots, index),
+  }));
   const hasUploads = quotes.some((quote, index) =>
     getProduct(quote.product).extras?.hasUploads?.(extras[index]),
   );
@@ -192,11 +197,7 @@ export default function ReviewForm({
           <>
             <AddOnTiles
               sources={quotes}
-              travellers={party.slots.map(({ type }, index) => ({
-                index,
-                type,
-                name: formatTypedName(travellers[index]) || getSlotName(party.slots, index),
-              }))}
+              travellers={namedTravellers}
               selections={addOns}
               onChange={selections => form.setFieldValue('addOns', selections)}
             />
@@ -206,6 +207,7 @@ export default function ReviewForm({
               markupPaise={markupPaise}
               markupPercent={isDefaultPercent && Number(markupRule.value)}
               addOns={addOns}
+              travellers={namedTravellers}
               onChangeMarkup={paise => form.setFieldValue('markupOverridePaise', paise)}
             />
             {!restriction && <FundingNotice payablePaise={payablePaise} />}

@@ -109,6 +109,21 @@ test('a return fare has both directions on one card', async () => {
   expect(await screen.findByRole('button', { name: /6E 501/ })).toHaveTextContent(/6E 2114/);
 });
 
+test('Share quote shows both directions of a return fare', async () => {
+  const journeys = [createJourney(), createJourney({ ...INBOUND, flight: '6E 501' })];
+  await renderResults([createFlightOffer({ journeys })], RETURN_LEGS);
+
+  await pressText('Share quote');
+
+  expect(screen.getByRole('checkbox', { name: /DEL 06:15/ })).toHaveTextContent(/BOM 10:00/);
+});
+
+test('a route with long city names is titled by its airport codes', async () => {
+  await renderResults([], [{ origin: 'TRV', destination: 'VTZ', date: '2099-03-10' }]);
+
+  expect(await screen.findByRole('heading', { name: 'TRV to VTZ' })).toBeOnTheScreen();
+});
+
 test('a day without flights says so', async () => {
   await renderResults([]);
 

@@ -45,7 +45,7 @@ function FareContent({ offer, otherFareCount }) {
             <Text
               variant="captionStrong"
               color="accentText"
-            >{` +${formatCount(otherFareCount, 'fare')}`}</Text>
+            >{` +${formatCount(otherFareCount, 'fare').replace(' ', '\u00A0')}`}</Text>
           )}
         </Text>
       }

@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { createErrorReply, NETWORK_FAILURE } from '../../../../dev/testing/createFakeApi';
-import { createHeldGroup, createQuote } from '../../../../dev/testing/quotes';
+import { pressButton, typeText } from '../../../../dev/testing/interactions';
+import { createHeldGroup, createQuote, createSlot } from '../../../../dev/testing/quotes';
 import renderApp, { ACCOUNT } from '../../../../dev/testing/renderApp';
 
 const HOLD_ROUTE = 'POST /booking-groups';
@@ -16,16 +17,14 @@ async function renderReview(replies) {
       ...replies,
     },
   });
-  await screen.findByLabelText('First name');
+  await screen.findAllByLabelText('First name');
   return api;
 }
 
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
-
 async function bookTraveller(lastName = 'Iyer') {
-  fireEvent.press(screen.getByRole('radio', { name: 'Mr' }));
-  fireEvent.changeText(screen.getByLabelText('First name'), ' Rohan  Kumar ');
-  fireEvent.changeText(screen.getByLabelText('Last name'), lastName);
+  await pressButton('Mr', 'radio');
+  await typeText('First name', ' Rohan  Kumar ');
+  await typeText('Last name', lastName);
   await pressButton('Book');
 }
 
@@ -119,13 +118,34 @@ test('a markup typed as a percentage changes the selling price', async () => {
   await renderReview();
 
   await pressButton('Edit markup');
-  fireEvent.press(screen.getByRole('radio', { name: 'Percent of net' }));
-  fireEvent.changeText(screen.getByLabelText('Markup percent'), '7.5%');
+  await pressButton('Percent of net', 'radio');
+  await typeText('Markup percent', '7.5%');
   await pressButton('Save markup');
 
   expect(
     await within(screen.getByLabelText('Selling price')).findByText('₹4,300'),
   ).toBeOnTheScreen();
+});
+
+test('an add-on’s price names its traveller when there are several', async () => {
+  const meal = {
+    kind: 'meal',
+    code: 'VEG',
+    label: 'Biryani',
+    pricePaise: 45_000,
+    partIndex: 0,
+    segmentIndex: 0,
+  };
+  await renderReview({
+    'POST /quotes': createQuote({ travellerSlots: [createSlot(), createSlot()], addOns: [meal] }),
+  });
+  await pressButton('Meal, Add');
+  await pressButton('Adult 2', 'radio');
+
+  await pressButton(/Biryani/, 'radio');
+  await pressButton('Done');
+
+  expect(await screen.findByLabelText('Biryani · Adult 2')).toHaveTextContent(/₹450/);
 });
 
 test('a corporate booker must give a GSTIN', async () => {
