@@ -87,7 +87,9 @@ test('a seat lost before the hold returns to a refreshed map with the travellers
   await openFundedApp(page);
   await openBusReview(page, 13);
   await fillTraveller(page, 'Adult 1', ADULT);
-  await bookSeat(await browser.newPage(), 13);
+  const otherPage = await browser.newPage();
+  await bookSeat(otherPage, 13);
+  await otherPage.close();
 
   await getButton(page, 'Book').click();
   await getButton(page, 'See fresh results').click();

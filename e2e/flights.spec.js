@@ -167,11 +167,11 @@ test('an opened flight stays in view when the one above it closes', async ({ pag
   await page.setViewportSize({ width: 360, height: 640 });
   await searchFlights(page, createLeg('DEL', 'HYD', 21));
   await waitForAllFlights(page);
-  await getFlightCards(page, /\+\d fares/)
+  await getFlightCards(page, /\+\d\sfares/)
     .first()
     .click();
 
-  await getFlightCards(page, /\+\d fares/)
+  await getFlightCards(page, /\+\d\sfares/)
     .first()
     .click();
 

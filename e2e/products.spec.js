@@ -1,4 +1,13 @@
-import { expect, getButton, getField, getText, openFundedApp, test } from './support/app';
+import {
+  createAgency,
+  expect,
+  getButton,
+  getField,
+  getText,
+  openApp,
+  openFundedApp,
+  test,
+} from './support/app';
 import { downloadPdf, readPdfText } from './support/bookings';
 import { searchActivities, searchCabs, searchInsurance, searchTransfers } from './support/products';
 import { ADULT, bookAndPay, fillTraveller } from './support/review';
@@ -49,6 +58,22 @@ test('the pickup address is kept when another vehicle is chosen', async ({ page 
   await getButton(page, /Hatchback/).click();
 
   await expect(getField(page, 'Pickup address')).toHaveValue('12 Janpath');
+});
+
+test('a corporate booker books a cab with the company’s GST details', async ({ page }) => {
+  const agency = await createAgency({ role: 'corporate', balancePaise: 10_000_000 });
+  await openApp(page, agency);
+  await searchCabs(page);
+  await getButton(page, /Sedan/).click();
+  await fillTraveller(page, 'Adult 1', ADULT);
+  await getField(page, 'Pickup address').fill('12 Janpath');
+  await getField(page, 'GSTIN').fill('27AAPFU0939F1ZV');
+  await getField(page, 'Company name').fill('Iyer Textiles');
+  await getField(page, 'Company address').fill('4 Marine Drive, Mumbai');
+
+  await bookAndPay(page);
+
+  await expect(getText(page, '27AAPFU0939F1ZV')).toBeVisible();
 });
 
 test('a return cab is cancelled and refunded', async ({ page }) => {

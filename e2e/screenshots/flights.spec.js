@@ -76,7 +76,7 @@ test('multi-city search', async ({ page }) => {
 
 test('domestic return', async ({ page }) => {
   await searchFlights(page, createLeg('DEL', 'GOI', 9), { returnDate: getFutureDate(13) });
-  await selectFare(page, 'Regular', /Non-stop.*\+\d fares/);
+  await selectFare(page, 'Regular', /Non-stop.*\+\d\sfares/);
   await getButton(page, 'Next flight').click();
   await saveScreenshot(page, 'flight-results-return');
 });

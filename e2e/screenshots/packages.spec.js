@@ -53,6 +53,9 @@ test('packages', async ({ page }) => {
   await getButton(page, 'Review').click();
   await expect(getGroup(page, 'Changed since you chose')).toBeVisible();
   await saveScreenshot(page, 'package-review');
+  await getButton(page, /^Airport to hotel/).click();
+  await saveScreenshot(page, 'package-review-item');
+  await getButton(page, 'Close').click();
   await fillTwoAdults(page);
   await bookAndPay(page);
   await saveScreenshot(page, 'package-detail');

@@ -1,7 +1,7 @@
 import { createLeg, expect, getButton, getText, openFundedApp, test } from '../support/app';
 import { searchBuses } from '../support/buses';
 import { searchFlights } from '../support/flights';
-import { searchHotels } from '../support/hotels';
+import { searchHotels, waitForAllOffers } from '../support/hotels';
 import { searchActivities, searchCabs, searchInsurance } from '../support/products';
 import saveScreenshot from '../support/screenshot';
 import { searchVisas } from '../support/visas';
@@ -23,7 +23,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 for (const [product, search, emptyTitle] of SEARCHES) {
-  test(`a ${product} search with no offers`, async ({ page }) => {
+  test(`no ${product} offers`, async ({ page }) => {
     await page.route(OFFER_REQUESTS, route =>
       route.fulfill({ json: { offers: [], isComplete: true } }),
     );
@@ -45,6 +45,14 @@ test('hotels when the suppliers are unreachable', async ({ page }) => {
   await searchHotels(page, 'Goa');
   await expect(getButton(page, 'Retry')).toBeVisible();
   await saveScreenshot(page, 'hotel-results-failed');
+});
+
+test('hotels that were loaded before going offline', async ({ page, context }) => {
+  await searchHotels(page, 'Goa');
+  await waitForAllOffers(page);
+  await context.setOffline(true);
+  await expect(getText(page, 'You’re offline.')).toBeVisible();
+  await saveScreenshot(page, 'hotel-results-offline');
 });
 
 test('another day’s buses while offline', async ({ page, context }) => {

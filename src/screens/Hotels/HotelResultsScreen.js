@@ -14,6 +14,7 @@ import { formatCount, joinParts } from '../../utils/text';
 import { createHotelProposal } from '../Proposals/proposals';
 import ProposalSheet from '../Proposals/ProposalSheet';
 import HotelCard from './HotelCard';
+import HotelsSkeleton from './HotelsSkeleton';
 import { formatNights, formatStay } from './labels';
 import MapPanel from './MapPanel';
 import { FILTER_CATEGORIES, FILTER_SHORTCUTS, listHotelOffers, SORT_OPTIONS } from './results';
@@ -155,6 +156,7 @@ function HotelResults({ navigation, criteria, selectFor }) {
         ListEmptyComponent={
           <SearchPlaceholder
             search={search}
+            skeleton={<HotelsSkeleton />}
             emptyState={emptyState}
             onClearFilters={() => setFilters({})}
           />

@@ -7,10 +7,12 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import colors from '../../constants/colors';
 import spacing, { radius } from '../../constants/spacing';
+import useIsOnline from '../../hooks/useIsOnline';
 import HotelMap from './HotelMap';
 
 /** The map above the list, with a button that hides it. Other props go to <HotelMap>. */
 export default function MapPanel({ allOffers, isLoading, ...mapProps }) {
+  const isOnline = useIsOnline();
   const [isHidden, setIsHidden] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   const [initialPositions, setInitialPositions] = useState(null);
@@ -32,7 +34,7 @@ export default function MapPanel({ allOffers, isLoading, ...mapProps }) {
   }
   return (
     <>
-      <View style={[styles.map, isHidden && styles.hidden]}>
+      <View style={[styles.map, !isOnline && styles.belowBanner, isHidden && styles.hidden]}>
         {initialPositions && (
           <HotelMap
             initialPositions={initialPositions}
@@ -64,6 +66,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.skeleton,
   },
+  belowBanner: { marginTop: spacing.md },
   hidden: { display: 'none' },
   edge: {
     minHeight: 32,
