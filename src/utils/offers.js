@@ -1,5 +1,6 @@
 import { calculateMarkupPaise } from './markup';
 import { formatPaise } from './money';
+import sumField from './sumField';
 
 export const compareSellPrices = (first, second) => first.sellPaise - second.sellPaise;
 
@@ -22,4 +23,9 @@ export function calculateMarkupSharePaise({ markupRule, otherNetPaise, traveller
 export function applyPackagePricing(offer, packagePricing) {
   const markupPaise = calculateMarkupSharePaise(packagePricing, offer.netPaise);
   return { ...offer, markupPaise, sellPaise: offer.netPaise + markupPaise };
+}
+
+/** The markup of offers or quotes that make one sale. A fixed one applies once, however many there are. */
+export function sumMarkupPaise(markupRule, offers) {
+  return markupRule?.type === 'fixed' ? offers[0].markupPaise : sumField(offers, 'markupPaise');
 }

@@ -114,7 +114,12 @@ function Results({ criteria, navigation }) {
       }
       footer={
         trip.selection.some(Boolean) && (
-          <TripTotalBar legs={legs} trip={trip} onContinue={continueWith} />
+          <TripTotalBar
+            legs={legs}
+            trip={trip}
+            markupRule={search.markupRule}
+            onContinue={continueWith}
+          />
         )
       }
     >

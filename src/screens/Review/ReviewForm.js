@@ -16,6 +16,7 @@ import { useIsTradePriceHidden } from '../../store/preferences';
 import { useReviewDraftStore } from '../../store/reviewDraft';
 import { sumAddOnsPaise } from '../../utils/addOns';
 import { formatPaise } from '../../utils/money';
+import { sumMarkupPaise } from '../../utils/offers';
 import sumField from '../../utils/sumField';
 import ContactCard from './ContactCard';
 import FundingNotice from './FundingNotice';
@@ -27,7 +28,6 @@ import {
   createReviewDraft,
   createInitialValues,
   createReviewSchema,
-  getQuotedMarkupPaise,
   mapHoldFieldPath,
 } from './reviewValues';
 import TravellerCard from './TravellerCard';
@@ -54,7 +54,7 @@ export default function ReviewForm({
   quotes,
   party,
   markupRule = quotes[0].markupRule,
-  getDefaultMarkupPaise = getQuotedMarkupPaise,
+  getDefaultMarkupPaise = pricedQuotes => sumMarkupPaise(markupRule, pricedQuotes),
   knownExtras,
   holdUrl,
   extendRequest = request => request,

@@ -134,10 +134,3 @@ export function mapHoldFieldPath(path, party) {
     )
     .replace(/^items\.(\d+)\.extras/, 'extras.$1');
 }
-
-/** The quotes' default markup. A fixed one applies once, however many suppliers share the trip. */
-export function getQuotedMarkupPaise(quotes) {
-  return quotes[0].markupRule?.type === 'fixed'
-    ? quotes[0].markupPaise
-    : sumField(quotes, 'markupPaise');
-}

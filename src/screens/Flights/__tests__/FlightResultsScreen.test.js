@@ -101,6 +101,22 @@ test('a paired outbound fare leaves only its partners for the return', async () 
   expect(screen.queryByText(/AI 865/)).toBeNull();
 });
 
+test('the total of a return has a fixed markup once, as Review does', async () => {
+  const offers = [
+    createFlightOffer({ markupPaise: 30_000 }),
+    createFlightOffer({ ...INBOUND, fareType: 'flexi', markupPaise: 30_000 }),
+  ];
+  const scenario = createResultsScenario(offers, RETURN_LEGS);
+  scenario.replies['POST /searches'].markupRule = { type: 'fixed', value: '30000' };
+  await renderApp(scenario);
+  await pressText('Saver');
+  await pressText('Next flight');
+
+  await pressText('Flexi');
+
+  expect(screen.getByText('₹8,300')).toBeOnTheScreen();
+});
+
 test('a return fare has both directions on one card', async () => {
   const journeys = [createJourney(), createJourney({ ...INBOUND, flight: '6E 501' })];
 

@@ -1,5 +1,6 @@
 import ActionBar from '../../../components/ActionBar';
 import { formatLocalTime } from '../../../utils/dates';
+import { sumMarkupPaise } from '../../../utils/offers';
 import sumField from '../../../utils/sumField';
 import { joinParts } from '../../../utils/text';
 import { formatFareType } from '../labels';
@@ -16,7 +17,7 @@ function describeOffer({
 }
 
 /** The total of the chosen fares, and the step that comes next. */
-export default function TripTotalBar({ legs, trip, onContinue }) {
+export default function TripTotalBar({ legs, trip, markupRule, onContinue }) {
   const { selection, legIndex } = trip;
   const offers = selection.filter(Boolean);
   const hasOtherMissingLeg = selection.some((offer, index) => !offer && index !== legIndex);
@@ -26,7 +27,7 @@ export default function TripTotalBar({ legs, trip, onContinue }) {
   return (
     <ActionBar
       title={hasOtherMissingLeg ? 'Next flight' : 'Continue'}
-      totalPaise={sumField(offers, 'sellPaise')}
+      totalPaise={sumField(offers, 'netPaise') + sumMarkupPaise(markupRule, offers)}
       totalCaption={
         selection.length === 1
           ? describeOffer(offers[0])
