@@ -6,6 +6,7 @@ import ListCard from '../../components/ListCard';
 import Notice from '../../components/Notice';
 import { QueryPlaceholder } from '../../components/QueryContent';
 import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
 import { CardsSkeleton } from '../../components/Skeleton';
 import { usePackageDraftStore } from '../../store/packageDraft';
 import { formatFlightNumber } from '../Flights/labels';
@@ -123,6 +124,7 @@ export default function PackageReviewScreen({ navigation }) {
       }
     >
       <PriceChanges results={results} />
+      <SectionHeader title="In this package" />
       <ListCard>
         {results.map(({ item, quote }) => (
           <QuoteRow key={item.key} quote={quote} />
