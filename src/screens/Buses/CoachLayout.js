@@ -165,7 +165,7 @@ export default function CoachLayout({ layout, ...deckProps }) {
 const styles = StyleSheet.create({
   deck: { flex: 1, maxWidth: 290, padding: 6 },
   deckHeading: { minHeight: 32, paddingHorizontal: spacing.xs },
-  cell: { position: 'absolute', padding: 3 },
+  cell: { position: 'absolute', paddingHorizontal: 2, paddingVertical: 3 },
   seat: {
     flex: 1,
     alignItems: 'center',

@@ -10,6 +10,8 @@ import spacing from '../../constants/spacing';
 import { formatPaise } from '../../utils/money';
 import { listCoverFacts } from './facts';
 
+const shortenCurrency = amountText => amountText?.replace('USD ', '$');
+
 /** `label` goes above the cells, which leaves them the whole width of a phone. */
 function TableRow({ label, cells, isStrong }) {
   return (
@@ -34,7 +36,7 @@ function TableRow({ label, cells, isStrong }) {
             adjustsFontSizeToFit={isStrong}
             style={styles.cell}
           >
-            {cell ?? 'Not covered'}
+            {cell ?? 'None'}
           </Text>
         ))}
       </Row>
@@ -48,12 +50,16 @@ export default function ComparisonSheet({ offers, onClose }) {
   const coverNames = [...new Set(coversByPlan.flatMap(Object.keys))];
 
   return (
-    <Sheet title="Compare plans" subtitle="Limits for each traveller" onClose={onClose}>
+    <Sheet title="Compare plans" subtitle="Cover limits for each traveller" onClose={onClose}>
       <Card isFlush>
         <ScrollView horizontal contentContainerStyle={styles.table}>
           <TableRow cells={offers.map(offer => offer.details.planName)} isStrong />
           {coverNames.map(name => (
-            <TableRow key={name} label={name} cells={coversByPlan.map(covers => covers[name])} />
+            <TableRow
+              key={name}
+              label={name}
+              cells={coversByPlan.map(covers => shortenCurrency(covers[name]))}
+            />
           ))}
           <TableRow
             label="Price"

@@ -41,15 +41,13 @@ export function listRateFacts(details) {
 }
 
 export function listTripFacts(details, extras = {}) {
-  const { pickupAt, travellerCount, luggageCount } = details;
+  const { pickupAt, pickupName, dropName, travellerCount, luggageCount } = details;
+  const address = extras.pickupAddress ?? extras.address;
   return [
-    [
-      'Pickup',
-      joinParts(details.pickupName, `${formatDate(pickupAt)}, ${formatLocalTime(pickupAt)}`),
-    ],
-    ['Drop', details.dropName],
+    ['Pickup', joinParts(pickupName, `${formatDate(pickupAt)}, ${formatLocalTime(pickupAt)}`)],
+    ['Drop', dropName],
     ['Return', details.returnDate && formatDate(details.returnDate)],
-    ['Address', extras.pickupAddress ?? extras.address],
+    ['Address', ![pickupName, dropName].includes(address) && address],
     ['Flight', extras.flightNo],
     [
       'Party',
