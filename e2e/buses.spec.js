@@ -1,4 +1,13 @@
-import { expect, getButton, getField, getGroup, getText, openFundedApp, test } from './support/app';
+import {
+  expect,
+  getButton,
+  getField,
+  getFutureDate,
+  getGroup,
+  getText,
+  openFundedApp,
+  test,
+} from './support/app';
 import { downloadPdf, readPdfText } from './support/bookings';
 import {
   chooseStops,
@@ -46,6 +55,18 @@ test('the AC filter hides other coaches', async ({ page }) => {
   await expect(getText(page, /Non-AC/)).toHaveCount(0);
 });
 
+test('the date strip searches another day', async ({ page }) => {
+  await openFundedApp(page);
+  await searchBuses(page, 40);
+  const searchRequest = page.waitForRequest(request =>
+    request.postData()?.includes(getFutureDate(41)),
+  );
+
+  await page.getByRole('radiogroup', { name: 'Date' }).getByRole('radio').nth(8).click();
+
+  expect((await searchRequest).postDataJSON().criteria.destination.name).toBe('Goa');
+});
+
 test('a seventh seat cannot be selected', async ({ page }) => {
   await openFundedApp(page);
   await searchBuses(page, 12);
@@ -66,7 +87,9 @@ test('a seat lost before the hold returns to a refreshed map with the travellers
   await openFundedApp(page);
   await openBusReview(page, 13);
   await fillTraveller(page, 'Adult 1', ADULT);
-  await bookSeat(await browser.newPage(), 13);
+  const otherPage = await browser.newPage();
+  await bookSeat(otherPage, 13);
+  await otherPage.close();
 
   await getButton(page, 'Book').click();
   await getButton(page, 'See fresh results').click();

@@ -1,6 +1,6 @@
 import { expect, getButton, getFutureDate, getGroup, pickDate } from './app';
 import { selectFare } from './flights';
-import { chooseDestination, getHotelCards, waitForAllOffers } from './hotels';
+import { chooseDestination, selectRefundableRate } from './hotels';
 
 export async function addDestination(page, cityName) {
   await getButton(page, 'Add destination').click();
@@ -23,14 +23,8 @@ async function waitForBuilder(page) {
 }
 
 /** From hotel results, picks a rate that is free to cancel. */
-export async function pickRoom(page, hotelIndex = 0) {
-  await waitForAllOffers(page);
-  await getHotelCards(page).nth(hotelIndex).click();
-  await page
-    .getByRole('radio', { name: /Free cancellation/ })
-    .first()
-    .click();
-  await waitForAllOffers(page);
+export async function pickRoom(page, hotelIndex) {
+  await selectRefundableRate(page, hotelIndex);
   await getButton(page, 'Continue').click();
   await waitForBuilder(page);
 }
@@ -46,19 +40,19 @@ async function pickFlight(page) {
   await waitForBuilder(page);
 }
 
-export async function addFirstFlight(page, cityName, homeAirportCode) {
+async function addFirstFlight(page, cityName, homeAirportCode) {
   await getButton(getGroup(page, cityName), 'Add flight').click();
   await page.getByRole('textbox', { name: 'City, airport or code' }).fill(homeAirportCode);
   await getButton(page, new RegExp(`^${homeAirportCode}, `)).click();
   await pickFlight(page);
 }
 
-export async function addFlightHome(page) {
+async function addFlightHome(page) {
   await getButton(page, 'Add a flight home').click();
   await pickFlight(page);
 }
 
-export async function addTransfer(page, cityName) {
+async function addTransfer(page, cityName) {
   await getButton(getGroup(page, cityName), 'Add transfer').click();
   await getButton(page, 'See vehicles').click();
   await getButton(page, /Sedan.*seats/)
@@ -67,7 +61,7 @@ export async function addTransfer(page, cityName) {
   await waitForBuilder(page);
 }
 
-export async function addActivity(page, cityName) {
+async function addActivity(page, cityName) {
   await getButton(getGroup(page, cityName), 'Add activity').click();
   await page.getByRole('dialog').getByRole('radio').nth(1).click();
   await getButton(page, /(Sightseeing|Culture|Food|Nature|Adventure) · .*₹/)

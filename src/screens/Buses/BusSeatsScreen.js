@@ -11,6 +11,7 @@ import { useIsTradePriceHidden } from '../../store/preferences';
 import { formatLocalTime } from '../../utils/dates';
 import { calculateMarkupPaise } from '../../utils/markup';
 import { formatPaise } from '../../utils/money';
+import sumField from '../../utils/sumField';
 import { joinParts } from '../../utils/text';
 import CoachLayout from './CoachLayout';
 
@@ -24,8 +25,8 @@ function SeatSelection({ quote, screenProps, onContinue }) {
     layout.filter(seat => seat.number === number && seat.isAvailable),
   );
   const numbers = seats.map(seat => seat.number);
-  const lostNumbers = chosenNumbers.filter(number => !numbers.includes(number));
-  const netPaise = seats.reduce((sum, seat) => sum + seat.netPaise, 0);
+  const unavailableNumbers = chosenNumbers.filter(number => !numbers.includes(number));
+  const netPaise = sumField(seats, 'netPaise');
   const addMarkup = (paise, seatCount) =>
     paise + calculateMarkupPaise(quote.markupRule, paise, seatCount);
   const totalPaise = seats.length > 0 ? addMarkup(netPaise, seats.length) : undefined;
@@ -55,9 +56,10 @@ function SeatSelection({ quote, screenProps, onContinue }) {
 
   return (
     <Screen {...screenProps} footer={footer}>
-      {lostNumbers.length > 0 && (
+      {unavailableNumbers.length > 0 && (
         <Notice tone="error">
-          No longer free: {lostNumbers.join(', ')}. Choose another seat. Your travellers are kept.
+          No longer free: {unavailableNumbers.join(', ')}. Choose another seat. Your travellers are
+          kept.
         </Notice>
       )}
       <CoachLayout

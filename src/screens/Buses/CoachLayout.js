@@ -8,12 +8,13 @@ import Touchable from '../../components/Touchable';
 import colors from '../../constants/colors';
 import spacing, { MIN_TOUCH_SIZE, radius } from '../../constants/spacing';
 import { formatPaise } from '../../utils/money';
+import { formatWholeRupees } from '../../utils/offers';
 import { capitalize, joinParts } from '../../utils/text';
 
 const ROW_HEIGHT = MIN_TOUCH_SIZE + 2;
 const AISLE_WEIGHT = 0.3;
 
-const LOOKS = {
+const SEAT_STATES = {
   available: {
     label: 'Available',
     border: colors.success,
@@ -50,7 +51,7 @@ function listColumnEdges(seats) {
   );
 }
 
-function getLookName(seat, isSelected) {
+function getSeatState(seat, isSelected) {
   if (!seat.isAvailable) {
     return 'sold';
   }
@@ -61,7 +62,7 @@ function getLookName(seat, isSelected) {
 }
 
 function Seat({ seat, columnEdges, sellPaise, isSelected, onToggle }) {
-  const { border, fill } = LOOKS[getLookName(seat, isSelected)];
+  const { border, fill } = SEAT_STATES[getSeatState(seat, isSelected)];
   const isBerth = seat.length > 1 || seat.width > 1;
   const left = columnEdges[seat.column];
   const frame = {
@@ -93,12 +94,7 @@ function Seat({ seat, columnEdges, sellPaise, isSelected, onToggle }) {
           adjustsFontSizeToFit
           style={styles.price}
         >
-          {/* Whole rupees fit a seat; the footer has the exact total. */}
-          {isSelected
-            ? seat.number
-            : seat.isAvailable
-              ? formatPaise(Math.ceil(sellPaise / 100) * 100)
-              : 'Sold'}
+          {isSelected ? seat.number : seat.isAvailable ? formatWholeRupees(sellPaise) : 'Sold'}
         </Text>
         {seat.isAvailable && seat.isWomenOnly && (
           <Icon name="gender-female" size={14} color={isSelected ? 'accent' : 'womenOnly'} />
@@ -142,7 +138,7 @@ export default function CoachLayout({ layout, ...deckProps }) {
   return (
     <>
       <Row justify="space-between" isWrapping>
-        {Object.values(LOOKS).map(({ label, key }) => (
+        {Object.values(SEAT_STATES).map(({ label, key }) => (
           <Row key={label} gap="xs">
             <View style={[styles.legendKey, { backgroundColor: key }]} />
             <Text variant="caption" color="textMuted">
@@ -169,7 +165,7 @@ export default function CoachLayout({ layout, ...deckProps }) {
 const styles = StyleSheet.create({
   deck: { flex: 1, maxWidth: 290, padding: 6 },
   deckHeading: { minHeight: 32, paddingHorizontal: spacing.xs },
-  cell: { position: 'absolute', padding: 3 },
+  cell: { position: 'absolute', paddingHorizontal: 2, paddingVertical: 3 },
   seat: {
     flex: 1,
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useOffers } from '../../api/search';
 import CustomerViewButton from '../../components/CustomerViewButton';
@@ -21,6 +21,14 @@ import FlightList from './results/FlightList';
 import LegTabs from './results/LegTabs';
 import TripTotalBar from './results/TripTotalBar';
 import useTripSelection from './results/useTripSelection';
+
+const MAX_TITLE_LENGTH = 26;
+
+/** The route, by its airport codes where the header would cut the destination's name off. */
+function formatTitle(criteria) {
+  const route = formatSearchRoute(criteria);
+  return route.length > MAX_TITLE_LENGTH ? formatSearchRoute(criteria, code => code) : route;
+}
 
 function getLowestPaise(offers) {
   const prices = offers.filter(offer => !isPaired(offer)).map(offer => offer.sellPaise);
@@ -60,16 +68,14 @@ function NoFlights({ criteria, trip, navigation }) {
 function Results({ criteria, navigation }) {
   const { legs } = criteria;
   const { selectFor, selectOffers } = useOfferSelection();
-  const search = useOffers('flight', criteria, selectFor?.bookingId);
+  const search = useOffers('flight', criteria, selectFor);
   const trip = useTripSelection(legs, search);
   const [proposal, setProposal] = useState(null);
   const hasSteps = trip.selection.length > 1;
   const lowestPaise = useMemo(() => getLowestPaise(trip.eligibleOffers), [trip.eligibleOffers]);
 
-  const continueWith = useCallback(
-    offers => selectOffers({ product: 'flight', criteria, items: groupIntoItems(offers), offers }),
-    [selectOffers, criteria],
-  );
+  const continueWith = offers =>
+    selectOffers({ product: 'flight', criteria, items: groupIntoItems(offers), offers });
 
   function changeDate(date) {
     navigation.setParams({
@@ -79,7 +85,7 @@ function Results({ criteria, navigation }) {
 
   return (
     <Screen
-      title={formatSearchRoute(criteria)}
+      title={formatTitle(criteria)}
       subtitle={joinParts(
         formatSearchDates(criteria),
         formatTravellerCounts(criteria),
@@ -101,18 +107,27 @@ function Results({ criteria, navigation }) {
             criteria={criteria}
             legIndex={trip.legIndex}
             currentPaise={lowestPaise}
+            hasNearbyFares={!selectFor}
             onSelect={changeDate}
           />
         </>
       }
-      footer={hasSteps && <TripTotalBar legs={legs} trip={trip} onContinue={continueWith} />}
+      footer={
+        trip.selection.some(Boolean) && (
+          <TripTotalBar
+            legs={legs}
+            trip={trip}
+            markupRule={search.markupRule}
+            onContinue={continueWith}
+          />
+        )
+      }
     >
       <FlightList
         search={search}
         trip={trip}
         emptyState={<NoFlights criteria={criteria} trip={trip} navigation={navigation} />}
         onShare={!selectFor && (offers => setProposal(createFlightProposal(criteria, offers)))}
-        onContinue={hasSteps ? undefined : continueWith}
       />
       {proposal && <ProposalSheet proposal={proposal} onClose={() => setProposal(null)} />}
     </Screen>

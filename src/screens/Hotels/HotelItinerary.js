@@ -2,15 +2,21 @@ import { StyleSheet } from 'react-native';
 
 import Column from '../../components/Column';
 import DetailRow from '../../components/DetailRow';
+import HeadingRow from '../../components/HeadingRow';
 import Notice from '../../components/Notice';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { radius } from '../../constants/spacing';
-import { formatDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 import HotelPicture from './HotelPicture';
-import { formatFees, formatNights, formatOccupancy, MEAL_PLAN_LABELS } from './labels';
+import {
+  formatFees,
+  formatNights,
+  formatOccupancy,
+  formatStayDate,
+  MEAL_PLAN_LABELS,
+} from './labels';
 import StarRating from './StarRating';
 
 /** The rooms of a stay that have not been cancelled. */
@@ -24,7 +30,7 @@ function StayEnd({ label, date, align }) {
   return (
     <Column isFlexible>
       <Text variant="heading" align={align}>
-        {formatDate(date)}
+        {formatStayDate(date)}
       </Text>
       <Text variant="caption" color="textMuted" align={align}>
         {label}
@@ -38,17 +44,17 @@ export default function HotelItinerary({ details, extras, booking, action }) {
 
   return (
     <>
-      <Row gap="md" align="flex-start">
-        <HotelPicture hotel={hotel} style={styles.picture} />
-        <Column isFlexible align="flex-start">
-          <Text variant="heading">{hotel.name}</Text>
-          <StarRating starCount={hotel.starCount} />
-          <Text variant="caption" color="textMuted">
-            {hotel.address}
-          </Text>
-        </Column>
-        {action}
-      </Row>
+      <HeadingRow
+        gap="md"
+        leading={<HotelPicture hotel={hotel} style={styles.picture} />}
+        trailing={action}
+      >
+        <Text variant="heading">{hotel.name}</Text>
+        <StarRating starCount={hotel.starCount} />
+        <Text variant="caption" color="textMuted">
+          {hotel.address}
+        </Text>
+      </HeadingRow>
       <Row>
         <StayEnd date={details.checkIn} label={`From ${hotel.checkInTime}`} />
         <Pill title={formatNights(details)} />

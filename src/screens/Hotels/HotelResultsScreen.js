@@ -5,7 +5,7 @@ import { useOffers } from '../../api/search';
 import Column from '../../components/Column';
 import CustomerViewButton from '../../components/CustomerViewButton';
 import EmptyState from '../../components/EmptyState';
-import FilterChips from '../../components/FilterChips';
+import FilterChips, { useSortKey } from '../../components/FilterChips';
 import Notice from '../../components/Notice';
 import Screen, { useScreenContentStyle } from '../../components/Screen';
 import SearchStatus, { SearchPlaceholder } from '../../components/SearchStatus';
@@ -14,6 +14,7 @@ import { formatCount, joinParts } from '../../utils/text';
 import { createHotelProposal } from '../Proposals/proposals';
 import ProposalSheet from '../Proposals/ProposalSheet';
 import HotelCard from './HotelCard';
+import HotelsSkeleton from './HotelsSkeleton';
 import { formatNights, formatStay } from './labels';
 import MapPanel from './MapPanel';
 import { FILTER_CATEGORIES, FILTER_SHORTCUTS, listHotelOffers, SORT_OPTIONS } from './results';
@@ -26,14 +27,18 @@ function HotelResults({ navigation, criteria, selectFor }) {
   const contentStyle = useScreenContentStyle();
   const listRef = useRef(null);
   const [filters, setFilters] = useState({});
-  const [sortKey, setSortKey] = useState('popular');
+  const [sortKey, setSortKey] = useSortKey(SORT_OPTIONS);
   const [selectedHotelId, setSelectedHotelId] = useState(null);
   const [proposal, setProposal] = useState(null);
-  const search = useOffers('hotel', {
-    ...criteria,
-    starCounts: filters.starCounts ?? [],
-    types: filters.types ?? [],
-  });
+  const search = useOffers(
+    'hotel',
+    {
+      ...criteria,
+      starCounts: filters.starCounts ?? [],
+      types: filters.types ?? [],
+    },
+    selectFor,
+  );
   const refreshControl = useRefreshControl(search.refresh);
   const offers = useMemo(
     () => listHotelOffers(search.offers, filters, sortKey),
@@ -50,7 +55,7 @@ function HotelResults({ navigation, criteria, selectFor }) {
   );
 
   // Scrolling moves the selection only once the selected hotel has left the screen.
-  const followScroll = useCallback(({ viewableItems }) => {
+  const selectVisibleHotel = useCallback(({ viewableItems }) => {
     const hotelIds = viewableItems.map(({ item }) => item.details.hotelId);
     setSelectedHotelId(hotelId =>
       hotelIds.includes(hotelId) ? hotelId : (hotelIds[0] ?? hotelId),
@@ -66,7 +71,7 @@ function HotelResults({ navigation, criteria, selectFor }) {
   }
 
   // A distant card has no measured position until the list has scrolled near it.
-  function approachCard({ index, averageItemLength }) {
+  function retryScrollToIndex({ index, averageItemLength }) {
     listRef.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
     setTimeout(() => listRef.current && revealHotel(offers[index].details.hotelId), 100);
   }
@@ -112,8 +117,8 @@ function HotelResults({ navigation, criteria, selectFor }) {
         contentContainerStyle={contentStyle}
         refreshControl={refreshControl}
         viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={followScroll}
-        onScrollToIndexFailed={approachCard}
+        onViewableItemsChanged={selectVisibleHotel}
+        onScrollToIndexFailed={retryScrollToIndex}
         ListHeaderComponent={
           <Column gap="md">
             <FilterChips
@@ -151,6 +156,7 @@ function HotelResults({ navigation, criteria, selectFor }) {
         ListEmptyComponent={
           <SearchPlaceholder
             search={search}
+            skeleton={<HotelsSkeleton />}
             emptyState={emptyState}
             onClearFilters={() => setFilters({})}
           />

@@ -1,20 +1,26 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import Icon from '../../components/Icon';
 import Notice from '../../components/Notice';
+import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import colors from '../../constants/colors';
 import spacing, { radius } from '../../constants/spacing';
+import useIsOnline from '../../hooks/useIsOnline';
 import HotelMap from './HotelMap';
 
-/** The map above the list, with a handle that hides it. Other props go to <HotelMap>. */
+/** The map above the list, with a button that hides it. Other props go to <HotelMap>. */
 export default function MapPanel({ allOffers, isLoading, ...mapProps }) {
+  const isOnline = useIsOnline();
   const [isHidden, setIsHidden] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   const [initialPositions, setInitialPositions] = useState(null);
   if (!initialPositions && allOffers.length > 0) {
     setInitialPositions(allOffers.map(offer => offer.details.hotel));
   }
+
+  const toggleTitle = isHidden ? 'Show the map' : 'Hide the map';
 
   if (hasFailed) {
     return (
@@ -28,7 +34,7 @@ export default function MapPanel({ allOffers, isLoading, ...mapProps }) {
   }
   return (
     <>
-      <View style={[styles.map, isHidden && styles.hidden]}>
+      <View style={[styles.map, !isOnline && styles.belowBanner, isHidden && styles.hidden]}>
         {initialPositions && (
           <HotelMap
             initialPositions={initialPositions}
@@ -38,12 +44,15 @@ export default function MapPanel({ allOffers, isLoading, ...mapProps }) {
         )}
       </View>
       <Touchable
-        label={isHidden ? 'Show the map' : 'Hide the map'}
-        hitSlop={spacing.md}
+        label={toggleTitle}
+        hitSlop={spacing.sm}
         onPress={() => setIsHidden(!isHidden)}
         style={styles.edge}
       >
-        <View style={styles.handle} />
+        <Icon name={isHidden ? 'chevron-down' : 'chevron-up'} size={18} color="accentText" />
+        <Text variant="captionStrong" color="accentText">
+          {toggleTitle}
+        </Text>
       </Touchable>
     </>
   );
@@ -57,9 +66,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.skeleton,
   },
+  belowBanner: { marginTop: spacing.md },
   hidden: { display: 'none' },
   edge: {
-    height: 28,
+    minHeight: 32,
+    flexDirection: 'row',
+    gap: spacing.xs,
     marginBottom: -spacing.md,
     zIndex: 1,
     alignItems: 'center',
@@ -68,6 +80,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.header,
     backgroundColor: colors.background,
   },
-  handle: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.inputBorder },
+
   notice: { marginHorizontal: spacing.lg, marginTop: spacing.md },
 });

@@ -2,6 +2,7 @@
 import applyFilters from '../../utils/filters';
 import { getDateDifference } from '../../utils/dates';
 import { describeCancellation } from '../../utils/cancellation';
+import { compareSellPrices, getEarningsPaise } from '../../utils/offers';
 import { HOTEL_TYPE_LABELS, MEAL_PLAN_LABELS } from './labels';
 
 const PRICE_BANDS = [
@@ -15,7 +16,7 @@ const PRICE_BANDS = [
 const PIN_COLUMN_COUNT = 4.5;
 const PIN_ROW_COUNT = 7;
 
-const toOptions = labels => Object.entries(labels).map(([value, label]) => ({ value, label }));
+const listOptions = labels => Object.entries(labels).map(([value, label]) => ({ value, label }));
 
 function getPriceBandIndex({ sellPaise, details }) {
   const roomNightCount =
@@ -30,7 +31,7 @@ export const FILTER_CATEGORIES = [
     label: 'Stars',
     options: [7, 6, 5, 4, 3, 2, 1].map(value => ({ value, label: `${value} star` })),
   },
-  { key: 'types', label: 'Type', options: toOptions(HOTEL_TYPE_LABELS) },
+  { key: 'types', label: 'Type', options: listOptions(HOTEL_TYPE_LABELS) },
   {
     key: 'priceBands',
     label: 'Price a night',
@@ -40,7 +41,7 @@ export const FILTER_CATEGORIES = [
   {
     key: 'mealPlans',
     label: 'Meals',
-    options: toOptions(MEAL_PLAN_LABELS),
+    options: listOptions(MEAL_PLAN_LABELS),
     isMatch: (offer, mealPlan) => offer.details.mealPlan === mealPlan,
   },
   {
@@ -60,11 +61,7 @@ export const FILTER_SHORTCUTS = [
 export const SORT_OPTIONS = [
   // Offers arrive in the catalogue's order.
   { value: 'popular', label: 'Popular', compare: () => 0 },
-  {
-    value: 'price',
-    label: 'Cheapest',
-    compare: (first, second) => first.sellPaise - second.sellPaise,
-  },
+  { value: 'price', label: 'Cheapest', compare: compareSellPrices },
   {
     value: 'stars',
     label: 'Most stars',
@@ -72,10 +69,10 @@ export const SORT_OPTIONS = [
   },
   {
     value: 'earnings',
-    label: 'Best earnings',
+    label: 'Highest earnings',
+    description: 'Commission plus your markup',
     isTrade: true,
-    compare: (first, second) =>
-      second.markupPaise + second.commissionPaise - (first.markupPaise + first.commissionPaise),
+    compare: (first, second) => getEarningsPaise(second) - getEarningsPaise(first),
   },
 ];
 

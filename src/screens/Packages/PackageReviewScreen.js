@@ -2,18 +2,21 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { resetSearches } from '../../api/search';
 import ActionBar from '../../components/ActionBar';
+import ListCard from '../../components/ListCard';
 import Notice from '../../components/Notice';
 import { QueryPlaceholder } from '../../components/QueryContent';
 import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
 import { CardsSkeleton } from '../../components/Skeleton';
 import { usePackageDraftStore } from '../../store/packageDraft';
 import { formatFlightNumber } from '../Flights/labels';
-import QuoteCard from '../Review/QuoteCard';
 import ReviewForm from '../Review/ReviewForm';
-import { findItem, getPickerRoute } from './draft';
+import { findItem } from './draft';
+import getPickerRoute from './getPickerRoute';
 import { describeItem } from './itemProducts';
 import { createPackageParty } from './party';
 import PriceChanges from './review/PriceChanges';
+import QuoteRow from './review/QuoteRow';
 import useRepricedItems from './review/useRepricedItems';
 import { calculatePackageMarkupPaise, formatPackageTitle } from './summary';
 import usePackageMarkupRule from './usePackageMarkupRule';
@@ -61,7 +64,7 @@ export default function PackageReviewScreen({ navigation }) {
   const quotes = results.map(({ quote }) => quote);
 
   function replaceItem(item) {
-    const { name, params } = getPickerRoute(draft, item);
+    const { name, params } = getPickerRoute(draft, item, markup.rule);
     resetSearches(queryClient);
     navigation.replace(name, params);
   }
@@ -100,10 +103,10 @@ export default function PackageReviewScreen({ navigation }) {
       subtitle={formatPackageTitle(draft)}
       quotes={quotes}
       party={createPackageParty(draft.rooms, quotes)}
-      defaultMarkup={{
-        paise: calculatePackageMarkupPaise(markup.rule, draft.rooms, quotes),
-        rule: markup.rule,
-      }}
+      markupRule={markup.rule}
+      getDefaultMarkupPaise={pricedQuotes =>
+        calculatePackageMarkupPaise(markup.rule, draft.rooms, pricedQuotes)
+      }
       knownExtras={results.map(({ item }) => getKnownExtras(draft, item))}
       holdUrl="/packages"
       extendRequest={(request, markupPaise) => ({
@@ -121,9 +124,12 @@ export default function PackageReviewScreen({ navigation }) {
       }
     >
       <PriceChanges results={results} />
-      {results.map(({ item, quote }) => (
-        <QuoteCard key={item.key} quote={quote} />
-      ))}
+      <SectionHeader title="In this package" />
+      <ListCard>
+        {results.map(({ item, quote }) => (
+          <QuoteRow key={item.key} quote={quote} />
+        ))}
+      </ListCard>
     </ReviewForm>
   );
 }

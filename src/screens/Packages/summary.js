@@ -1,12 +1,13 @@
 // A draft's title, prices and readiness.
 import { formatDateRange, getToday } from '../../utils/dates';
 import { calculateMarkupPaise } from '../../utils/markup';
+import sumField from '../../utils/sumField';
 import { formatCount, joinParts } from '../../utils/text';
 import { formatTravellerCounts } from '../Flights/labels';
-import { splitByNet, sumField } from '../Review/reviewValues';
+import { splitByNet } from '../Review/reviewValues';
 import { findItem, listStays, needsRepricing } from './draft';
 import { describeItem } from './itemProducts';
-import { countTravellers } from './party';
+import { countPayingTravellers, countTravellers } from './party';
 
 const MAX_ITEM_COUNT = 40;
 
@@ -39,10 +40,9 @@ export function formatPackageSubtitle({ startDate, destinations, rooms }) {
 
 /** The `package` rule applies once, to the net of all `items`. */
 export function calculatePackageMarkupPaise(rule, rooms, items) {
-  const { adultCount, childCount } = countTravellers(rooms);
   return items.length === 0
     ? 0
-    : calculateMarkupPaise(rule, sumField(items, 'netPaise'), adultCount + childCount);
+    : calculateMarkupPaise(rule, sumField(items, 'netPaise'), countPayingTravellers(rooms));
 }
 
 /** Each item's price has its share of the markup, so that none shows a net. */
@@ -59,15 +59,17 @@ export function priceDraft({ rooms, items }, markupRule) {
 
 /** Why the draft cannot be reviewed yet, or null. */
 export function getIncompleteReason(draft) {
-  const bareDestination = draft.destinations.find(({ key }) => !findItem(draft, 'hotel', key));
+  const destinationWithoutHotel = draft.destinations.find(
+    ({ key }) => !findItem(draft, 'hotel', key),
+  );
   const unavailableItem = draft.items.find(
     item => item.isUnavailable && !needsRepricing(draft, item),
   );
   if (draft.startDate < getToday()) {
     return 'The start date has passed. Choose a new one.';
   }
-  if (bareDestination) {
-    return `${bareDestination.city.name} needs a hotel.`;
+  if (destinationWithoutHotel) {
+    return `${destinationWithoutHotel.city.name} needs a hotel.`;
   }
   if (unavailableItem) {
     return `Change or remove ${describeItem(unavailableItem).title}.`;

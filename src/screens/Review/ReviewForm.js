@@ -4,6 +4,7 @@ import { useAccount } from '../../api/account';
 import ActionBar from '../../components/ActionBar';
 import AddOnTiles from '../../components/AddOnTiles';
 import CustomerViewButton from '../../components/CustomerViewButton';
+import DiscardGuard from '../../components/DiscardGuard';
 import Form from '../../components/form/Form';
 import useForm from '../../components/form/useForm';
 import { useBookingRestriction } from '../../components/KycNotice';
@@ -15,7 +16,8 @@ import { useIsTradePriceHidden } from '../../store/preferences';
 import { useReviewDraftStore } from '../../store/reviewDraft';
 import { sumAddOnsPaise } from '../../utils/addOns';
 import { formatPaise } from '../../utils/money';
-import { formatName } from '../../utils/text';
+import { sumMarkupPaise } from '../../utils/offers';
+import sumField from '../../utils/sumField';
 import ContactCard from './ContactCard';
 import FundingNotice from './FundingNotice';
 import GstCard from './GstCard';
@@ -23,20 +25,21 @@ import HoldRefusalSheet from './HoldRefusalSheet';
 import PriceCard from './PriceCard';
 import {
   buildHoldRequest,
+  createReviewDraft,
   createInitialValues,
   createReviewSchema,
   mapHoldFieldPath,
-  sumField,
 } from './reviewValues';
 import TravellerCard from './TravellerCard';
-import { getSlotName } from './travellerRules';
+import { formatTypedName, getSlotName } from './travellerRules';
 import useHoldFlow from './useHoldFlow';
 import useReviewSteps, { STEP_COUNT } from './useReviewSteps';
 
 /**
  * The one review form of every product. `children` describe what is being booked.
  * @param {{slots, indexesByItem}} props.party See `createSharedParty`.
- * @param {{paise: number, rule: object | null}} props.defaultMarkup
+ * @param {object | null} [props.markupRule] With `getDefaultMarkupPaise`, replaces the quotes' own markup.
+ * @param {(quotes: object[]) => number} [props.getDefaultMarkupPaise]
  * @param {string[]} [props.stepTitles] Splits the form into steps. The last three titles name the
  *   travellers, the extras and the rest; earlier ones are screens that came before.
  * @param {object[]} [props.knownExtras] By quote: values that replace the product's initial ones.
@@ -50,7 +53,8 @@ export default function ReviewForm({
   stepTitles,
   quotes,
   party,
-  defaultMarkup,
+  markupRule = quotes[0].markupRule,
+  getDefaultMarkupPaise = pricedQuotes => sumMarkupPaise(markupRule, pricedQuotes),
   knownExtras,
   holdUrl,
   extendRequest = request => request,
@@ -80,15 +84,31 @@ export default function ReviewForm({
   });
   const steps = useReviewSteps(form, Boolean(stepTitles));
 
-  const { travellers, contact, hasGst, gst, addOns, markupOverridePaise } = form.values;
+  const { travellers, extras, addOns, markupOverridePaise } = form.values;
   const netPaise = sumField(quotes, 'netPaise');
-  const markupPaise = markupOverridePaise ?? defaultMarkup.paise;
+  const getMarkupPaise = pricedQuotes => markupOverridePaise ?? getDefaultMarkupPaise(pricedQuotes);
+  const markupPaise = getMarkupPaise(quotes);
   const payablePaise = netPaise + sumAddOnsPaise(addOns);
-  const isDefaultPercent = markupOverridePaise === null && defaultMarkup.rule?.type === 'percent';
+  const getCustomerTotalPaise = pricedQuotes =>
+    sumField(pricedQuotes, 'netPaise') + sumAddOnsPaise(addOns) + getMarkupPaise(pricedQuotes);
+  const isDefaultPercent = markupOverridePaise === null && markupRule?.type === 'percent';
 
+  const namedTravellers = party.slots.map(({ type }, index) => ({
+    index,
+    type,
+    name: formatTypedName(travellers[index]) || getSlotName(party.slots, index),
+  }));
+  const hasUploads = quotes.some((quote, index) =>
+    getProduct(quote.product).extras?.hasUploads?.(extras[index]),
+  );
+
+  // Saving only on an edit keeps a render under Payment from restoring a draft that was paid for.
+  const saveDraft = useEffectEvent(() =>
+    useReviewDraftStore.getState().saveDraft(createReviewDraft(quotes, form.values)),
+  );
   useEffect(() => {
-    useReviewDraftStore.getState().saveDraft({ travellers, contact, hasGst, gst });
-  }, [travellers, contact, hasGst, gst]);
+    saveDraft();
+  }, [form.values]);
 
   // An accepted fare is booked once its quote has replaced the old one.
   const isAcceptedQuoteShown = quotes.some(quote => quote.id === acceptedQuoteId);
@@ -109,7 +129,7 @@ export default function ReviewForm({
   const bookBar = (
     <ActionBar
       title="Book"
-      totalPaise={payablePaise + markupPaise}
+      totalPaise={getCustomerTotalPaise(quotes)}
       totalCaption={
         isTradePriceHidden ? 'Total' : `Customer pays · you pay ${formatPaise(payablePaise)}`
       }
@@ -137,7 +157,12 @@ export default function ReviewForm({
         steps.isLast ? (
           bookBar
         ) : (
-          <ActionBar title="Continue" isAvailableOffline onPress={steps.openNextStep} />
+          <ActionBar
+            title="Continue"
+            note={restriction}
+            isAvailableOffline
+            onPress={steps.openNextStep}
+          />
         )
       }
     >
@@ -172,11 +197,7 @@ export default function ReviewForm({
           <>
             <AddOnTiles
               sources={quotes}
-              travellers={party.slots.map(({ type }, index) => ({
-                index,
-                type,
-                name: formatName(travellers[index]) || getSlotName(party.slots, index),
-              }))}
+              travellers={namedTravellers}
               selections={addOns}
               onChange={selections => form.setFieldValue('addOns', selections)}
             />
@@ -184,8 +205,9 @@ export default function ReviewForm({
               netPaise={netPaise}
               commissionPaise={sumField(quotes, 'commissionPaise')}
               markupPaise={markupPaise}
-              markupPercent={isDefaultPercent && Number(defaultMarkup.rule.value)}
+              markupPercent={isDefaultPercent && Number(markupRule.value)}
               addOns={addOns}
+              travellers={namedTravellers}
               onChangeMarkup={paise => form.setFieldValue('markupOverridePaise', paise)}
             />
             {!restriction && <FundingNotice payablePaise={payablePaise} />}
@@ -196,10 +218,15 @@ export default function ReviewForm({
           </>
         )}
       </Form>
+      <DiscardGuard
+        hasChanges={hasUploads && steps.stepIndex === 0}
+        title="Discard the uploaded documents?"
+      />
       {holdFlow.refusal && (
         <HoldRefusalSheet
           refusal={holdFlow.refusal}
           quotes={quotes}
+          getCustomerTotalPaise={getCustomerTotalPaise}
           onAcceptFare={(itemIndex, quote) => {
             onReplaceQuote(itemIndex, quote);
             setAcceptedQuoteId(quote.id);

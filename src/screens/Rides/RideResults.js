@@ -7,11 +7,12 @@ import Screen from '../../components/Screen';
 import useOfferSelection from '../../hooks/useOfferSelection';
 import { formatDate } from '../../utils/dates';
 import { formatCount, joinParts } from '../../utils/text';
+import { getCity } from '../Flights/labels';
 import { describeVehicle, listRateFacts } from './facts';
 
 function RideResults({ product, criteria, title, emptyMessage }) {
-  const search = useOffers(product, criteria);
-  const { selectOffers } = useOfferSelection();
+  const { selectFor, selectOffers } = useOfferSelection();
+  const search = useOffers(product, criteria, selectFor);
 
   const renderOffer = offer => (
     <OfferCard
@@ -67,7 +68,7 @@ export function CabResultsScreen({ route }) {
 /** Params: `{criteria, selectFor?}`. */
 export function TransferResultsScreen({ route }) {
   const { criteria } = route.params;
-  const names = [`${criteria.airportCode} airport`, criteria.place.name];
+  const names = [`${getCity(criteria.airportCode)} airport`, criteria.place.name];
   const title = (criteria.direction === 'from_airport' ? names : names.reverse()).join(' to ');
 
   return (

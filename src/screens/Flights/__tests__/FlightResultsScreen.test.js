@@ -37,6 +37,23 @@ test('Continue asks for a quote of the selected fare', async () => {
   expect(api.listRequests('POST /quotes')[0].body).toEqual({ offerIds: ['flexi'] });
 });
 
+test('the bottom bar names the selected fare', async () => {
+  await renderResults([createFlightOffer()]);
+
+  await pressText('Saver');
+
+  expect(screen.getByText('IndiGo 06:15 · Saver')).toBeOnTheScreen();
+});
+
+test('customer view does not call a fare an agent’s', async () => {
+  await renderResults([createFlightOffer({ fareType: 'series' })]);
+  await screen.findByText('Agent special');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Turn on customer view' }));
+
+  expect(screen.getByText('Special fare')).toBeOnTheScreen();
+});
+
 test('fare rules show the offer’s penalty when its quote fails', async () => {
   await renderResults([createFlightOffer()]);
   await pressText('Saver');
@@ -84,12 +101,43 @@ test('a paired outbound fare leaves only its partners for the return', async () 
   expect(screen.queryByText(/AI 865/)).toBeNull();
 });
 
+test('the total of a return has a fixed markup once, as Review does', async () => {
+  const offers = [
+    createFlightOffer({ markupPaise: 30_000 }),
+    createFlightOffer({ ...INBOUND, fareType: 'flexi', markupPaise: 30_000 }),
+  ];
+  const scenario = createResultsScenario(offers, RETURN_LEGS);
+  scenario.replies['POST /searches'].markupRule = { type: 'fixed', value: '30000' };
+  await renderApp(scenario);
+  await pressText('Saver');
+  await pressText('Next flight');
+
+  await pressText('Flexi');
+
+  expect(screen.getByText('₹8,300')).toBeOnTheScreen();
+});
+
 test('a return fare has both directions on one card', async () => {
   const journeys = [createJourney(), createJourney({ ...INBOUND, flight: '6E 501' })];
 
   await renderResults([createFlightOffer({ journeys })], RETURN_LEGS);
 
   expect(await screen.findByRole('button', { name: /6E 501/ })).toHaveTextContent(/6E 2114/);
+});
+
+test('Share quote shows both directions of a return fare', async () => {
+  const journeys = [createJourney(), createJourney({ ...INBOUND, flight: '6E 501' })];
+  await renderResults([createFlightOffer({ journeys })], RETURN_LEGS);
+
+  await pressText('Share quote');
+
+  expect(screen.getByRole('checkbox', { name: /DEL 06:15/ })).toHaveTextContent(/BOM 10:00/);
+});
+
+test('a route with long city names is titled by its airport codes', async () => {
+  await renderResults([], [{ origin: 'TRV', destination: 'VTZ', date: '2099-03-10' }]);
+
+  expect(await screen.findByRole('heading', { name: 'TRV to VTZ' })).toBeOnTheScreen();
 });
 
 test('a day without flights says so', async () => {

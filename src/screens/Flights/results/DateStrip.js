@@ -1,36 +1,36 @@
 import { useLowestFares } from '../../../api/flights';
+import HeaderStrip, { listNearbyDates } from '../../../components/HeaderStrip';
 import { addToDate, formatDate, getToday } from '../../../utils/dates';
-import { formatPaise } from '../../../utils/money';
-import HeaderStrip from './HeaderStrip';
+import { formatWholeRupees } from '../../../utils/offers';
 
-const NEARBY_DAY_COUNT = 7;
+/**
+ * Days around a leg's date. `currentPaise` is the open day's lowest fare. With `hasNearbyFares`, the
+ * other days show the lowest already seen, which has the flight markup and is from any supplier.
+ */
+export default function DateStrip({ criteria, legIndex, currentPaise, hasNearbyFares, onSelect }) {
+  const { data } = useLowestFares({ criteria, legIndex, isEnabled: hasNearbyFares });
+  const { legs } = criteria;
+  const selectedDate = legs[legIndex].date;
+  const dates = listNearbyDates(
+    selectedDate,
+    legs[legIndex - 1]?.date ?? getToday(),
+    legs[legIndex + 1]?.date ?? addToDate(getToday(), 1, 'years'),
+  );
 
-function listNearbyDates(legs, legIndex) {
-  const minDate = legs[legIndex - 1]?.date ?? getToday();
-  const maxDate = legs[legIndex + 1]?.date ?? addToDate(getToday(), 1, 'years');
-  return Array.from({ length: 2 * NEARBY_DAY_COUNT + 1 }, (_, index) =>
-    addToDate(legs[legIndex].date, index - NEARBY_DAY_COUNT),
-  ).filter(date => date >= minDate && date <= maxDate);
-}
-
-/** Days around a leg's date, with the lowest fare already seen. `currentPaise` is the open day's. */
-export default function DateStrip({ criteria, legIndex, currentPaise, onSelect }) {
-  const { data } = useLowestFares({ criteria, legIndex });
-  const selectedDate = criteria.legs[legIndex].date;
-  const dates = listNearbyDates(criteria.legs, legIndex);
-
-  const paiseByDate = new Map(data?.items.map(fare => [fare.date, fare.sellPaise]));
+  // A disabled query still returns what an earlier search has cached.
+  const nearbyFares = (hasNearbyFares && data?.items) || [];
+  const paiseByDate = new Map(nearbyFares.map(fare => [fare.date, fare.sellPaise]));
   paiseByDate.set(selectedDate, currentPaise);
   const lowestPaise = Math.min(...dates.map(date => paiseByDate.get(date) ?? Infinity));
 
   const tiles = dates.map(date => {
     const paise = paiseByDate.get(date);
-    // A tile has no room for paise, and rounding up never understates the fare.
-    const price = paise && formatPaise(Math.ceil(paise / 100) * 100);
+    const price = paise && formatWholeRupees(paise);
     return {
       label: price ? `${formatDate(date)}, from ${price}` : formatDate(date),
       caption: formatDate(date, 'ddd D'),
-      value: price ?? '—',
+      value: price ?? (date === selectedDate ? '—' : 'Check'),
+      isPrompt: !price,
       isHighlighted: paise === lowestPaise,
     };
   });

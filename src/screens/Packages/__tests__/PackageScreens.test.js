@@ -4,11 +4,12 @@ import { createErrorReply } from '../../../../dev/testing/createFakeApi';
 import { pressButton } from '../../../../dev/testing/interactions';
 import {
   addHotel,
-  createBareDraft,
+  createDraftWithoutItems,
   createHotelQuote,
   KOCHI,
   MUNNAR,
 } from '../../../../dev/testing/packages';
+import { createQuote } from '../../../../dev/testing/quotes';
 import renderApp from '../../../../dev/testing/renderApp';
 import { usePackageDraftStore } from '../../../store/packageDraft';
 
@@ -28,7 +29,7 @@ async function openReview({
   getOffers = offer => ({ offers: [offer], isComplete: true }),
   quoteFields,
 }) {
-  const draft = addHotel(createBareDraft(KOCHI));
+  const draft = addHotel(createDraftWithoutItems(KOCHI));
   const quote = createHotelQuote(draft.items[0].criteria, quoteFields);
   const offer = { ...quote, id: 'offer-1', pairingKeys: [], cancellationPolicy: [] };
   await openBuilder(draft, {
@@ -40,14 +41,14 @@ async function openReview({
 }
 
 test('Review is disabled until every destination has a hotel', async () => {
-  await openBuilder(addHotel(createBareDraft(KOCHI, MUNNAR)));
+  await openBuilder(addHotel(createDraftWithoutItems(KOCHI, MUNNAR)));
 
   expect(await screen.findByText('Munnar needs a hotel.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Review' })).toBeDisabled();
 });
 
 test('no price shows until the markup rule is known', async () => {
-  await openBuilder(addHotel(createBareDraft(KOCHI)), {
+  await openBuilder(addHotel(createDraftWithoutItems(KOCHI)), {
     'GET /markup-rules': createErrorReply(400, 'invalid_value'),
   });
 
@@ -56,7 +57,7 @@ test('no price shows until the markup rule is known', async () => {
 });
 
 test('a shared package has its selling price and no other', async () => {
-  const { device } = await openBuilder(addHotel(createBareDraft(KOCHI)));
+  const { device } = await openBuilder(addHotel(createDraftWithoutItems(KOCHI)));
 
   await pressButton('Share quote');
   await pressButton('Share text');
@@ -64,10 +65,47 @@ test('a shared package has its selling price and no other', async () => {
   expect(device.state.sharedTexts[0].match(/₹[\d,.]+/g)).toEqual(['₹10,500']);
 });
 
+test.each([
+  ['percent', '5', '₹10,500'],
+  ['fixed', '200000', '₹11,000'],
+])(
+  'results for a package carry its %s markup, not the product’s',
+  async (type, value, expectedPrice) => {
+    const draft = addHotel(createDraftWithoutItems(KOCHI, MUNNAR));
+    const offer = {
+      ...createHotelQuote(draft.items[0].criteria),
+      sellPaise: 1_000_000,
+      cancellationPolicy: [],
+    };
+    await openBuilder(draft, {
+      'GET /markup-rules': { items: [{ ...MARKUP_RULE, type, value }] },
+      'POST /searches': { sourceIds: ['swift'] },
+      'GET /searches/swift/offers': { offers: [offer], isComplete: true },
+    });
+
+    await pressButton(/^Choose a hotel/);
+
+    expect(await screen.findByRole('button', { name: /Net ₹10,000/ })).toHaveTextContent(
+      expectedPrice,
+      { exact: false },
+    );
+  },
+);
+
 test('Review shows by how much a price has changed', async () => {
   await openReview({ quoteFields: { netPaise: 1_080_000 } });
 
   expect(await screen.findByText('+ ₹800')).toBeOnTheScreen();
+});
+
+test('Review says of each item whether it is refundable', async () => {
+  const cancellationPolicy = [{ startsAt: '2020-01-01T00:00:00Z', penaltyPaise: 1_000_000 }];
+
+  await openReview({ quoteFields: { terms: { ...createQuote().terms, cancellationPolicy } } });
+
+  expect(await screen.findByRole('button', { name: /Non-refundable/ })).toHaveTextContent(
+    /Harbour House/,
+  );
 });
 
 test('Review offers to replace an item that is gone', async () => {

@@ -7,13 +7,14 @@ import { usePackageDraftStore } from '../../../store/packageDraft';
 import { showErrorToast } from '../../../utils/toast';
 import { MAX_SEAT_COUNT } from '../../Flights/criteria';
 import { MAX_TRAVELLER_COUNT as MAX_TRANSFER_TRAVELLER_COUNT } from '../../Rides/facts';
-import { fillSlot, getFlightRoute, getPickerRoute } from '../draft';
+import { fillSlot, getFlightRoute } from '../draft';
+import getPickerRoute from '../getPickerRoute';
 import { countTravellers } from '../party';
 
 const REFUSAL_MESSAGES = {
   same_airport: 'This flight would start and end at the same airport.',
   too_many_passengers: `A flight takes up to ${MAX_SEAT_COUNT} travellers, and one infant an adult.`,
-  too_many_riders: `A transfer takes up to ${MAX_TRANSFER_TRAVELLER_COUNT} travellers.`,
+  too_many_transfer_travellers: `A transfer takes up to ${MAX_TRANSFER_TRAVELLER_COUNT} travellers.`,
 };
 
 function findRefusalCode(draft, { product, destinationKey }) {
@@ -28,8 +29,8 @@ function findRefusalCode(draft, { product, destinationKey }) {
   ) {
     return 'too_many_passengers';
   }
-  const hasTooManyRiders = adultCount + childCount > MAX_TRANSFER_TRAVELLER_COUNT;
-  return product === 'transfer' && hasTooManyRiders ? 'too_many_riders' : null;
+  const exceedsTransferLimit = adultCount + childCount > MAX_TRANSFER_TRAVELLER_COUNT;
+  return product === 'transfer' && exceedsTransferLimit ? 'too_many_transfer_travellers' : null;
 }
 
 async function saveSelection({ key: slot, criteria, items }) {
@@ -48,7 +49,7 @@ async function saveSelection({ key: slot, criteria, items }) {
  * Opens a product's own results for a slot, and adds the offer that comes back to the draft.
  * `airportSheetProps` is set while a flight waits for the home airport.
  */
-export default function useItemPicker(draft, saveDraft) {
+export default function useItemPicker(draft, saveDraft, markupRule) {
   const navigation = useNavigation();
   const selection = useRoute().params?.selection;
   const [waitingSlot, setWaitingSlot] = useState(null);
@@ -70,7 +71,7 @@ export default function useItemPicker(draft, saveDraft) {
       showErrorToast({ code }, REFUSAL_MESSAGES);
       return;
     }
-    const { name, params } = getPickerRoute(currentDraft, slot);
+    const { name, params } = getPickerRoute(currentDraft, slot, markupRule);
     navigation.navigate(name, params);
   }
 

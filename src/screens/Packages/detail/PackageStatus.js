@@ -15,7 +15,10 @@ import { usePackageDraftStore } from '../../../store/packageDraft';
 import { useReviewDraftStore } from '../../../store/reviewDraft';
 import { getFailureReason, STATUSES } from '../../../utils/bookingStatus';
 import { formatCount, formatParty, joinParts } from '../../../utils/text';
-import { createDraftFromPackage, getPickerRoute, markUnavailable } from '../draft';
+import createDraftFromPackage from '../createDraftFromPackage';
+import { markUnavailable } from '../draft';
+import getPickerRoute from '../getPickerRoute';
+import usePackageMarkupRule from '../usePackageMarkupRule';
 
 // The other codes say nothing about the item itself.
 const ITEM_FAILURE_CODES = ['fare_changed', 'sold_out', 'supplier_refused'];
@@ -43,6 +46,7 @@ function Failure({ tripPackage }) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { draft: storedDraft, heldPackageId, saveDraft } = usePackageDraftStore();
+  const markup = usePackageMarkupRule();
   const [isConfirming, setIsConfirming] = useState(false);
   const { bookings } = tripPackage;
   const failedBooking = bookings.find(({ failureCode }) =>
@@ -54,15 +58,15 @@ function Failure({ tripPackage }) {
     const draft = createDraftFromPackage(tripPackage);
     const item = draft.items.find(({ key }) => key === failedBooking?.id);
     // An item whose price rose can be booked again at the new one.
-    const isGone = item && failedBooking.failureCode !== 'fare_changed';
-    saveDraft(isGone ? markUnavailable(draft, item) : draft);
+    const isUnavailable = item && failedBooking.failureCode !== 'fare_changed';
+    saveDraft(isUnavailable ? markUnavailable(draft, item) : draft);
     useReviewDraftStore.getState().restoreDraft();
     resetSearches(queryClient);
     navigation.reset({
       routes: [
         navigation.getState().routes[0],
         { name: 'PackageBuilder' },
-        ...(item ? [getPickerRoute(draft, item)] : []),
+        ...(item && markup.query.data ? [getPickerRoute(draft, item, markup.rule)] : []),
       ],
     });
   }
@@ -79,6 +83,7 @@ function Failure({ tripPackage }) {
       <Button
         title={failedBooking ? `Replace this ${PRODUCTS[failedBooking.product].noun}` : 'Try again'}
         icon="swap-horizontal"
+        isLoading={markup.query.isLoading}
         onPress={hasOtherDraft ? () => setIsConfirming(true) : reopenPackage}
       />
       {isConfirming && (
