@@ -1,9 +1,12 @@
 """The JSON-over-HTTP client that the supplier and gateway clients share."""
 
+from http import HTTPStatus
 from typing import Any, TypeVar
+from urllib.parse import urlencode
 
-import httpx
 from pydantic import SecretStr, ValidationError
+from urllib3 import PoolManager
+from urllib3.exceptions import HTTPError
 
 from safardesk.core.database import require_no_transaction
 from safardesk.core.schema import Schema
@@ -12,8 +15,8 @@ from safardesk.integrations.errors import IntegrationError, Outcome
 SchemaT = TypeVar("SchemaT", bound=Schema)
 
 TIMEOUT_SECONDS = 10
-# httpx's default of 100 makes calls queue behind slow ones.
-MAX_CONNECTION_COUNT = 1000
+# Beyond this, a call opens a connection of its own. None ever waits for another.
+MAX_IDLE_CONNECTION_COUNT = 1000
 
 
 class VendorErrorBody(Schema):
@@ -23,19 +26,20 @@ class VendorErrorBody(Schema):
     details: dict[str, Any] = {}
 
 
-class JsonClient:
-    """Never retries, because a repeated mutation is the caller's decision."""
+def create_connection_pool() -> PoolManager:
+    """It never retries or follows a redirect, because a repeated mutation is the caller's decision."""
+    return PoolManager(maxsize=MAX_IDLE_CONNECTION_COUNT, timeout=TIMEOUT_SECONDS, retries=False)
 
+
+class JsonClient:
     def __init__(self, base_url: str, api_key: SecretStr) -> None:
-        self._client = httpx.Client(
-            base_url=base_url,
-            headers={
-                "Authorization": f"Bearer {api_key.get_secret_value()}",
-                "Content-Type": "application/json",
-            },
-            timeout=TIMEOUT_SECONDS,
-            limits=httpx.Limits(max_connections=MAX_CONNECTION_COUNT, max_keepalive_connections=20),
-        )
+        self._base_url = base_url.rstrip("/")
+        self._pool = create_connection_pool()
+        self._headers = {
+            "Accept-Encoding": "gzip",
+            "Authorization": f"Bearer {api_key.get_secret_value()}",
+            "Content-Type": "application/json",
+        }
 
     def send_request(
         self,
@@ -48,21 +52,20 @@ class JsonClient:
     ) -> SchemaT:
         """Return the parsed response, or raise IntegrationError."""
         require_no_transaction()
+        url = self._base_url + path
+        if query := urlencode({name: value for name, value in (params or {}).items() if value is not None}):
+            url += f"?{query}"
+        content = body.model_dump_json().encode() if body else None
         try:
-            response = self._client.request(
-                method,
-                path,
-                content=body.model_dump_json() if body else None,
-                params=params and {name: value for name, value in params.items() if value is not None},
-            )
-        except httpx.HTTPError as error:
+            response = self._pool.urlopen(method, url, body=content, headers=self._headers)
+        except HTTPError as error:
             raise IntegrationError(f"{method} {path} failed with {type(error).__name__}") from error
         try:
-            if response.is_success:
-                return response_model.model_validate_json(response.content)
-            error_body = VendorErrorBody.model_validate_json(response.content)
+            if HTTPStatus.OK <= response.status < HTTPStatus.MULTIPLE_CHOICES:
+                return response_model.model_validate_json(response.data)
+            error_body = VendorErrorBody.model_validate_json(response.data)
         except ValidationError as error:
-            message = f"{method} {path} returned status={response.status_code} with an invalid body"
+            message = f"{method} {path} returned status={response.status} with an invalid body"
             raise IntegrationError(message) from error
         raise IntegrationError(
             f"{method} {path} returned code={error_body.code}: {error_body.message}",

@@ -1,15 +1,16 @@
 """The SMS sender's contract, and its client for Kannel's `sendsms` interface."""
 
+from http import HTTPStatus
 from typing import Protocol, cast
 from urllib.parse import urlencode
 
-import httpx
 from flask import current_app
+from urllib3.exceptions import HTTPError
 
 from safardesk.config import SmsSettings
 from safardesk.core.database import require_no_transaction
 from safardesk.integrations.errors import IntegrationError
-from safardesk.integrations.http import TIMEOUT_SECONDS
+from safardesk.integrations.http import create_connection_pool
 
 KANNEL_UCS2_CODING = "2"
 
@@ -22,20 +23,20 @@ class SmsSender(Protocol):
 class KannelSmsSender:
     def __init__(self, settings: SmsSettings) -> None:
         self._settings = settings
-        self._client = httpx.Client(timeout=TIMEOUT_SECONDS)
+        self._pool = create_connection_pool()
 
     def send_sms(self, mobile: str, text: str, template_name: str) -> None:
         require_no_transaction()
         headers = self._build_headers(mobile, text, template_name)
         try:
-            # With GET, the password and the text would be in the URL that httpx logs.
-            response = self._client.post(self._settings.url, content=text.encode(), headers=headers)
-        except httpx.HTTPError as error:
+            # With GET, the password and the text would be in the URL, which proxies log.
+            response = self._pool.urlopen("POST", self._settings.url, body=text.encode(), headers=headers)
+        except HTTPError as error:
             raise IntegrationError(f"sendsms failed with {type(error).__name__}") from error
-        if response.status_code != httpx.codes.ACCEPTED:
-            is_number_refused = response.status_code == httpx.codes.BAD_REQUEST
+        if response.status != HTTPStatus.ACCEPTED:
+            is_number_refused = response.status == HTTPStatus.BAD_REQUEST
             raise IntegrationError(
-                f"sendsms returned status={response.status_code}, expected 202",
+                f"sendsms returned status={response.status}, expected 202",
                 outcome="not_applied" if is_number_refused else "unknown",
             )
 
