@@ -166,3 +166,14 @@ test('customer view shows a package’s total, and no item’s net', async ({ pa
   expect(screenText.match(/₹[\d,]+/g)).toEqual(['₹15,400']);
   expect(await page.locator('body').ariaSnapshot()).not.toContain('₹');
 });
+
+test('customer view cancels no package before its refund is shown', async ({ page }) => {
+  await openAppWithPackageMarkup(page);
+  await bookHotelPackage(page, 140);
+  await getButton(page, 'Turn on customer view').click();
+
+  await getButton(page, 'Cancel').click();
+
+  await expect(getText(page, /once you see the amounts/)).toBeVisible();
+  await expect(getButton(page, 'Cancel package')).toBeDisabled();
+});

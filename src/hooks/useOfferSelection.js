@@ -6,7 +6,8 @@ import { useCallback } from 'react';
  *
  * A screen that wants a choice, such as the package builder, opens the product's results with the
  * param `selectFor: {routeName, key}`, which every later screen passes on. It then receives the
- * param `selection: {key, product, criteria, items, offers}`.
+ * param `selection: {key, product, criteria, items, offers}`. A reissue adds
+ * `selectFor.bookingId`, and a package adds `selectFor.packagePricing`.
  */
 export default function useOfferSelection() {
   const navigation = useNavigation();

@@ -28,7 +28,6 @@ function RefundCard({ bookings }) {
     .flatMap(booking => booking.changes)
     .filter(change => change.kind === 'cancel' && change.appliedAt);
   const totals = {
-    isPackageTotal: true,
     paidPaise: sumField(changes, 'paidPaise'),
     refundPaise: sumField(changes, 'refundPaise'),
   };

@@ -2,6 +2,7 @@ import { useCancelPackage, usePackageCancellationQuote } from '../../../api/pack
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Notice from '../../../components/Notice';
+import { TradeOnly } from '../../../components/Price';
 import PriceRow from '../../../components/PriceRow';
 import { QueryPlaceholder } from '../../../components/QueryContent';
 import Sheet from '../../../components/Sheet';
@@ -9,22 +10,24 @@ import { CardsSkeleton } from '../../../components/Skeleton';
 import Text from '../../../components/Text';
 import useIsOnline from '../../../hooks/useIsOnline';
 import useSecondsUntil from '../../../hooks/useSecondsUntil';
-import { formatCountdown } from '../../../utils/dates';
+import { useIsTradePriceHidden } from '../../../store/preferences';
 import { OFFLINE_REASON } from '../../../utils/errorMessages';
 import sumField from '../../../utils/sumField';
 import ChangeAmounts from '../../BookingChanges/ChangeAmounts';
 import getChangeErrorMessage from '../../BookingChanges/changeMessages';
+import QuoteExpiry from '../../BookingChanges/QuoteExpiry';
 
 const AMOUNT_FIELDS = ['paidPaise', 'refundPaise', 'commissionChangePaise'];
 
 function sumQuotes(quotes) {
   const amounts = AMOUNT_FIELDS.map(field => [field, sumField(quotes, field)]);
-  return { kind: 'cancel', isPackageTotal: true, ...Object.fromEntries(amounts) };
+  return { kind: 'cancel', ...Object.fromEntries(amounts) };
 }
 
 /** Prices the cancellation of every confirmed item, and starts them together. */
 export default function PackageCancelSheet({ tripPackage, onClose }) {
   const isOnline = useIsOnline();
+  const isTradePriceHidden = useIsTradePriceHidden();
   const quoteQuery = usePackageCancellationQuote(tripPackage.id);
   const cancellation = useCancelPackage(tripPackage.id);
   const items = quoteQuery.isFetching || quoteQuery.isError ? undefined : quoteQuery.data?.items;
@@ -53,7 +56,7 @@ export default function PackageCancelSheet({ tripPackage, onClose }) {
           title="Cancel package"
           variant="danger"
           isFlexible
-          isDisabled={quotes.length === 0 || !isOnline}
+          isDisabled={quotes.length === 0 || !isOnline || isTradePriceHidden}
           isLoading={cancellation.isPending}
           onPress={() => cancellation.mutate(quotedItems, { onSuccess: onClose })}
         />
@@ -83,24 +86,21 @@ export default function PackageCancelSheet({ tripPackage, onClose }) {
       {quotes.length > 0 && (
         <>
           <ChangeAmounts quote={sumQuotes(quotes)} supplierNoun="supplier" />
-          <Card gap="sm">
-            <Text role="heading" variant="strong">
-              Refund for each part
-            </Text>
-            {quotedItems.map(item => (
-              <PriceRow
-                key={item.bookingId}
-                label={getTitle(item)}
-                paise={item.quote.refundPaise}
-                isTrade
-              />
-            ))}
-          </Card>
-          <Text variant="caption" color={isExpired ? 'error' : 'textMuted'} align="center">
-            {isExpired
-              ? 'These amounts have expired.'
-              : `These amounts hold for ${formatCountdown(secondsLeft)}`}
-          </Text>
+          <TradeOnly>
+            <Card gap="sm">
+              <Text role="heading" variant="strong">
+                Refund for each part
+              </Text>
+              {quotedItems.map(item => (
+                <PriceRow
+                  key={item.bookingId}
+                  label={getTitle(item)}
+                  paise={item.quote.refundPaise}
+                />
+              ))}
+            </Card>
+            <QuoteExpiry secondsLeft={secondsLeft} isExpired={isExpired} />
+          </TradeOnly>
         </>
       )}
     </Sheet>
