@@ -88,11 +88,7 @@ async function captureDisplay(page, name, { directory, width, height, fontScale 
   await resetHandle.evaluate(resetFontScale => resetFontScale());
 }
 
-/** Saves `screenshots/<display>/<name>.png` for each display, and fails on a serious accessibility defect. */
-export default async function saveScreenshot(page, name) {
-  for (const display of DISPLAYS) {
-    await captureDisplay(page, name, display);
-  }
+export async function expectAccessiblePage(page, name) {
   const { violations } = await new AxeBuilder({ page })
     // A phone scrolls by touch, so its scroll views need no keyboard focus.
     .disableRules(['scrollable-region-focusable'])
@@ -101,4 +97,12 @@ export default async function saveScreenshot(page, name) {
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
   expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
+}
+
+/** Saves `screenshots/<display>/<name>.png` for each display, and fails on a serious accessibility defect. */
+export default async function saveScreenshot(page, name) {
+  for (const display of DISPLAYS) {
+    await captureDisplay(page, name, display);
+  }
+  await expectAccessiblePage(page, name);
 }
