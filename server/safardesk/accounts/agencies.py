@@ -15,10 +15,10 @@ def lock_agency(agency_id: UUID) -> Agency:
     return lock_row(Agency, agency_id)
 
 
-def require_active_agency(agency: Agency) -> None:
-    if agency.kyc_status is not KycStatus.ACTIVE:
-        code = "kyc_pending" if agency.kyc_status is KycStatus.PENDING_KYC else "agency_suspended"
-        raise ForbiddenError(f"agency has kyc_status={agency.kyc_status}, expected active", code=code)
+def require_active_status(kyc_status: KycStatus) -> None:
+    if kyc_status is not KycStatus.ACTIVE:
+        code = "kyc_pending" if kyc_status is KycStatus.PENDING_KYC else "agency_suspended"
+        raise ForbiddenError(f"agency has kyc_status={kyc_status}, expected active", code=code)
 
 
 def queue_owner_email(agency: Agency, subject: str, body: str) -> None:

@@ -35,7 +35,7 @@ class Agency(Entity):
     name: Mapped[str]
     gstin: Mapped[str | None]
     pan: Mapped[str | None]
-    # A data URL, so that documents render offline. Deferred, since every request loads the agency.
+    # A data URL, so that documents render offline. Deferred, since every payment loads the agency.
     logo_url: Mapped[str | None] = mapped_column(deferred=True)
     address: Mapped[str | None]
     state_code: Mapped[str | None]
@@ -64,7 +64,7 @@ class User(Entity):
     password_hash: Mapped[str | None]
     removed_at: Mapped[datetime | None]
 
-    agency: Mapped[Agency] = relationship(lazy="joined", innerjoin=True)
+    agency: Mapped[Agency] = relationship()
 
     @property
     def has_password(self) -> bool:

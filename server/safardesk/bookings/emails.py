@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from safardesk.accounts.agencies import require_active_agency
+from safardesk.accounts.agencies import require_active_status
 from safardesk.accounts.models import User
 from safardesk.bookings.listing import TICKETED_STATUSES
 from safardesk.bookings.queries import get_booking
@@ -21,7 +21,7 @@ class ConfirmationEmailRequest(Schema):
 
 def send_confirmation_email(user: User, booking_id: UUID, request: ConfirmationEmailRequest) -> None:
     agency = user.agency
-    require_active_agency(agency)
+    require_active_status(agency.kyc_status)
     booking = get_booking(agency.id, booking_id)
     if booking.status not in TICKETED_STATUSES:
         raise InvalidTransitionError(f"booking {booking_id} has status={booking.status}, expected confirmed")

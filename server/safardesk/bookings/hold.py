@@ -5,15 +5,17 @@ from collections.abc import Callable
 from flask import current_app
 from sqlalchemy import ARRAY, Text, any_, bindparam, exists, func, or_, select
 
-from safardesk.accounts.agencies import lock_agency, require_active_agency
-from safardesk.accounts.models import Role, User
+from safardesk.accounts.agencies import require_active_status
+from safardesk.accounts.models import Agency, Role, User
 from safardesk.bookings.draft import build_booking
 from safardesk.bookings.hold_schemas import HoldRequest
+from safardesk.bookings.locking import lock_holds
 from safardesk.bookings.models import Booking, BookingGroup, BookingStatus
 from safardesk.bookings.ordering import create_fare_changed_error, place_orders
 from safardesk.bookings.quotes import Quote, load_quote, serialize_quote
 from safardesk.bookings.search_terms import index_booking
 from safardesk.bookings.trip_details import store_product_rows
+from safardesk.core.database import execute_without_flush
 from safardesk.core.errors import ConflictError, InvalidFieldsError
 from safardesk.core.idempotency import RequestIdentity, find_replayed_row
 from safardesk.extensions import db
@@ -22,12 +24,13 @@ from safardesk.pricing.service import find_markup_rule
 MAX_OPEN_HOLD_COUNT = 200
 LIVE_STATUSES = (BookingStatus.HELD, BookingStatus.PENDING_PAYMENT, BookingStatus.CONFIRMED)
 
-# One statement, because it runs while the agency is locked.
-SELECT_EXISTING_HOLDS = select(
+# One statement, because the agency's other holds wait for it.
+SELECT_HOLD_CONDITIONS = select(
+    select(Agency.kyc_status).where(Agency.id == bindparam("agency_id")).label("kyc_status"),
     exists().where(BookingGroup.id == bindparam("group_id")).label("is_replayed"),
     select(func.count())
     .where(Booking.agency_id == bindparam("agency_id"), Booking.status == BookingStatus.HELD)
-    .label("open_count"),
+    .label("open_hold_count"),
     select(Booking.reference)
     .where(
         Booking.agency_id == bindparam("agency_id"),
@@ -65,7 +68,6 @@ def hold_booking_group(
 def _create_group(
     user: User, request: HoldRequest, identity: RequestIdentity, customize_group: GroupCustomizer | None
 ) -> BookingGroup:
-    require_active_agency(user.agency)
     if user.role is Role.CORPORATE and request.gst is None:
         raise InvalidFieldsError({"gst.gstin": "missing"})
     bookings = [
@@ -73,19 +75,20 @@ def _create_group(
         for item_index in range(len(request.items))
     ]
 
-    lock_agency(user.agency_id)
+    lock_holds(user.agency_id)
     fingerprints = [booking.trip_fingerprint for booking in bookings]
-    existing = db.session.execute(
-        SELECT_EXISTING_HOLDS,
+    conditions = execute_without_flush(
+        SELECT_HOLD_CONDITIONS,
         {"group_id": identity.resource_id, "agency_id": user.agency_id, "fingerprints": fingerprints},
     ).one()
     # A concurrent request with the same key may have committed before the lock was acquired.
-    if existing.is_replayed and (group := find_replayed_row(BookingGroup, identity)):
+    if conditions.is_replayed and (group := find_replayed_row(BookingGroup, identity)):
         return group
-    if existing.open_count + len(bookings) > MAX_OPEN_HOLD_COUNT:
+    require_active_status(conditions.kyc_status)
+    if conditions.open_hold_count + len(bookings) > MAX_OPEN_HOLD_COUNT:
         raise ConflictError(f"an agency may have {MAX_OPEN_HOLD_COUNT} open holds", code="too_many_holds")
-    if existing.duplicate_reference and not request.is_duplicate_accepted:
-        raise _create_duplicate_error(existing.duplicate_reference)
+    if conditions.duplicate_reference and not request.is_duplicate_accepted:
+        raise _create_duplicate_error(conditions.duplicate_reference)
 
     group = BookingGroup(
         id=identity.resource_id,

@@ -1,14 +1,14 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import BigInteger, bindparam, func, select
 from sqlalchemy.orm import contains_eager, joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
 from safardesk.accounts.agencies import lock_agency
 from safardesk.accounts.models import Agency
 from safardesk.bookings.models import Booking, BookingGroup
-from safardesk.core.database import add_row_lock
+from safardesk.core.database import add_row_lock, execute_without_flush
 from safardesk.core.errors import NotFoundError
 from safardesk.extensions import db
 
@@ -20,6 +20,7 @@ LOCK_GROUP_BOOKINGS = add_row_lock(
     .order_by(Booking.item_index),
     of=[Booking, BookingGroup],
 )
+LOCK_HOLDS = select(func.pg_advisory_xact_lock(bindparam("key", type_=BigInteger)))
 
 
 @dataclass(frozen=True)
@@ -27,6 +28,11 @@ class LockedGroup:
     agency: Agency
     group: BookingGroup
     bookings: list[Booking]
+
+
+def lock_holds(agency_id: UUID) -> None:
+    """Make the agency's other new holds wait for this transaction. Its payments go on meanwhile."""
+    execute_without_flush(LOCK_HOLDS, {"key": int.from_bytes(agency_id.bytes[:8], signed=True)})
 
 
 def lock_group_rows(agency_id: UUID, group_id: UUID) -> BookingGroup:

@@ -1,5 +1,8 @@
 """Placing the orders of a group's committed bookings with their suppliers."""
 
+from sqlalchemy import bindparam, update
+from sqlalchemy.orm.attributes import set_committed_value
+
 from safardesk.bookings.failure import fail_booking, get_failure_code, parse_changed_quote
 from safardesk.bookings.locking import lock_booking, lock_group_rows
 from safardesk.bookings.models import Actor, Booking, BookingGroup, BookingStatus, FailureCode
@@ -8,6 +11,7 @@ from safardesk.bookings.quotes import convert_supplier_error, save_quote
 from safardesk.bookings.transitions import record_event
 from safardesk.core.clock import get_now
 from safardesk.core.concurrency import map_concurrently
+from safardesk.core.database import execute_without_flush, get_table
 from safardesk.core.errors import ApiError, ConflictError
 from safardesk.extensions import db
 from safardesk.integrations.errors import IntegrationError
@@ -15,6 +19,10 @@ from safardesk.integrations.supplier.orders import OrderContact, OrderRequest, O
 from safardesk.integrations.supplier.protocol import get_suppliers
 from safardesk.pricing.service import find_markup_rule
 from safardesk.search.store import OfferExpiredError
+
+UPDATE_UNPLACED_BOOKING = update(get_table(Booking)).filter_by(
+    id=bindparam("booking_id"), status=BookingStatus.HELD, held_at=None
+)
 
 
 def place_orders(group: BookingGroup) -> None:
@@ -33,32 +41,46 @@ def place_orders(group: BookingGroup) -> None:
     }
     for booking, error in errors.items():
         if error.is_refusal:
-            _fail_group(booking, error)
-            raise _describe_refusal(booking, error)
-
-    lock_group_rows(group.agency_id, group.id)
-    _require_held(bookings)
+            _handle_refusal(booking, error)
+            return
     if errors:
         raise next(iter(errors.values()))
-    orders = [result for result in results if isinstance(result, SupplierOrder)]
+    _record_orders(group, [result for result in results if isinstance(result, SupplierOrder)])
+
+
+def _record_orders(group: BookingGroup, orders: list[SupplierOrder]) -> None:
     supplier_deadlines = [order.expires_at for order in orders if order.expires_at]
-    hold_expires_at = min([bookings[0].hold_expires_at, *supplier_deadlines])
-    for booking, order in zip(bookings, orders, strict=True):
-        if booking.held_at is None:
-            booking.held_at = get_now()
-            booking.hold_expires_at = booking.next_attempt_at = hold_expires_at
-            booking.supplier_ref = order.supplier_ref
-            record_event(booking, Actor.USER, booking.user_id)
+    hold_expires_at = min([group.bookings[0].hold_expires_at, *supplier_deadlines])
+    for booking, order in zip(group.bookings, orders, strict=True):
+        values = {
+            "held_at": get_now(),
+            "hold_expires_at": hold_expires_at,
+            "next_attempt_at": hold_expires_at,
+            "supplier_ref": order.supplier_ref,
+        }
+        if execute_without_flush(UPDATE_UNPLACED_BOOKING, {"booking_id": booking.id, **values}).rowcount == 0:
+            # During the call, a repeat of this request recorded the orders, or the hold expired.
+            _require_held(lock_group_rows(group.agency_id, group.id).bookings)
+            break
+        for name, value in values.items():
+            set_committed_value(booking, name, value)
+        record_event(booking, Actor.USER, booking.user_id)
     db.session.commit()
 
 
-def _fail_group(refused_booking: Booking, error: IntegrationError) -> None:
+def _handle_refusal(refused_booking: Booking, error: IntegrationError) -> None:
+    """Fail the group and raise the refusal, unless a repeat of this request has recorded its orders."""
     locked = lock_booking(refused_booking)
     _require_held(locked.bookings)
+    if refused_booking.held_at:
+        # The booking may be paid by now, and this refusal is no proof that it has no ticket.
+        db.session.commit()
+        return
     for booking in locked.bookings:
         code = get_failure_code(error.vendor_code) if booking is refused_booking else FailureCode.GROUP_FAILED
         fail_booking(locked, booking, code, Actor.SUPPLIER)
     db.session.commit()
+    raise _describe_refusal(refused_booking, error)
 
 
 def _require_held(bookings: list[Booking]) -> None:

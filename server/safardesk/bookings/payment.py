@@ -4,7 +4,7 @@ from uuid import UUID
 
 import structlog
 
-from safardesk.accounts.agencies import require_active_agency
+from safardesk.accounts.agencies import require_active_status
 from safardesk.bookings.locking import lock_group
 from safardesk.bookings.models import Actor, BookingGroup, BookingStatus
 from safardesk.bookings.postings import post_booking_entry
@@ -36,7 +36,7 @@ def pay_booking_group(
             or booking.hold_expires_at <= now
         ):
             raise ConflictError(f"booking {booking.id} has no live hold", code="hold_expired")
-    require_active_agency(locked.agency)
+    require_active_status(locked.agency.kyc_status)
     payable_paise = sum(booking.payable_paise for booking in locked.bookings)
     if payable_paise != expected_payable_paise:
         raise ConflictError(

@@ -9,7 +9,7 @@ from sqlalchemy import DateTime, Text, Uuid, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from safardesk.bookings.models import Booking, BookingSearchTerm
-from safardesk.extensions import db
+from safardesk.core.database import execute_without_flush, get_table
 
 PHONE_PATTERN = re.compile(r"\+?[0-9 ()-]+")
 IGNORED_WORDS = {"sd", "mr", "ms", "mrs", "mstr", "miss"}
@@ -17,7 +17,7 @@ INDIAN_MOBILE_LENGTH = 10
 PHONE_SUFFIX_LENGTHS = (4, 5)
 
 INSERT_TERMS = (
-    insert(db.metadata.tables[BookingSearchTerm.__tablename__])
+    insert(get_table(BookingSearchTerm))
     .from_select(
         ["booking_id", "agency_id", "created_at", "term"],
         select(
@@ -28,8 +28,6 @@ INSERT_TERMS = (
         ),
     )
     .on_conflict_do_nothing()
-    # A flush here would split the booking's update in two.
-    .execution_options(autoflush=False)
 )
 
 
@@ -52,7 +50,7 @@ def parse_search_text(text: str) -> list[str]:
 def add_search_terms(booking: Booking, texts: Iterable[str]) -> None:
     """Earlier terms stay, so that a booking is still found by a name or PNR that it used to have."""
     terms = {term for text in texts for term in [*split_words(text), *parse_search_text(text)]}
-    db.session.execute(
+    execute_without_flush(
         INSERT_TERMS,
         {
             "booking_id": booking.id,

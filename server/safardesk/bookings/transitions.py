@@ -2,11 +2,13 @@
 
 from uuid import UUID
 
+from sqlalchemy import insert
+
 from safardesk.bookings.models import Actor, Booking, BookingEvent, BookingStatus
 from safardesk.core.clock import get_now
+from safardesk.core.database import execute_without_flush, get_table
 from safardesk.core.errors import InvalidTransitionError
 from safardesk.core.events import emit_after_commit
-from safardesk.extensions import db
 
 ALLOWED_TRANSITIONS: dict[BookingStatus, set[BookingStatus]] = {
     BookingStatus.HELD: {BookingStatus.PENDING_PAYMENT, BookingStatus.FAILED},
@@ -18,6 +20,8 @@ ALLOWED_TRANSITIONS: dict[BookingStatus, set[BookingStatus]] = {
     BookingStatus.FAILED: set(),
 }
 
+INSERT_EVENT = insert(get_table(BookingEvent)).inline()
+
 
 def change_status(booking: Booking, status: BookingStatus, actor: Actor, user_id: UUID | None = None) -> None:
     """Move a locked booking to `status`. The caller commits, with the move's ledger entries."""
@@ -28,10 +32,15 @@ def change_status(booking: Booking, status: BookingStatus, actor: Actor, user_id
 
 
 def record_event(booking: Booking, actor: Actor, user_id: UUID | None = None) -> None:
-    db.session.add(
-        BookingEvent(
-            booking_id=booking.id, created_at=get_now(), status=booking.status, actor=actor, user_id=user_id
-        )
+    execute_without_flush(
+        INSERT_EVENT,
+        {
+            "booking_id": booking.id,
+            "created_at": get_now(),
+            "status": booking.status,
+            "actor": actor,
+            "user_id": user_id,
+        },
     )
     emit_booking_updated(booking)
 

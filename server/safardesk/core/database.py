@@ -1,6 +1,6 @@
 """Row lookup, row locks and callbacks that wait for the commit."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from contextvars import copy_context
 from functools import cache
 from threading import Thread
@@ -8,11 +8,11 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 import structlog
-from sqlalchemy import Select, bindparam, event, select
+from sqlalchemy import CursorResult, Executable, Select, Table, bindparam, event, select
 from sqlalchemy.orm import Session
 
 from safardesk.core.errors import NotFoundError
-from safardesk.core.model import Entity
+from safardesk.core.model import Base, Entity
 from safardesk.extensions import db
 
 EntityT = TypeVar("EntityT", bound=Entity)
@@ -59,6 +59,18 @@ def _build_lock_statement(model: type[Entity]) -> Select[Any]:
 def lock_row(model: type[EntityT], row_id: UUID) -> EntityT:
     row: EntityT = db.session.scalars(_build_lock_statement(model), {"row_id": row_id}).one()
     return row
+
+
+def get_table(model: type[Base]) -> Table:
+    return model.metadata.tables[model.__tablename__]
+
+
+def execute_without_flush(statement: Executable, parameters: Mapping[str, Any]) -> CursorResult[Any]:
+    """Run a statement on `get_table` tables in the session's transaction. It sees no unflushed change.
+
+    The session would flush first, and so split a row's pending update in two.
+    """
+    return db.session.connection().execute(statement, parameters)
 
 
 def require_no_transaction() -> None:

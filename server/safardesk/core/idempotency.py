@@ -45,7 +45,7 @@ def identify_request(agency_id: UUID, headers: IdempotencyHeaders, body: Schema)
 
 
 def find_replayed_row(model: type[IdempotentEntityT], identity: RequestIdentity) -> IdempotentEntityT | None:
-    """Return the row of an earlier request with this key. Lock the agency before an insert relies on it."""
+    """Return the row of an earlier request with this key. Take a lock before an insert relies on it."""
     row = find_row(model, identity.resource_id)
     if row is not None and row.request_hash != identity.request_hash:
         raise ConflictError("Idempotency-Key was used with a different body", code="idempotency_key_reused")

@@ -8,17 +8,19 @@ holds the row's lease.
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
 from typing import Any, Literal, cast
 from uuid import UUID
 
 import structlog
 from celery import Celery
 from flask import current_app
-from sqlalchemy import ColumnElement, Index, and_, case, or_, select, text, update
+from sqlalchemy import ColumnElement, Index, Update, and_, bindparam, case, or_, select, text, update
 from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.sql.dml import ReturningUpdate
 
 from safardesk.core.clock import get_now
-from safardesk.core.database import run_after_commit
+from safardesk.core.database import execute_without_flush, get_table, run_after_commit
 from safardesk.core.model import Entity
 from safardesk.extensions import db
 
@@ -72,7 +74,7 @@ def calculate_retry_time(started_at: datetime, *, max_delay: timedelta = timedel
 
 def list_due_row_ids(job: Job) -> Sequence[UUID]:
     statement = select(job.model.id).where(_is_due(job.model)).order_by(job.model.next_attempt_at)
-    return db.session.scalars(statement.limit(OVERDUE_BATCH_SIZE)).all()
+    return db.session.scalars(statement.limit(OVERDUE_BATCH_SIZE), {"now": get_now()}).all()
 
 
 def enqueue_overdue_jobs() -> None:
@@ -100,41 +102,52 @@ def _enqueue_job(job: Job, row_id: UUID, **options: Any) -> None:
 
 
 def _is_due(model: type[JobEntity]) -> ColumnElement[bool]:
-    now = get_now()
+    """The statement takes the parameter `now`."""
+    now = bindparam("now", type_=model.next_attempt_at.type)
     return and_(
         model.next_attempt_at <= now,
         or_(model.lease_expires_at.is_(None), model.lease_expires_at <= now),
     )
 
 
-def _acquire_lease(model: type[JobEntity], row_id: UUID) -> datetime | None:
-    lease_expires_at = get_now() + LEASE_DURATION
+@cache
+def _build_acquire_statement(model: type[JobEntity]) -> Update:
     # This waits for a locked row: the job of each booking locks all the others of its group.
-    due_row = select(model.id).where(model.id == row_id, _is_due(model))
-    leased_id = db.session.scalar(
-        update(model)
-        .where(model.id == due_row.with_for_update(key_share=True).scalar_subquery())
-        .values(lease_expires_at=lease_expires_at, next_attempt_at=lease_expires_at)
-        .returning(model.id),
-        execution_options={"synchronize_session": False},
+    return (
+        update(get_table(model))
+        .where(model.id == bindparam("row_id"), _is_due(model))
+        .values(lease_expires_at=bindparam("lease_end"), next_attempt_at=bindparam("lease_end"))
     )
+
+
+@cache
+def _build_release_statement(model: type[JobEntity]) -> ReturningUpdate[datetime | None]:
+    lease_end = bindparam("lease_end", type_=model.next_attempt_at.type)
+    step_time = bindparam("step_time", type_=model.next_attempt_at.type)
+    # A `schedule_job` during the step changed next_attempt_at, and that request must survive.
+    next_attempt_at = case((model.next_attempt_at == lease_end, step_time), else_=model.next_attempt_at)
+    return (
+        update(get_table(model))
+        .where(model.id == bindparam("row_id"), model.lease_expires_at == lease_end)
+        .values(lease_expires_at=None, next_attempt_at=next_attempt_at)
+        .returning(model.next_attempt_at)
+    )
+
+
+def _acquire_lease(model: type[JobEntity], row_id: UUID) -> datetime | None:
+    now = get_now()
+    parameters = {"row_id": row_id, "now": now, "lease_end": now + LEASE_DURATION}
+    is_leased = execute_without_flush(_build_acquire_statement(model), parameters).rowcount == 1
     db.session.commit()
-    return lease_expires_at if leased_id else None
+    return now + LEASE_DURATION if is_leased else None
 
 
 def _release_lease(
     model: type[JobEntity], row_id: UUID, lease_expires_at: datetime, step_time: datetime | None
 ) -> datetime | None:
-    # A `schedule_job` during the step changed next_attempt_at, and that request must survive.
-    next_attempt_at = case(
-        (model.next_attempt_at == lease_expires_at, step_time), else_=model.next_attempt_at
-    )
-    stored_time = db.session.scalar(
-        update(model)
-        .where(model.id == row_id, model.lease_expires_at == lease_expires_at)
-        .values(lease_expires_at=None, next_attempt_at=next_attempt_at)
-        .returning(model.next_attempt_at),
-        execution_options={"synchronize_session": False},
-    )
+    # The step may have left a `schedule_job` unflushed.
+    db.session.flush()
+    parameters = {"row_id": row_id, "lease_end": lease_expires_at, "step_time": step_time}
+    stored_time: datetime | None = execute_without_flush(_build_release_statement(model), parameters).scalar()
     db.session.commit()
     return stored_time

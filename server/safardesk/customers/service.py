@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import Insert, insert
 from safardesk.bookings.hold_schemas import GstDetailsRequest
 from safardesk.bookings.models import Booking, BookingGroup, Traveller
 from safardesk.core.clock import get_now
-from safardesk.core.database import get_row
+from safardesk.core.database import execute_without_flush, get_row, get_table
 from safardesk.customers.models import GstProfile, SavedTraveller
 from safardesk.customers.schemas import SuggestionQuery, TravellerSuggestionQuery
 from safardesk.extensions import db
@@ -29,7 +29,7 @@ TRAVELLER_FIELDS = (
 
 
 def _build_traveller_upsert() -> Insert:
-    table = db.metadata.tables[SavedTraveller.__tablename__]
+    table = get_table(SavedTraveller)
     statement = insert(table)
     # A domestic booking has no passport, and must not erase the saved one.
     known_values = {
@@ -52,7 +52,7 @@ def _save_traveller(booking: Booking, traveller: Traveller) -> None:
         "email": booking.contact_email,
         "used_at": get_now(),
     }
-    db.session.execute(UPSERT_TRAVELLER, values)
+    execute_without_flush(UPSERT_TRAVELLER, values)
 
 
 def _save_gst_profile(agency_id: UUID, details: GstDetailsRequest) -> None:
@@ -62,7 +62,7 @@ def _save_gst_profile(agency_id: UUID, details: GstDetailsRequest) -> None:
 
 
 def save_group_customers(group: BookingGroup) -> None:
-    """The caller holds the agency's lock, and commits."""
+    """The caller has called `lock_holds`, and commits."""
     for booking in group.bookings:
         for traveller in booking.travellers:
             _save_traveller(booking, traveller)

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from safardesk.accounts.agencies import lock_agency
 from safardesk.accounts.models import Role, User
 from safardesk.accounts.passwords import is_password_correct
+from safardesk.bookings.locking import lock_holds
 from safardesk.core.clock import get_now
 from safardesk.core.database import get_row, lock_row
 from safardesk.core.errors import ConflictError, InvalidFieldsError
@@ -54,7 +55,9 @@ def withdraw_deletion(user: User) -> None:
 
 def complete_deletion(request_id: UUID) -> None:
     """Anonymise the data of a waiting request, or raise DeletionBlockedError. A job erases the files."""
-    lock_agency(get_row(DeletionRequest, request_id).agency_id)
+    agency_id = get_row(DeletionRequest, request_id).agency_id
+    lock_holds(agency_id)
+    lock_agency(agency_id)
     request = lock_row(DeletionRequest, request_id)
     if request.state is not DeletionState.WAITING:
         return

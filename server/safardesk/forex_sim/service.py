@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic.alias_generators import to_camel
 from sqlalchemy import func, select
 
-from safardesk.accounts.agencies import lock_agency, require_active_agency
+from safardesk.accounts.agencies import lock_agency, require_active_status
 from safardesk.accounts.models import User
 from safardesk.core.clock import get_india_date
 from safardesk.core.database import get_row, lock_row
@@ -37,7 +37,7 @@ def create_request(user: User, fields: NewForexSimRequest, identity: RequestIden
     agency = lock_agency(user.agency_id)
     if request := find_replayed_row(ForexSimRequest, identity):
         return request
-    require_active_agency(agency)
+    require_active_status(agency.kyc_status)
     if errors := _validate_fields(fields):
         raise InvalidFieldsError(errors)
     waiting_count = select(func.count()).where(

@@ -13,6 +13,7 @@ from sqlalchemy import JSON, ColumnElement, and_, cast, func, inspect, literal_c
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import InstrumentedAttribute, Mapped, mapped_column
 
+from safardesk.core.database import get_table
 from safardesk.core.model import Base, JsonObject
 from safardesk.core.product import Product
 from safardesk.core.schema import Schema
@@ -83,7 +84,7 @@ def _parse_items(raw_items: list[JsonObject], catalog: Catalog) -> list[Schema]:
 
 def upsert_rows(model: type[Base], rows: list[JsonObject]) -> None:
     """Insert or update rows, which have every column, in one statement. The last row of a key wins."""
-    table = db.metadata.tables[model.__tablename__]
+    table = get_table(model)
     key_names = [column.name for column in inspect(model).primary_key]
     rows_by_key = {tuple(row[name] for name in key_names): row for row in rows}
     records = func.json_populate_recordset(

@@ -5,6 +5,7 @@ from sqlalchemy import bindparam, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from safardesk.core.clock import get_now
+from safardesk.core.database import execute_without_flush, get_table
 from safardesk.extensions import db
 from safardesk.reconciliation.models import CaseKind, ReconciliationCase
 
@@ -13,10 +14,9 @@ RECONCILIATION_PERIOD = timedelta(days=3)
 
 # Built once, because every confirmation runs it while it holds the agency's lock.
 CLOSE_CASE = (
-    update(ReconciliationCase)
+    update(get_table(ReconciliationCase))
     .filter_by(kind=bindparam("case_kind"), subject_reference=bindparam("subject"), resolved_at=None)
     .values(resolved_at=bindparam("now"), resolution=bindparam("text"))
-    .execution_options(synchronize_session=False, autoflush=False)
 )
 
 
@@ -46,4 +46,4 @@ def open_first_case(
 def close_case(kind: CaseKind, subject_reference: UUID | str, resolution: str) -> None:
     """Resolve the subject's open case of this kind, if it has one. The caller commits."""
     parameters = {"case_kind": kind, "subject": str(subject_reference), "now": get_now(), "text": resolution}
-    db.session.execute(CLOSE_CASE, parameters)
+    execute_without_flush(CLOSE_CASE, parameters)

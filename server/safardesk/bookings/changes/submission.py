@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from safardesk.accounts.agencies import require_active_agency
+from safardesk.accounts.agencies import require_active_status
 from safardesk.accounts.models import User
 from safardesk.bookings.changes.quotes import build_change, load_change_quote
 from safardesk.bookings.changes.validation import require_changeable
@@ -34,7 +34,7 @@ def start_change(user: User, locked: LockedGroup, booking: Booking, change_quote
 
     change = build_change(user, booking, load_change_quote(booking, change_quote_id))
     if change.charge_paise:
-        require_active_agency(locked.agency)
+        require_active_status(locked.agency.kyc_status)
         require_funds(locked.agency, change.charge_paise)
         post_booking_entry(
             locked.agency, booking, LedgerEntryType.DEBIT, -change.charge_paise, source_id=change.id
