@@ -190,4 +190,9 @@ test('documents of nine travellers', async ({ page }) => {
   await savePdf(page, 'credit-note');
   await getButton(page, /^Issue a credit note/).click();
   await saveScreenshot(page, 'credit-note-form');
+  await getField(page, 'Amount').fill('1,500');
+  await getField(page, 'Reason').fill('Airport assistance was not used');
+  await getButton(page, 'Issue').click();
+  await getButton(page, /^Tax credit note|^Credit note.*1,500/).click();
+  await savePdf(page, 'tax-credit-note');
 });

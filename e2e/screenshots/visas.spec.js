@@ -23,12 +23,12 @@ test('visas', async ({ page }) => {
 
   const consolePage = await openConsole(page);
   await openRecord(consolePage, 'Visa applications', name);
-  await consolePage.screenshot({ path: 'screenshots/console-visa.png', fullPage: true });
+  await consolePage.screenshot({ path: 'screenshots/console/visa.png', fullPage: true });
   await runAction(consolePage, 'Start the review');
   await issueVisa(consolePage, VISA_PDF);
   await openRecord(consolePage, 'Visa catalogue', 'Vietnam');
   await consolePage.getByRole('link', { name: 'Edit' }).click();
-  await consolePage.screenshot({ path: 'screenshots/console-visa-type.png', fullPage: true });
+  await consolePage.screenshot({ path: 'screenshots/console/visa-type.png', fullPage: true });
 
   await expect(getButton(page, 'Share visa.pdf')).toBeVisible();
   await saveStep('issued');

@@ -4,7 +4,7 @@ import ADD_ON_KINDS from '../constants/addOns';
 import { getProduct } from '../products';
 import { isSameScope, sumAddOnsPaise } from '../utils/addOns';
 import { formatPaise } from '../utils/money';
-import { getInitials, joinParts } from '../utils/text';
+import { getInitials, joinParts, truncateText } from '../utils/text';
 import Button from './Button';
 import Chip from './Chip';
 import ChipRow from './ChipRow';
@@ -12,6 +12,9 @@ import ChoiceRow from './ChoiceRow';
 import ListCard from './ListCard';
 import Price from './Price';
 import Sheet from './Sheet';
+
+// A longer name would push the next traveller out of sight.
+const MAX_CHIP_NAME_LENGTH = 18;
 
 /** Groups the add-ons of `kind` by the part and segment that they are for. */
 function listScopes(sources, kind) {
@@ -130,7 +133,8 @@ export default function AddOnSheet({ kind, sources, travellers, selections, onCh
               key={index}
               role="radio"
               icon={findSelection(index) ? 'check' : 'account-outline'}
-              title={name}
+              title={truncateText(name, MAX_CHIP_NAME_LENGTH)}
+              label={name}
               isSelected={index === travellerIndex}
               onPress={() => setTravellerIndex(index)}
             />

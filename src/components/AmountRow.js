@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   lines: { gap: 2 },
   line: { rowGap: 0 },
-  text: { flexGrow: 1, flexBasis: 112 },
+  text: { flexGrow: 1, flexBasis: 132 },
 });

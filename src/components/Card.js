@@ -9,7 +9,7 @@ export default function Card({ isFlush, isSelected, gap = 'md', style, ...props 
     <View
       style={[
         styles.card,
-        !isFlush && { padding: spacing.lg, gap: spacing[gap] },
+        !isFlush && [styles.padded, { gap: spacing[gap] }],
         isSelected && styles.selected,
         style,
       ]}
@@ -26,5 +26,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
+  padded: { padding: spacing.lg },
   selected: { borderColor: colors.accent },
 });

@@ -32,7 +32,7 @@ export default function EmptyState({ icon, title, message, action }) {
           {message}
         </Text>
       )}
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
     </FadeIn>
   );
 }
@@ -55,5 +55,6 @@ const styles = StyleSheet.create({
   },
   compactState: { gap: spacing.sm, paddingVertical: spacing.sm },
   compactDisc: { width: 56, height: 56 },
+  action: { marginTop: spacing.xs },
   message: { maxWidth: 300 },
 });

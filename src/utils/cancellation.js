@@ -1,5 +1,5 @@
 import { getNow } from './clock';
-import { formatDate } from './dates';
+import { addToDate, formatDate, formatLocalTime, getLocalDate } from './dates';
 
 /** The periods of a penalty policy that have not ended, as `{startsAt, endsAt, penaltyPaise}`. */
 export function listPenaltyPeriods(policy) {
@@ -7,6 +7,11 @@ export function listPenaltyPeriods(policy) {
     .map((tier, index) => ({ ...tier, endsAt: policy[index]?.startsAt ?? null }))
     .filter(period => period.endsAt === null || Date.parse(period.endsAt) > getNow())
     .filter((period, index, periods) => period.penaltyPaise !== periods[index + 1]?.penaltyPaise);
+}
+
+/** A period that ends at midnight includes none of the day that starts then. */
+function getLastDate(endsAt) {
+  return addToDate(getLocalDate(endsAt), formatLocalTime(endsAt) === '00:00' ? -1 : 0);
 }
 
 /** The `{text, color, isFree}` of an offer's cancellation terms as of now. */
@@ -17,7 +22,7 @@ export function describeCancellation({ cancellationPolicy, netPaise }) {
   const [{ penaltyPaise, endsAt }] = listPenaltyPeriods(cancellationPolicy);
   if (penaltyPaise === 0) {
     const text = endsAt
-      ? `Free cancellation until ${formatDate(endsAt, 'D MMM')}`
+      ? `Free cancellation until ${formatDate(getLastDate(endsAt), 'D MMM')}`
       : 'Free cancellation';
     return { text, color: 'success', isFree: true };
   }

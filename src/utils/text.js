@@ -2,6 +2,10 @@ export function collapseWhitespace(text) {
   return text.trim().replace(/\s+/g, ' ');
 }
 
+export function truncateText(text, maxLength) {
+  return text.length > maxLength ? `${text.slice(0, maxLength - 1).trimEnd()}…` : text;
+}
+
 /** `1 adult`, `2 adults` */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { useForexSimRequests } from '../../api/forexSim';
 import ActionBar from '../../components/ActionBar';
+import AmountRow from '../../components/AmountRow';
 import EmptyState from '../../components/EmptyState';
-import ListRow from '../../components/ListRow';
 import PagedList from '../../components/PagedList';
 import Pill from '../../components/Pill';
 import Screen from '../../components/Screen';
@@ -21,7 +21,7 @@ export default function ForexSimScreen({ navigation }) {
     .find(request => request.id === openRequestId);
 
   const renderRow = request => (
-    <ListRow
+    <AmountRow
       icon={KIND_ICONS[request.kind]}
       title={describeItem(request)}
       subtitle={joinParts(
@@ -29,7 +29,7 @@ export default function ForexSimScreen({ navigation }) {
         getCountryName(request.country),
         formatDate(request.travelDate, 'D MMM'),
       )}
-      trailing={<Pill {...STATUS_PILLS[request.status]} />}
+      status={<Pill {...STATUS_PILLS[request.status]} />}
       onPress={() => setOpenRequestId(request.id)}
     />
   );
