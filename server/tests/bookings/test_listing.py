@@ -168,6 +168,8 @@ def test_upcoming_bookings_exclude_cancelled_ones(client):
         ("/bookings/calendar", {"year": 2027, "month": 3}, 2),
         ("/bookings/upcoming", {}, 8),
         ("/booking-alerts", {}, 2),
+        ("/home", {}, 5),
+        ("/ledger-entries", {}, 2),
     ],
 )
 def test_query_count_does_not_depend_on_the_booking_count(client, path, query, expected_count):
