@@ -52,7 +52,7 @@ export function createDraftWithoutItems(...cities) {
 }
 
 /** Picks what `buildQuote` returns for the slot's criteria. */
-export function addItem(draft, slot, buildQuote) {
+function addItem(draft, slot, buildQuote) {
   const criteria = buildCriteria(draft, slot);
   return fillSlot(draft, slot, { ...buildQuote(criteria), criteria });
 }

@@ -1,6 +1,6 @@
 import { createPersistentStore } from './createStore';
 
-export const usePreferencesStore = createPersistentStore('preferences', set => ({
+const usePreferencesStore = createPersistentStore('preferences', set => ({
   isTradePriceHidden: false,
   toggleTradePrices: () => set(state => ({ isTradePriceHidden: !state.isTradePriceHidden })),
 }));
