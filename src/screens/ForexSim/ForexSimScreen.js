@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { useForexSimRequests } from '../../api/forexSim';
 import ActionBar from '../../components/ActionBar';
-import AmountRow from '../../components/AmountRow';
 import EmptyState from '../../components/EmptyState';
+import ListRow from '../../components/ListRow';
 import PagedList from '../../components/PagedList';
 import Pill from '../../components/Pill';
 import Screen from '../../components/Screen';
@@ -21,15 +21,15 @@ export default function ForexSimScreen({ navigation }) {
     .find(request => request.id === openRequestId);
 
   const renderRow = request => (
-    <AmountRow
+    <ListRow
       icon={KIND_ICONS[request.kind]}
       title={describeItem(request)}
       subtitle={joinParts(
+        formatDate(request.travelDate, 'D MMM'),
         request.recipientName,
         getCountryName(request.country),
-        formatDate(request.travelDate, 'D MMM'),
       )}
-      status={<Pill {...STATUS_PILLS[request.status]} />}
+      trailing={<Pill {...STATUS_PILLS[request.status]} />}
       onPress={() => setOpenRequestId(request.id)}
     />
   );
