@@ -44,9 +44,10 @@ const vite = 'vite --config dev/preview/vite.config.mjs --logLevel warn';
 const previewDirectory = `--outDir "${dataDirectory}/preview"`;
 const seed = `python -m dev.seed`;
 
+// Node reuses a connection for 4 seconds, so the API must keep it open beyond the default of 2.
 const commands = {
   sandbox: `python -m dev.sandbox`,
-  api: `python -m gunicorn dev.server:app --bind ${host}:${port + 1} --worker-class gevent --graceful-timeout 1 --log-level warning ${isTest ? '--workers 2' : '--reload'}`,
+  api: `python -m gunicorn dev.server:app --bind ${host}:${port + 1} --worker-class gevent --keep-alive 75 --graceful-timeout 1 --log-level warning ${isTest ? '--workers 2' : '--reload'}`,
   worker: `${celery} worker --pool gevent --concurrency 20 --queues default,suppliers,payments --without-gossip --without-mingle`,
   beat: `${celery} beat --schedule "${dataDirectory}/beat"`,
   ...(isTest
